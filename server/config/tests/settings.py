@@ -1,0 +1,18 @@
+"""Settings for pytest and mypy, which run without a configured environment."""
+
+import os
+
+from django.core.management.utils import get_random_secret_key
+
+os.environ.setdefault("DATABASE_URL", "postgres:///tagtrail")
+os.environ.update(
+    ALLOWED_HOSTS="testserver",
+    DEBUG="false",
+    HTTPS_ONLY="false",
+    OAUTH_REDIRECT_URIS="tagtrail://auth",
+    SECRET_KEY=f"test-{get_random_secret_key()}",
+)
+
+from config.settings import *  # noqa: F403
+
+PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]

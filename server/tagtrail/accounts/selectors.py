@@ -1,0 +1,21 @@
+from django.utils.crypto import constant_time_compare
+from rest_framework_simplejwt.tokens import Token
+
+from tagtrail.accounts.models import DeviceSession, User
+from tagtrail.accounts.tokens import decode_session_id
+
+
+def get_active_device_session(*, token_class: type[Token], encoded_token: str) -> DeviceSession | None:
+    """Return the token's session with its user and organisation, in one query, or None if it has ended."""
+    session_id = decode_session_id(token_class, encoded_token)
+    if session_id is None:
+        return None
+    session = DeviceSession.objects.select_related("user__organisation").filter(id=session_id, revoked_at=None).first()
+    if session is None or not is_sign_in_valid(user=session.user, auth_hash=session.auth_hash):
+        return None
+    return session
+
+
+def is_sign_in_valid(*, user: User, auth_hash: str) -> bool:
+    """Return whether `user` is active and still has the password from which `auth_hash` was derived."""
+    return user.is_active and constant_time_compare(auth_hash, user.get_session_auth_hash())

@@ -1,0 +1,23 @@
+from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.tokens import Token
+
+from tagtrail.accounts.models import DeviceSession
+
+SESSION_ID_CLAIM = "sid"
+
+
+def encode_token(token_class: type[Token], device_session: DeviceSession) -> str:
+    token = token_class.for_user(device_session.user)
+    token[SESSION_ID_CLAIM] = str(device_session.id)
+    return str(token)
+
+
+def decode_session_id(token_class: type[Token], encoded_token: str) -> str | None:
+    """Return the device session id, or None if `encoded_token` is malformed, expired or of another type."""
+    try:
+        # simplejwt annotates the encoded string parameter as Token.
+        token = token_class(encoded_token)  # type: ignore[arg-type]
+    except TokenError:
+        return None
+    session_id: str | None = token.get(SESSION_ID_CLAIM)
+    return session_id
