@@ -1,0 +1,54 @@
+// A user with several roles has the union of their permissions. These predicates ignore the
+// incident's status: callers check separately that it is not closed.
+import { EDITABLE_FIELDS } from "./recordFields";
+
+const TRANSPORT_EDITABLE_FIELDS = ["vitals", "notes"];
+
+export function hasRole(user, role) {
+  return user.roles.includes(role);
+}
+
+export function canViewRecord(user, record) {
+  return hasFieldRole(user) || isAssignedCrew(user, record) || isDestinationReceiver(user, record);
+}
+
+export function canCreateRecord(user) {
+  return hasFieldRole(user);
+}
+
+/** Returns the names of the fields of `record` that `user` may change. */
+export function getEditableFields(user, record) {
+  if (hasFieldRole(user)) {
+    return EDITABLE_FIELDS;
+  }
+  return isAssignedCrew(user, record) ? TRANSPORT_EDITABLE_FIELDS : [];
+}
+
+export function canDeleteRecord(user, record) {
+  const isCreator = hasRole(user, "responder") && record.createdBy === user.id;
+  return record.status === "registered" && (isCreator || hasRole(user, "supervisor"));
+}
+
+export function canAssignUnit(user) {
+  return hasFieldRole(user);
+}
+
+export function canCreateIncident(user) {
+  return hasRole(user, "supervisor");
+}
+
+function hasFieldRole(user) {
+  return hasRole(user, "responder") || hasRole(user, "supervisor");
+}
+
+function isAssignedCrew(user, record) {
+  return hasRole(user, "transport") && Boolean(user.unitId) && record.unitId === user.unitId;
+}
+
+function isDestinationReceiver(user, record) {
+  return (
+    hasRole(user, "receiver") &&
+    Boolean(user.facilityId) &&
+    record.destinationFacilityId === user.facilityId
+  );
+}
