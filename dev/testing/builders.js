@@ -1,0 +1,81 @@
+import { randomUUID } from "node:crypto";
+
+import { DEFAULT_RECORD_FIELDS } from "~/domain/recordFields";
+
+// Constant default ids relate the built entities: a default record belongs to the default incident.
+const ORGANISATION_ID = "00000000-0000-4000-8000-000000000001";
+const USER_ID = "00000000-0000-4000-8000-000000000002";
+const INCIDENT_ID = "00000000-0000-4000-8000-000000000003";
+const USER_NAME = "Dana Whitfield";
+
+export function buildUser(overrides) {
+  return {
+    id: USER_ID,
+    displayName: USER_NAME,
+    organisationId: ORGANISATION_ID,
+    organisationName: "Demo County EMS",
+    partnerIds: [],
+    roles: ["responder"],
+    facilityId: null,
+    unitId: null,
+    ...overrides,
+  };
+}
+
+/** Every incident after a test's first needs its own `id` in `overrides`. */
+export function buildIncident(overrides) {
+  return {
+    id: INCIDENT_ID,
+    name: "I-35 bus collision",
+    type: "mci",
+    locationText: "I-35 northbound, mile 238",
+    status: "active",
+    startedAt: new Date().toISOString(),
+    closedAt: null,
+    organisationId: ORGANISATION_ID,
+    participantIds: [ORGANISATION_ID],
+    ...overrides,
+  };
+}
+
+export function buildRecord(overrides) {
+  const createdAt = new Date().toISOString();
+  return {
+    id: randomUUID(),
+    incidentId: INCIDENT_ID,
+    ...DEFAULT_RECORD_FIELDS,
+    location: null,
+    status: "registered",
+    destinationFacilityId: null,
+    unitId: null,
+    createdBy: USER_ID,
+    createdByName: USER_NAME,
+    createdAt,
+    updatedByName: USER_NAME,
+    updatedAt: createdAt,
+    vitalsUpdatedAt: null,
+    version: 1,
+    revision: 1,
+    ...overrides,
+  };
+}
+
+export function buildFacility(overrides) {
+  return {
+    id: randomUUID(),
+    organisationId: ORGANISATION_ID,
+    name: "Mercy General",
+    capabilities: ["general"],
+    diversion: false,
+    ...overrides,
+  };
+}
+
+export function buildUnit(overrides) {
+  return {
+    id: randomUUID(),
+    organisationId: ORGANISATION_ID,
+    name: "Medic 12",
+    ...overrides,
+  };
+}

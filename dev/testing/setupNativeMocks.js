@@ -1,0 +1,31 @@
+import "react-native-gesture-handler/jestSetup";
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/lib/module/mock"),
+);
+
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+
+// The jestSetup file of FlashList 2.0.2 replaces `FlashList` with an export that no longer exists,
+// so only its layout mock is applied.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: measureViewport,
+    measureFirstChildLayout: measureViewport,
+    measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
+  };
+});
+
+setUpTests();
