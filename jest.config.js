@@ -1,0 +1,30 @@
+const LOGIC_DIRECTORIES = "auth|db|domain|network|storage|stores|sync";
+const UI_DIRECTORIES = "adapters|app|components|containers|hooks|i18n|navigation|scenes|theme";
+
+const moduleNameMapper = { "^~/(.*)$": "<rootDir>/src/$1" };
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch: [`<rootDir>/src/@(${UI_DIRECTORIES})/**/*.test.js`],
+    setupFilesAfterEnv: ["<rootDir>/dev/testing/setupNativeMocks.js"],
+    moduleNameMapper,
+  };
+}
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      displayName: "node",
+      testEnvironment: "node",
+      roots: ["<rootDir>/src", "<rootDir>/dev"],
+      testMatch: [`<rootDir>/src/@(${LOGIC_DIRECTORIES})/**/*.test.js`, "<rootDir>/dev/**/*.test.js"],
+      moduleNameMapper,
+    },
+    createPlatformProject("ios"),
+    createPlatformProject("android"),
+  ],
+};

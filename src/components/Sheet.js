@@ -1,0 +1,62 @@
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Modal, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useThemedStyles } from "~/theme";
+
+import IconButton from "./IconButton";
+import Text from "./Text";
+
+/**
+ * A modal panel at the bottom of the screen, within thumb reach. It renders in the theme provider's portal,
+ * not in a native window, so `children` have no access to the scene's navigation or form context.
+ */
+export default function Sheet({ isVisible, title, onClose, footer, children }) {
+  const { t } = useTranslation();
+  const styles = useThemedStyles(getStyles);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  if (!isVisible) return null;
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={onClose}
+        overlayAccessibilityLabel={t("dismiss")}
+        style={styles.wrapper}
+        contentContainerStyle={[styles.sheet, { paddingBottom: Math.max(keyboardHeight, insets.bottom) }]}
+      >
+        <View role="dialog" aria-label={title} style={styles.dialog}>
+          <View style={styles.header}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t("close")} color="muted" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </Modal>
+    </Portal>
+  );
+}
+
+const getStyles = ({ colors, radii, spacing }) => ({
+  wrapper: { justifyContent: "flex-end", marginBottom: 0, paddingTop: spacing.xl },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  dialog: { flexShrink: 1 },
+  header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.lg },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+});

@@ -1,0 +1,20 @@
+import { Text as NativeText } from "react-native";
+
+import { FONT_FAMILIES, TEXT_VARIANTS, useTheme } from "~/theme";
+
+/** `color` is a role of `theme.colors` or a colour value. `weight` is a key of FONT_FAMILIES. */
+export default function Text({ variant = "body", color = "text", weight, align, style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: colors[color] ?? color, textAlign: align },
+        weight && { fontFamily: FONT_FAMILIES[weight] },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { View } from "react-native";
+import { TextInput } from "react-native-paper";
+
+import { useThemedStyles } from "~/theme";
+
+import FieldError from "./FieldError";
+
+/**
+ * An outlined input with `error` under it. `isInvalid` only marks the outline, for fields whose row shows
+ * the message. `action` is `{icon, label, onPress}`.
+ */
+export default function TextField({
+  label,
+  error,
+  isInvalid = Boolean(error),
+  readOnly = false,
+  action,
+  style,
+  ...props
+}) {
+  const styles = useThemedStyles(getStyles);
+  return (
+    <View style={[styles.field, style]}>
+      <TextInput
+        mode="outlined"
+        label={label}
+        aria-label={label}
+        error={isInvalid}
+        editable={!readOnly}
+        // Autofill services and the keyboard's dictionary would keep patient data outside the app.
+        autoComplete="off"
+        importantForAutofill="no"
+        autoCorrect={false}
+        maxFontSizeMultiplier={2}
+        outlineStyle={styles.outline}
+        style={readOnly ? styles.readOnlyInput : styles.input}
+        right={
+          action && (
+            <TextInput.Icon
+              icon={action.icon}
+              accessibilityLabel={action.label}
+              color={styles.action.color}
+              forceTextInputFocus={false}
+              onPress={action.onPress}
+            />
+          )
+        }
+        {...props}
+      />
+      <FieldError message={error} />
+    </View>
+  );
+}
+
+const getStyles = ({ colors, radii, spacing }) => ({
+  field: { gap: spacing.xs },
+  outline: { borderRadius: radii.control },
+  input: { backgroundColor: colors.surface },
+  readOnlyInput: { backgroundColor: colors.background },
+  action: { color: colors.primary },
+});

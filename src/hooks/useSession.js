@@ -1,0 +1,7 @@
+import { useContext } from "react";
+
+import { SessionContext } from "./contexts";
+
+export default function useSession() {
+  return useContext(SessionContext);
+}

@@ -1,0 +1,5 @@
+import useDirectoryStore from "./useDirectoryStore";
+
+export default function useUser() {
+  return useDirectoryStore((state) => state.user);
+}

@@ -1,0 +1,14 @@
+export { default as common } from "./common.json";
+export { default as conflict } from "./conflict.json";
+export { default as domain } from "./domain.json";
+export { default as drawer } from "./drawer.json";
+export { default as errors } from "./errors.json";
+export { default as incidentPicker } from "./incidentPicker.json";
+export { default as newIncident } from "./newIncident.json";
+export { default as noAccess } from "./noAccess.json";
+export { default as recordDetail } from "./recordDetail.json";
+export { default as recordEditor } from "./recordEditor.json";
+export { default as recordList } from "./recordList.json";
+export { default as signIn } from "./signIn.json";
+export { default as storageError } from "./storageError.json";
+export { default as syncQueue } from "./syncQueue.json";

@@ -1,0 +1,51 @@
+import palette from "open-color/open-color.json";
+
+const { blue, green, red, yellow, white } = palette;
+
+export const LIGHT_COLORS = {
+  primary: blue[9],
+  onPrimary: white,
+  primaryContainer: blue[1],
+  onPrimaryContainer: blue[9],
+  header: blue[9],
+  onHeader: white,
+  background: "#f0f4f8",
+  surface: white,
+  text: "#17324f",
+  muted: "#4c6580",
+  divider: "#d5dde6",
+  outline: "#7a8da1",
+  neutral: "#34506e",
+  neutralContainer: "#e3ebf4",
+  error: "#a51d1d",
+  errorContainer: red[1],
+  warning: "#7a4a00",
+  warningContainer: yellow[1],
+  success: "#1b6029",
+  successContainer: green[1],
+  backdrop: "rgba(11, 34, 57, 0.55)",
+};
+
+export const DARK_COLORS = {
+  primary: blue[3],
+  onPrimary: "#0b2239",
+  primaryContainer: "#1c3f61",
+  onPrimaryContainer: blue[2],
+  header: "#14304d",
+  onHeader: white,
+  background: "#0f151c",
+  surface: "#1a222c",
+  text: "#eef3f8",
+  muted: "#a3b4c6",
+  divider: "#2e3a47",
+  outline: "#7a8da1",
+  neutral: "#c9d6e3",
+  neutralContainer: "#2a3644",
+  error: red[3],
+  errorContainer: "#451c1f",
+  warning: yellow[3],
+  warningContainer: "#3a2f0d",
+  success: green[3],
+  successContainer: "#16361f",
+  backdrop: "rgba(0, 0, 0, 0.7)",
+};

@@ -1,0 +1,7 @@
+export { useTheme } from "react-native-paper";
+
+export { default as ThemeProvider } from "./ThemeProvider";
+export { DARK_THEME, LIGHT_THEME } from "./themes";
+export { TRIAGE_ICONS } from "./triage";
+export { COMPACT_FONT_SCALE, FONT_ASSETS, FONT_FAMILIES, TEXT_VARIANTS } from "./typography";
+export { useThemedStyles } from "./useThemedStyles";
