@@ -100,6 +100,17 @@ CORS_EXPOSE_HEADERS = ["Date"]
 
 AUTH_USER_MODEL = "accounts.User"
 AUTHENTICATION_BACKENDS = ["allauth.account.auth_backends.AuthenticationBackend"]
+LOGIN_REDIRECT_URL = "home"
+SESSION_COOKIE_AGE = 15 * 60
+
+ACCOUNT_ADAPTER = "tagtrail.accounts.account_adapter.AccountAdapter"
+ACCOUNT_EMAIL_VERIFICATION = "none"
+ACCOUNT_FORMS = {"login": "tagtrail.accounts.forms.SignInForm"}
+ACCOUNT_LOGIN_METHODS = {"username", "email"}
+ACCOUNT_SESSION_REMEMBER = False
+# A whole command post signs in from one IP address, so only the limit per account ("key") is strict.
+ACCOUNT_RATE_LIMITS = {"login": "600/m/ip", "login_failed": "120/m/ip,10/5m/key"}
+ALLAUTH_TRUSTED_PROXY_COUNT = TRUSTED_PROXY_COUNT
 
 OAUTH_REDIRECT_URIS = env.list("OAUTH_REDIRECT_URIS", default=["tagtrail://auth"])
 SIMPLE_JWT = {"ACCESS_TOKEN_LIFETIME": timedelta(minutes=10), "REFRESH_TOKEN_LIFETIME": timedelta(hours=72)}
@@ -121,6 +132,9 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Tagtrail API",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    # Keeps enums inline. The default hook names them after their fields, and several are called status.
+    "POSTPROCESSING_HOOKS": [],
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
 }
 
 # Pages

@@ -1,3 +1,4 @@
+from django.db.models import Q
 from django.utils.crypto import constant_time_compare
 from rest_framework_simplejwt.tokens import Token
 
@@ -19,3 +20,7 @@ def get_active_device_session(*, token_class: type[Token], encoded_token: str) -
 def is_sign_in_valid(*, user: User, auth_hash: str) -> bool:
     """Return whether `user` is active and still has the password from which `auth_hash` was derived."""
     return user.is_active and constant_time_compare(auth_hash, user.get_session_auth_hash())
+
+
+def get_user_by_login(login: str) -> User | None:
+    return User.objects.filter(Q(username__iexact=login) | Q(email__iexact=login)).first()

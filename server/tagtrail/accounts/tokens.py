@@ -1,3 +1,6 @@
+import hashlib
+
+from django.utils.http import urlsafe_base64_encode
 from rest_framework_simplejwt.exceptions import TokenError
 from rest_framework_simplejwt.tokens import Token
 
@@ -21,3 +24,8 @@ def decode_session_id(token_class: type[Token], encoded_token: str) -> str | Non
         return None
     session_id: str | None = token.get(SESSION_ID_CLAIM)
     return session_id
+
+
+def compute_s256_digest(secret: str) -> str:
+    """Return the SHA-256 digest of `secret` in unpadded base64url, as RFC 7636 defines S256."""
+    return urlsafe_base64_encode(hashlib.sha256(secret.encode()).digest())
