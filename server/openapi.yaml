@@ -1,0 +1,1300 @@
+openapi: 3.0.3
+info:
+  title: Tagtrail API
+  version: 1.0.0
+paths:
+  /auth/authorize:
+    get:
+      operationId: authorizeDevice
+      description: Start the OAuth authorization code flow in the system browser.
+      parameters:
+      - in: query
+        name: client_id
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^tagtrail$
+        required: true
+      - in: query
+        name: code_challenge
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[A-Za-z0-9_-]{43}$
+        required: true
+      - in: query
+        name: code_challenge_method
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^S256$
+        required: true
+      - in: query
+        name: redirect_uri
+        schema:
+          type: string
+          minLength: 1
+        required: true
+      - in: query
+        name: response_type
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^code$
+        required: true
+      - in: query
+        name: state
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 512
+        required: true
+      tags:
+      - auth
+      responses:
+        '302':
+          description: To the login page, then to `redirect_uri` with `code` and `state`.
+        '400':
+          content:
+            text/html:
+              schema:
+                type: string
+          description: A parameter is invalid.
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/revoke:
+    post:
+      operationId: revokeDeviceSession
+      description: End the device session of `token`, or else of the bearer token.
+        An invalid `token` also gets 200.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/RevocationRequest'
+      security:
+      - bearerAuth: []
+      - {}
+      responses:
+        '200':
+          description: No response body
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OAuthError'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/token:
+    post:
+      operationId: issueTokens
+      description: Exchange an authorization code or a refresh token for an access
+        token.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/x-www-form-urlencoded:
+            schema:
+              $ref: '#/components/schemas/GrantRequest'
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tokens'
+          description: ''
+        '400':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/OAuthError'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /facilities:
+    get:
+      operationId: listFacilities
+      description: List the facilities of the user's organisation, its partners and
+        its incidents' participants.
+      tags:
+      - facilities
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Facility'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /health:
+    get:
+      operationId: getHealth
+      description: Confirm that the server is reachable. HEAD is also accepted.
+      tags:
+      - health
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /incidents:
+    get:
+      operationId: listIncidents
+      description: List the user's active incidents and those closed within 7 days,
+        newest first.
+      tags:
+      - incidents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createIncident
+      description: Create an incident in which the user's organisation and its partners
+        participate.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/IncidentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /incidents/{id}/records:
+    get:
+      operationId: getRecordFeed
+      description: Read an incident's changes in commit order. After a 410, download
+        again without `since`.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The previous page's `cursor`. Omit it for the first page.
+      tags:
+      - incidents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RecordFeed'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getProfile
+      description: Return the profile and roles of the signed-in user.
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/{id}:
+    put:
+      operationId: upsertRecord
+      description: Create or edit a record. A 409 `version_conflict` or `duplicate_tag`
+        carries the stored `record`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteRecord
+      description: Soft-delete a registered record and release its tag number.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/{id}/assignment:
+    post:
+      operationId: assignUnit
+      description: Set or clear a record's unit without changing its `version`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssignmentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/batch:
+    post:
+      operationId: upsertRecords
+      description: Upsert up to 100 distinct records of one incident. Each item is
+        answered as its PUT would be.
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              type: array
+              items:
+                $ref: '#/components/schemas/BatchItemRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/BatchResult'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /units:
+    get:
+      operationId: listUnits
+      description: List the units of the user's organisation, its partners and its
+        incidents' participants.
+      tags:
+      - units
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Unit'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+components:
+  schemas:
+    AssignmentRequest:
+      type: object
+      properties:
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - unitId
+    AuthorizationCodeGrantRequest:
+      type: object
+      properties:
+        grant_type:
+          type: string
+          minLength: 1
+          pattern: ^authorization_code$
+        client_id:
+          type: string
+          minLength: 1
+          pattern: ^tagtrail$
+        code:
+          type: string
+          minLength: 1
+        code_verifier:
+          type: string
+          minLength: 1
+        redirect_uri:
+          type: string
+          minLength: 1
+      required:
+      - code
+      - code_verifier
+      - grant_type
+      - redirect_uri
+    BatchItemRequest:
+      type: object
+      properties:
+        idempotencyKey:
+          type: string
+          minLength: 1
+          maxLength: 128
+        record:
+          $ref: '#/components/schemas/RecordWithIdRequest'
+      required:
+      - idempotencyKey
+      - record
+    BatchResult:
+      type: object
+      properties:
+        status:
+          type: integer
+        body:
+          oneOf:
+          - $ref: '#/components/schemas/Record'
+          - $ref: '#/components/schemas/Error'
+      required:
+      - body
+      - status
+    Error:
+      type: object
+      properties:
+        code:
+          type: string
+          description: Stable identifier of the cause.
+        message:
+          type: string
+        fields:
+          type: object
+          description: Messages of a `validation_error`, by dotted field path.
+          additionalProperties:
+            type: array
+            items:
+              type: string
+        record:
+          $ref: '#/components/schemas/Record'
+      required:
+      - code
+      - message
+    Facility:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        organisationId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        capabilities:
+          type: array
+          items:
+            enum:
+            - stemi
+            - stroke
+            - trauma
+            - general
+            - shelter
+            - vet
+            type: string
+            x-spec-enum-id: 494bcf8e7719a9ec
+        diversion:
+          type: boolean
+      required:
+      - capabilities
+      - diversion
+      - id
+      - name
+      - organisationId
+    GrantRequest:
+      oneOf:
+      - $ref: '#/components/schemas/AuthorizationCodeGrantRequest'
+      - $ref: '#/components/schemas/RefreshTokenGrantRequest'
+    Incident:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - mci
+          - evacuation
+          - event
+          - clinic
+          - other
+          type: string
+          x-spec-enum-id: ebe9ba6fcbd06796
+        locationText:
+          type: string
+        status:
+          enum:
+          - active
+          - closed
+          type: string
+          x-spec-enum-id: 5ccba8bdd59174b7
+        startedAt:
+          type: string
+          format: date-time
+        closedAt:
+          type: string
+          format: date-time
+          nullable: true
+        organisationId:
+          type: string
+          format: uuid
+        participantIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - closedAt
+      - id
+      - locationText
+      - name
+      - organisationId
+      - participantIds
+      - startedAt
+      - status
+      - type
+    IncidentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        type:
+          enum:
+          - mci
+          - evacuation
+          - event
+          - clinic
+          - other
+          type: string
+          x-spec-enum-id: ebe9ba6fcbd06796
+        locationText:
+          type: string
+          maxLength: 200
+        startedAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - name
+      - type
+    Location:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracy:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+          description: Radius in metres.
+      required:
+      - latitude
+      - longitude
+    LocationRequest:
+      type: object
+      properties:
+        latitude:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        longitude:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        accuracy:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+          description: Radius in metres.
+      required:
+      - latitude
+      - longitude
+    OAuthError:
+      type: object
+      properties:
+        error:
+          type: string
+          description: '`invalid_request`, `invalid_grant` or `unsupported_grant_type`.'
+        error_description:
+          type: string
+      required:
+      - error
+      - error_description
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        organisationId:
+          type: string
+          format: uuid
+        organisationName:
+          type: string
+        partnerIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        roles:
+          type: array
+          items:
+            enum:
+            - responder
+            - transport
+            - receiver
+            - supervisor
+            type: string
+            x-spec-enum-id: 2ad6ca5b44b5da18
+        facilityId:
+          type: string
+          format: uuid
+          nullable: true
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - displayName
+      - facilityId
+      - id
+      - organisationId
+      - organisationName
+      - partnerIds
+      - roles
+      - unitId
+    Record:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        incidentId:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - person
+          - patient
+          - pet
+          - property
+          type: string
+          x-spec-enum-id: 542bf3faf6698eb1
+        tagNumber:
+          type: string
+          nullable: true
+        duplicateTagNumber:
+          type: string
+          nullable: true
+        firstName:
+          type: string
+          nullable: true
+        lastName:
+          type: string
+          nullable: true
+        dob:
+          type: string
+          format: date
+          nullable: true
+        sex:
+          enum:
+          - m
+          - f
+          - x
+          - unknown
+          type: string
+          x-spec-enum-id: 6679ec54de4c9b54
+        address:
+          type: string
+          nullable: true
+        chiefComplaint:
+          type: string
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+        vitals:
+          allOf:
+          - $ref: '#/components/schemas/Vitals'
+          nullable: true
+        notes:
+          type: string
+        location:
+          allOf:
+          - $ref: '#/components/schemas/Location'
+          nullable: true
+        status:
+          enum:
+          - registered
+          - awaiting_transport
+          - in_transport
+          - arrived
+          - received
+          - discharged
+          type: string
+          x-spec-enum-id: 128fd04a55df9917
+        destinationFacilityId:
+          type: string
+          format: uuid
+          nullable: true
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+        createdBy:
+          type: string
+          format: uuid
+        createdByName:
+          type: string
+        createdAt:
+          type: string
+          format: date-time
+        updatedByName:
+          type: string
+        updatedAt:
+          type: string
+          format: date-time
+        vitalsUpdatedAt:
+          type: string
+          format: date-time
+          nullable: true
+        version:
+          type: integer
+        revision:
+          type: integer
+      required:
+      - address
+      - chiefComplaint
+      - createdAt
+      - createdBy
+      - createdByName
+      - destinationFacilityId
+      - dob
+      - duplicateTagNumber
+      - firstName
+      - id
+      - incidentId
+      - kind
+      - lastName
+      - location
+      - notes
+      - revision
+      - sex
+      - status
+      - tagNumber
+      - triage
+      - unitId
+      - updatedAt
+      - updatedByName
+      - version
+      - vitals
+      - vitalsUpdatedAt
+    RecordFeed:
+      type: object
+      properties:
+        incident:
+          $ref: '#/components/schemas/Incident'
+        records:
+          type: array
+          items:
+            $ref: '#/components/schemas/Record'
+        removedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Records that were deleted or are no longer visible to the user.
+        cursor:
+          type: string
+          description: The `since` value of the next request.
+        hasMore:
+          type: boolean
+      required:
+      - cursor
+      - hasMore
+      - incident
+      - records
+      - removedIds
+    RecordRequest:
+      type: object
+      description: An omitted field keeps its value. Read-only and unknown keys are
+        ignored.
+      properties:
+        incidentId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          minimum: 0
+          description: The version that was edited; 0 for a new record.
+        kind:
+          enum:
+          - person
+          - patient
+          - pet
+          - property
+          type: string
+          x-spec-enum-id: 542bf3faf6698eb1
+        tagNumber:
+          type: string
+          nullable: true
+          maxLength: 64
+        duplicateTagNumber:
+          type: string
+          nullable: true
+          maxLength: 64
+        firstName:
+          type: string
+          nullable: true
+          maxLength: 200
+        lastName:
+          type: string
+          nullable: true
+          maxLength: 200
+        dob:
+          type: string
+          format: date
+          nullable: true
+        sex:
+          enum:
+          - m
+          - f
+          - x
+          - unknown
+          type: string
+          x-spec-enum-id: 6679ec54de4c9b54
+        address:
+          type: string
+          nullable: true
+          maxLength: 500
+        chiefComplaint:
+          type: string
+          maxLength: 200
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+        vitals:
+          allOf:
+          - $ref: '#/components/schemas/VitalsRequest'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 10000
+        location:
+          allOf:
+          - $ref: '#/components/schemas/LocationRequest'
+          nullable: true
+          description: Stored on creation only.
+        updatedAt:
+          type: string
+          format: date-time
+          description: 'The device''s time of the edit. Default and upper bound: now.'
+      required:
+      - incidentId
+      - version
+    RecordWithIdRequest:
+      type: object
+      description: An omitted field keeps its value. Read-only and unknown keys are
+        ignored.
+      properties:
+        incidentId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+          minimum: 0
+          description: The version that was edited; 0 for a new record.
+        kind:
+          enum:
+          - person
+          - patient
+          - pet
+          - property
+          type: string
+          x-spec-enum-id: 542bf3faf6698eb1
+        tagNumber:
+          type: string
+          nullable: true
+          maxLength: 64
+        duplicateTagNumber:
+          type: string
+          nullable: true
+          maxLength: 64
+        firstName:
+          type: string
+          nullable: true
+          maxLength: 200
+        lastName:
+          type: string
+          nullable: true
+          maxLength: 200
+        dob:
+          type: string
+          format: date
+          nullable: true
+        sex:
+          enum:
+          - m
+          - f
+          - x
+          - unknown
+          type: string
+          x-spec-enum-id: 6679ec54de4c9b54
+        address:
+          type: string
+          nullable: true
+          maxLength: 500
+        chiefComplaint:
+          type: string
+          maxLength: 200
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+        vitals:
+          allOf:
+          - $ref: '#/components/schemas/VitalsRequest'
+          nullable: true
+        notes:
+          type: string
+          maxLength: 10000
+        location:
+          allOf:
+          - $ref: '#/components/schemas/LocationRequest'
+          nullable: true
+          description: Stored on creation only.
+        updatedAt:
+          type: string
+          format: date-time
+          description: 'The device''s time of the edit. Default and upper bound: now.'
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
+      - incidentId
+      - version
+    RefreshTokenGrantRequest:
+      type: object
+      properties:
+        grant_type:
+          type: string
+          minLength: 1
+          pattern: ^refresh_token$
+        client_id:
+          type: string
+          minLength: 1
+          pattern: ^tagtrail$
+        refresh_token:
+          type: string
+          minLength: 1
+      required:
+      - grant_type
+      - refresh_token
+    RevocationRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          description: The refresh token.
+    Tokens:
+      type: object
+      properties:
+        access_token:
+          type: string
+        refresh_token:
+          type: string
+        token_type:
+          type: string
+          pattern: ^Bearer$
+        expires_in:
+          type: integer
+          description: Lifetime of `access_token` in seconds.
+      required:
+      - access_token
+      - expires_in
+      - refresh_token
+      - token_type
+    Unit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        organisationId:
+          type: string
+          format: uuid
+        name:
+          type: string
+      required:
+      - id
+      - name
+      - organisationId
+    Vitals:
+      type: object
+      properties:
+        hr:
+          type: integer
+          maximum: 300
+          minimum: 0
+          nullable: true
+        rr:
+          type: integer
+          maximum: 80
+          minimum: 0
+          nullable: true
+        sbp:
+          type: integer
+          maximum: 300
+          minimum: 0
+          nullable: true
+        dbp:
+          type: integer
+          maximum: 200
+          minimum: 0
+          nullable: true
+        spo2:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        gcs:
+          type: integer
+          maximum: 15
+          minimum: 3
+          nullable: true
+    VitalsRequest:
+      type: object
+      properties:
+        hr:
+          type: integer
+          maximum: 300
+          minimum: 0
+          nullable: true
+        rr:
+          type: integer
+          maximum: 80
+          minimum: 0
+          nullable: true
+        sbp:
+          type: integer
+          maximum: 300
+          minimum: 0
+          nullable: true
+        dbp:
+          type: integer
+          maximum: 200
+          minimum: 0
+          nullable: true
+        spo2:
+          type: integer
+          maximum: 100
+          minimum: 0
+          nullable: true
+        gcs:
+          type: integer
+          maximum: 15
+          minimum: 3
+          nullable: true
+  securitySchemes:
+    bearerAuth:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT

@@ -1,0 +1,66 @@
+from datetime import timedelta
+from uuid import UUID
+
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import Q, QuerySet
+from django.utils import timezone
+from rest_framework.exceptions import NotFound
+
+from tagtrail.accounts.models import User
+from tagtrail.incidents.models import Incident, IncidentStatus
+from tagtrail.organisations.models import Facility, Organisation, Unit
+
+CLOSED_INCIDENT_LISTING_PERIOD = timedelta(days=7)
+
+
+def get_visible_incidents(user: User) -> QuerySet[Incident]:
+    return _filter_by_participation(Incident.objects.all(), user)
+
+
+def get_incident(user: User, incident_id: UUID) -> Incident:
+    """Return a visible incident with its `participant_ids`."""
+    try:
+        return _get_annotated_incidents(user).get(id=incident_id)
+    except Incident.DoesNotExist:
+        raise NotFound(f"Incident {incident_id} was not found.") from None
+
+
+def get_recent_incidents(user: User) -> QuerySet[Incident]:
+    """Return the active and recently closed incidents with their `participant_ids`, newest first."""
+    closed_after = timezone.now() - CLOSED_INCIDENT_LISTING_PERIOD
+    is_recent = Q(status=IncidentStatus.ACTIVE) | Q(closed_at__gte=closed_after)
+    return _get_annotated_incidents(user).filter(is_recent).order_by("-started_at")
+
+
+def get_visible_facilities(user: User) -> QuerySet[Facility]:
+    return Facility.objects.filter(organisation__in=_get_related_organisations(user)).order_by("name")
+
+
+def get_visible_units(user: User) -> QuerySet[Unit]:
+    return Unit.objects.filter(organisation__in=_get_related_organisations(user)).order_by("name")
+
+
+def get_participant_units(incident: Incident) -> QuerySet[Unit]:
+    return Unit.objects.filter(organisation__incidents=incident)
+
+
+def _filter_by_participation(incidents: QuerySet[Incident], user: User) -> QuerySet[Incident]:
+    return incidents.filter(participants=user.organisation_id) if user.roles else incidents.none()
+
+
+def _get_annotated_incidents(user: User) -> QuerySet[Incident]:
+    # Annotating before filtering gives the aggregate its own join, so it lists every participant.
+    incidents = Incident.objects.annotate(participant_ids=ArrayAgg("participants", distinct=True))
+    return _filter_by_participation(incidents, user)
+
+
+def _get_related_organisations(user: User) -> QuerySet[Organisation]:
+    """Return the user's organisation, its partners and the participants of the user's incidents."""
+    if not user.roles:
+        return Organisation.objects.none()
+    own_organisation = Organisation.objects.filter(id=user.organisation_id)
+    return Organisation.objects.filter(
+        Q(id=user.organisation_id)
+        | Q(id__in=own_organisation.values("partners"))
+        | Q(id__in=Organisation.objects.filter(incidents__in=get_visible_incidents(user)))
+    )

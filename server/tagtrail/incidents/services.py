@@ -1,0 +1,75 @@
+from datetime import datetime
+from uuid import UUID
+
+from django.db import transaction
+from rest_framework.exceptions import NotFound, PermissionDenied
+
+from tagtrail.accounts.models import User
+from tagtrail.audit.models import AuditAction
+from tagtrail.audit.services import create_audit_event
+from tagtrail.core.timestamps import clamp_device_time
+from tagtrail.incidents.exceptions import IncidentClosed
+from tagtrail.incidents.models import Incident, IncidentStatus
+from tagtrail.incidents.permissions import can_create_incident
+from tagtrail.incidents.selectors import get_visible_incidents
+
+
+@transaction.atomic
+def create_incident(
+    *,
+    user: User,
+    incident_id: UUID,
+    name: str,
+    incident_type: str,
+    location_text: str = "",
+    started_at: datetime | None = None,
+) -> Incident:
+    """Create an incident for the user's organisation and its partners. Repeating an id changes nothing."""
+    if not can_create_incident(user):
+        raise PermissionDenied("Creating an incident requires the supervisor role.")
+
+    organisation = user.organisation
+    incident, is_created = Incident.objects.get_or_create(
+        id=incident_id,
+        defaults={
+            "organisation": organisation,
+            "name": name,
+            "type": incident_type,
+            "location_text": location_text,
+            "started_at": clamp_device_time(started_at),
+        },
+    )
+    if incident.organisation_id != organisation.id:
+        raise PermissionDenied(f"Incident {incident_id} belongs to another organisation.")
+    if is_created:
+        incident.participants.add(organisation, *organisation.partners.all())
+        create_audit_event(
+            user_id=user.id,
+            organisation_id=organisation.id,
+            action=AuditAction.INCIDENT_CREATED,
+            incident_id=incident.id,
+        )
+    return incident
+
+
+def lock_incident(*, user: User, incident_id: UUID) -> Incident:
+    """Lock a visible incident's row until the transaction ends, which serializes its writes."""
+    try:
+        return get_visible_incidents(user).select_for_update(of=["self"], no_key=True).get(id=incident_id)
+    except Incident.DoesNotExist:
+        if Incident.objects.filter(id=incident_id).exists():
+            raise PermissionDenied(f"The user does not participate in incident {incident_id}.") from None
+        raise NotFound(f"Incident {incident_id} was not found.") from None
+
+
+def check_incident_active(incident: Incident) -> None:
+    if incident.status != IncidentStatus.ACTIVE:
+        raise IncidentClosed(f"Incident {incident.id} is closed and read-only.")
+
+
+def allocate_revisions(incident: Incident, count: int) -> range:
+    """Return the next `count` revisions of an incident that `lock_incident` returned."""
+    first_revision = incident.revision + 1
+    incident.revision += count
+    incident.save(update_fields=["revision"])
+    return range(first_revision, first_revision + count)

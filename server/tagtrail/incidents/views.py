@@ -1,0 +1,49 @@
+from drf_spectacular.utils import extend_schema
+from rest_framework import status
+from rest_framework.response import Response
+from rest_framework.serializers import ListSerializer
+from rest_framework.views import APIView
+
+from tagtrail.core.idempotency import WriteResult, run_idempotent_request
+from tagtrail.incidents import selectors
+from tagtrail.incidents.request import AuthenticatedRequest
+from tagtrail.incidents.serializers import IncidentCreationSerializer, IncidentSerializer
+from tagtrail.incidents.services import create_incident
+from tagtrail.organisations.serializers import FacilitySerializer, UnitSerializer
+
+
+class IncidentListView(APIView):
+    @extend_schema(operation_id="listIncidents", responses=IncidentSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """List the user's active incidents and those closed within 7 days, newest first."""
+        return Response(ListSerializer(selectors.get_recent_incidents(request.user), child=IncidentSerializer()).data)
+
+    @extend_schema(
+        operation_id="createIncident", request=IncidentCreationSerializer, responses={201: IncidentSerializer}
+    )
+    def post(self, request: AuthenticatedRequest) -> Response:
+        """Create an incident in which the user's organisation and its partners participate."""
+
+        def execute() -> WriteResult:
+            arguments = IncidentCreationSerializer().run_validation(request.data)
+            incident = create_incident(user=request.user, **arguments)
+            body = IncidentSerializer(selectors.get_incident(request.user, incident.id)).data
+            return WriteResult(status.HTTP_201_CREATED, body)
+
+        return run_idempotent_request(
+            request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)
+        )
+
+
+class FacilityListView(APIView):
+    @extend_schema(operation_id="listFacilities", responses=FacilitySerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """List the facilities of the user's organisation, its partners and its incidents' participants."""
+        return Response(ListSerializer(selectors.get_visible_facilities(request.user), child=FacilitySerializer()).data)
+
+
+class UnitListView(APIView):
+    @extend_schema(operation_id="listUnits", responses=UnitSerializer(many=True))
+    def get(self, request: AuthenticatedRequest) -> Response:
+        """List the units of the user's organisation, its partners and its incidents' participants."""
+        return Response(ListSerializer(selectors.get_visible_units(request.user), child=UnitSerializer()).data)

@@ -1,0 +1,50 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from tagtrail.core.limits import MAX_TAG_LENGTH
+
+
+class NullableTextField(serializers.CharField):
+    """Optional trimmed text. A blank value becomes null."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(required=False, allow_null=True, allow_blank=True, **kwargs)
+
+    def run_validation(self, data: Any = serializers.empty) -> Any:
+        return super().run_validation(data) or None
+
+
+class TagNumberField(NullableTextField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_TAG_LENGTH, **kwargs)
+
+    def to_internal_value(self, data: Any) -> str:
+        # Upper-casing can lengthen a string, so it precedes the max_length validator.
+        return super().to_internal_value(data).upper()
+
+
+class VitalField(serializers.IntegerField):
+    def __init__(self, min_value: int, max_value: int) -> None:
+        super().__init__(min_value=min_value, max_value=max_value, allow_null=True, default=None)
+
+
+class VitalsSerializer(serializers.Serializer[dict[str, int | None]]):
+    hr = VitalField(0, 300)
+    rr = VitalField(0, 80)
+    sbp = VitalField(0, 300)
+    dbp = VitalField(0, 200)
+    spo2 = VitalField(0, 100)
+    gcs = VitalField(3, 15)
+
+    def validate(self, attrs: dict[str, int | None]) -> dict[str, int | None]:
+        sbp, dbp = attrs["sbp"], attrs["dbp"]
+        if sbp is not None and dbp is not None and dbp >= sbp:
+            raise serializers.ValidationError({"dbp": "Must be below sbp."})
+        return attrs
+
+
+class LocationSerializer(serializers.Serializer[dict[str, float | None]]):
+    latitude = serializers.FloatField(min_value=-90, max_value=90)
+    longitude = serializers.FloatField(min_value=-180, max_value=180)
+    accuracy = serializers.FloatField(min_value=0, allow_null=True, default=None, help_text="Radius in metres.")

@@ -1,0 +1,76 @@
+"""Answers record upserts for both `PUT /records/{id}` and `POST /records/batch`."""
+
+from collections.abc import Sequence
+from typing import Any
+
+from rest_framework import status
+from rest_framework.exceptions import APIException, ValidationError
+
+from tagtrail.accounts.models import User
+from tagtrail.core.idempotency import Write, WriteResult, build_error_result, run_idempotent_writes
+from tagtrail.records.api.record_serializers import RecordSerializer, RecordWithIdSerializer
+from tagtrail.records.exceptions import RecordConflict
+from tagtrail.records.permissions import EDITABLE_FIELDS
+from tagtrail.records.selectors import get_visible_records
+from tagtrail.records.services.upsert import RecordUpsert, UpsertOutcome, upsert_records
+
+
+def build_upsert_write(*, key: str | None, record: dict[str, Any]) -> Write:
+    """Both routes share one operation name, so a key is interchangeable between them."""
+    return Write(key, "upsert record", record)
+
+
+def run_upsert_writes(user: User, writes: Sequence[Write]) -> list[WriteResult]:
+    return run_idempotent_writes(
+        user_id=user.id,
+        writes=writes,
+        execute=lambda new_writes: _execute_writes(user, new_writes),
+        visible_entities=get_visible_records(user),
+    )
+
+
+def _execute_writes(user: User, writes: list[Write]) -> list[WriteResult]:
+    serializer = RecordWithIdSerializer()
+    results: dict[Write, WriteResult] = {}
+    valid_payloads: dict[Write, dict[str, Any]] = {}
+    for write in writes:
+        try:
+            valid_payloads[write] = serializer.run_validation(write.payload)
+        except ValidationError as error:
+            results[write] = build_error_result(error)
+    if valid_payloads:
+        results.update(zip(valid_payloads, _upsert_payloads(user, list(valid_payloads.values())), strict=True))
+    return [results[write] for write in writes]
+
+
+def _upsert_payloads(user: User, payloads: list[dict[str, Any]]) -> list[WriteResult]:
+    incident_id = payloads[0]["incident_id"]
+    if any(payload["incident_id"] != incident_id for payload in payloads):
+        raise ValidationError("Every record of a batch must have the same incidentId.")
+    if len({payload["id"] for payload in payloads}) < len(payloads):
+        raise ValidationError("Every record of a batch must have a distinct id.")
+
+    outcomes = upsert_records(
+        user=user, incident_id=incident_id, upserts=[_build_upsert(payload) for payload in payloads]
+    )
+    serializer = RecordSerializer()
+    return [_build_result(outcome, serializer) for outcome in outcomes]
+
+
+def _build_upsert(payload: dict[str, Any]) -> RecordUpsert:
+    return RecordUpsert(
+        record_id=payload["id"],
+        version=payload["version"],
+        values={name: value for name, value in payload.items() if name in EDITABLE_FIELDS},
+        location=payload.get("location"),
+        updated_at=payload.get("updated_at"),
+    )
+
+
+def _build_result(outcome: UpsertOutcome, serializer: RecordSerializer) -> WriteResult:
+    if isinstance(outcome, RecordConflict):
+        return build_error_result(outcome, record=serializer.to_representation(outcome.record))
+    if isinstance(outcome, APIException):
+        return build_error_result(outcome)
+    status_code = status.HTTP_201_CREATED if outcome.version == 1 else status.HTTP_200_OK
+    return WriteResult(status_code, serializer.to_representation(outcome))

@@ -1,0 +1,26 @@
+from rest_framework import status
+from rest_framework.exceptions import APIException, PermissionDenied
+
+from tagtrail.records.models import TrackingRecord
+
+
+class RecordDeleted(PermissionDenied):
+    default_code = "record_deleted"
+
+
+class RecordConflict(APIException):
+    """A refusal whose response carries `record`, which the caller must be allowed to see."""
+
+    status_code = status.HTTP_409_CONFLICT
+
+    def __init__(self, detail: str, *, record: TrackingRecord) -> None:
+        super().__init__(detail)
+        self.record = record
+
+
+class VersionConflict(RecordConflict):
+    default_code = "version_conflict"
+
+
+class DuplicateTag(RecordConflict):
+    default_code = "duplicate_tag"

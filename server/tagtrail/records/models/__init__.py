@@ -1,0 +1,3 @@
+from tagtrail.records.models.record import RecordKind, RecordStatus, Sex, TrackingRecord, Triage
+
+__all__ = ["RecordKind", "RecordStatus", "Sex", "TrackingRecord", "Triage"]

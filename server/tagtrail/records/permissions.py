@@ -1,0 +1,68 @@
+"""Role rules for the records of an incident in which the user's organisation participates."""
+
+from uuid import UUID
+
+from django.db.models import Q
+
+from tagtrail.accounts.models import Role, User
+from tagtrail.records.models import RecordStatus, TrackingRecord
+
+TRANSPORT_EDITABLE_FIELDS = frozenset({"vitals", "notes"})
+EDITABLE_FIELDS = TRANSPORT_EDITABLE_FIELDS | {
+    "kind",
+    "tag_number",
+    "duplicate_tag_number",
+    "first_name",
+    "last_name",
+    "dob",
+    "sex",
+    "address",
+    "chief_complaint",
+    "triage",
+}
+
+
+def has_field_role(user: User) -> bool:
+    return Role.RESPONDER in user.roles or Role.SUPERVISOR in user.roles
+
+
+def get_assignment_ids(user: User) -> list[UUID]:
+    """Return the ids of the unit and the facility whose records the user's roles expose."""
+    ids_by_role = {Role.TRANSPORT: user.unit_id, Role.RECEIVER: user.facility_id}
+    return [assignment_id for role, assignment_id in ids_by_role.items() if assignment_id and role in user.roles]
+
+
+def can_view_record(user: User, record: TrackingRecord) -> bool:
+    if has_field_role(user):
+        return True
+    assignment_ids = get_assignment_ids(user)
+    return record.unit_id in assignment_ids or record.destination_facility_id in assignment_ids
+
+
+def build_visibility_filter(user: User) -> Q:
+    """Match the undeleted records for which `can_view_record` is true."""
+    if has_field_role(user):
+        return Q(deleted_at=None)
+    assignment_ids = get_assignment_ids(user)
+    return Q(deleted_at=None) & (Q(unit__in=assignment_ids) | Q(destination_facility__in=assignment_ids))
+
+
+def can_create_record(user: User) -> bool:
+    return has_field_role(user)
+
+
+def get_editable_fields(user: User, record: TrackingRecord) -> frozenset[str]:
+    if has_field_role(user):
+        return EDITABLE_FIELDS
+    if record.unit_id in get_assignment_ids(user):
+        return TRANSPORT_EDITABLE_FIELDS
+    return frozenset()
+
+
+def can_delete_record(user: User, record: TrackingRecord) -> bool:
+    is_own_record = Role.RESPONDER in user.roles and record.created_by_id == user.id
+    return record.status == RecordStatus.REGISTERED and (is_own_record or Role.SUPERVISOR in user.roles)
+
+
+def can_assign_unit(user: User) -> bool:
+    return has_field_role(user)

@@ -1,0 +1,44 @@
+from typing import NamedTuple
+from uuid import UUID
+
+from django.db.models import BooleanField, ExpressionWrapper, QuerySet
+
+from tagtrail.accounts.models import User
+from tagtrail.incidents.models import Incident
+from tagtrail.incidents.selectors import get_visible_incidents
+from tagtrail.records.models import TrackingRecord
+from tagtrail.records.permissions import build_visibility_filter, get_assignment_ids, has_field_role
+
+RECORD_FIELD_NAMES = [field.name for field in TrackingRecord._meta.fields if not field.primary_key]
+
+
+class RecordChange(NamedTuple):
+    record_id: UUID
+    revision: int
+    is_visible: bool
+
+
+def get_visible_records(user: User) -> QuerySet[TrackingRecord]:
+    return TrackingRecord.objects.filter(build_visibility_filter(user), incident__in=get_visible_incidents(user))
+
+
+def preload_relations(records: QuerySet[TrackingRecord]) -> QuerySet[TrackingRecord]:
+    """Load everything that a record's API representation reads, in a constant number of queries."""
+    return records.select_related("created_by", "updated_by").only(
+        *RECORD_FIELD_NAMES, "created_by__display_name", "updated_by__display_name"
+    )
+
+
+def get_record_changes(*, user: User, incident: Incident, after_revision: int, limit: int) -> list[RecordChange]:
+    """Return a visible incident's changes to records that `user` sees or once saw, oldest first.
+
+    Changes that committed after `incident` was read are left out, so `incident.revision` is a valid cursor.
+    """
+    if after_revision == incident.revision:
+        return []
+    records = TrackingRecord.objects.filter(incident=incident, revision__range=(after_revision + 1, incident.revision))
+    if not has_field_role(user):
+        records = records.filter(assignment_history__overlap=get_assignment_ids(user))
+    is_visible = ExpressionWrapper(build_visibility_filter(user), output_field=BooleanField())
+    rows = records.order_by("revision").values_list("id", "revision", is_visible)[:limit]
+    return [RecordChange(*row) for row in rows]

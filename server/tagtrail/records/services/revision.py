@@ -1,0 +1,68 @@
+"""The path of every write to a record or its children: lock, check, save a revision, audit."""
+
+from collections.abc import Sequence
+from uuid import UUID
+
+from rest_framework.exceptions import NotFound, PermissionDenied
+
+from tagtrail.accounts.models import User
+from tagtrail.audit.models import AuditAction
+from tagtrail.audit.services import create_audit_event
+from tagtrail.incidents.models import Incident
+from tagtrail.incidents.services import allocate_revisions, check_incident_active, lock_incident
+from tagtrail.records.exceptions import RecordDeleted
+from tagtrail.records.models import TrackingRecord
+from tagtrail.records.permissions import can_view_record
+from tagtrail.records.selectors import RECORD_FIELD_NAMES, preload_relations
+
+
+def lock_writable_record(*, user: User, record_id: UUID) -> TrackingRecord:
+    """Lock the record's incident until the transaction ends, and return the record as read under that lock."""
+    records = TrackingRecord.objects.filter(id=record_id)
+    incident_id = records.values_list("incident_id", flat=True).first()
+    if incident_id is None:
+        raise NotFound(f"Record {record_id} was not found.")
+
+    incident = lock_incident(user=user, incident_id=incident_id)
+    record = preload_relations(records).get()
+    record.incident = incident
+    check_record_writable(user, record)
+    return record
+
+
+def check_record_writable(user: User, record: TrackingRecord) -> None:
+    if not can_view_record(user, record):
+        raise PermissionDenied(f"Record {record.id} is not assigned to the user's unit or facility.")
+    if record.deleted_at is not None:
+        raise RecordDeleted(f"Record {record.id} was deleted.")
+    check_incident_active(record.incident)
+
+
+def save_record_revision(record: TrackingRecord) -> None:
+    """Save a record from `lock_writable_record` under a new revision. Call it also when only a child changed."""
+    save_record_revisions(record.incident, [record])
+
+
+def save_record_revisions(incident: Incident, records: Sequence[TrackingRecord]) -> None:
+    """Insert or update `records` of the locked `incident` in order, each under its own revision."""
+    if not records:
+        return
+    for record, revision in zip(records, allocate_revisions(incident, len(records)), strict=True):
+        record.revision = revision
+        for assignment_id in (record.unit_id, record.destination_facility_id):
+            if assignment_id and assignment_id not in record.assignment_history:
+                record.assignment_history.append(assignment_id)
+    TrackingRecord.objects.bulk_create(
+        records, update_conflicts=True, unique_fields=["id"], update_fields=RECORD_FIELD_NAMES
+    )
+
+
+def audit_records(*, user: User, action: AuditAction, incident_id: UUID, record_ids: Sequence[UUID]) -> None:
+    if record_ids:
+        create_audit_event(
+            user_id=user.id,
+            organisation_id=user.organisation_id,
+            action=action,
+            incident_id=incident_id,
+            record_ids=record_ids,
+        )

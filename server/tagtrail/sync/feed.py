@@ -1,0 +1,58 @@
+"""The paged record feed. Every phone at an incident follows it, so each request must stay cheap."""
+
+from typing import Any
+from uuid import UUID
+
+from tagtrail.accounts.models import User
+from tagtrail.audit.models import AuditAction
+from tagtrail.incidents.selectors import get_incident
+from tagtrail.incidents.serializers import IncidentSerializer
+from tagtrail.records.selectors import get_record_changes
+from tagtrail.records.services.revision import audit_records
+from tagtrail.sync.cursor import Cursor, compute_scope, decode_cursor, encode_cursor
+from tagtrail.sync.exceptions import ScopeChanged, ServerRestored
+from tagtrail.sync.record_cache import get_serialized_records
+from tagtrail.sync.selectors import get_current_epoch
+
+# The first page is small so that rows appear early on a slow link.
+FIRST_PAGE_SIZE = 100
+PAGE_SIZE = 1000
+
+# Shared between requests because building a serializer's fields costs more than using them.
+incident_serializer = IncidentSerializer()
+
+
+def read_feed_page(*, user: User, incident_id: UUID, since: str | None) -> dict[str, Any]:
+    """Return the `RecordFeed` page that follows the cursor `since`, and audit the read."""
+    cursor = _resolve_cursor(user, incident_id, since)
+    incident = get_incident(user, incident_id)
+    if cursor.revision > incident.revision:
+        raise ServerRestored
+
+    page_size = PAGE_SIZE if since else FIRST_PAGE_SIZE
+    changes = get_record_changes(user=user, incident=incident, after_revision=cursor.revision, limit=page_size + 1)
+    has_more = len(changes) > page_size
+    changes = changes[:page_size]
+    last_revision = changes[-1].revision if has_more else incident.revision
+
+    visible_changes = [change for change in changes if change.is_visible]
+    records = get_serialized_records(user=user, epoch=cursor.epoch, changes=visible_changes)
+    audit_records(user=user, action=AuditAction.RECORD_READ, incident_id=incident.id, record_ids=list(records))
+    return {
+        "incident": incident_serializer.to_representation(incident),
+        "records": list(records.values()),
+        "removedIds": [str(change.record_id) for change in changes if not change.is_visible],
+        "cursor": encode_cursor(cursor._replace(revision=last_revision)),
+        "hasMore": has_more,
+    }
+
+
+def _resolve_cursor(user: User, incident_id: UUID, since: str | None) -> Cursor:
+    initial_cursor = Cursor(revision=0, scope=compute_scope(user, incident_id), epoch=get_current_epoch())
+    cursor = decode_cursor(since) if since else initial_cursor
+    # A restore takes precedence: after scope_changed, a phone drops the records that the server lacks.
+    if cursor.epoch != initial_cursor.epoch:
+        raise ServerRestored
+    if cursor.scope != initial_cursor.scope:
+        raise ScopeChanged
+    return cursor
