@@ -1,0 +1,52 @@
+import { createAuthenticatedTransport } from "./createAuthenticatedTransport";
+import { createApiError, createMalformedResponseError } from "./errors";
+import { getClockOffsetMs } from "./getClockOffsetMs";
+import { createDirectoryCalls } from "./resources/directory";
+import { createIncidentCalls } from "./resources/incidents";
+import { createRecordCalls } from "./resources/records";
+import { isErrorResponse, isSuccessStatus } from "./responses";
+
+/**
+ * Each call resolves with the response body, or rejects with an ApiError, a NetworkError or a
+ * SessionEndedError.
+ *
+ * @param {object} options
+ * @param {string} options.serverUrl
+ * @param {() => string | Promise<string>} options.getAccessToken
+ * @param {(rejectedToken: string) => Promise<string>} options.refreshAccessToken
+ * @param {() => void} [options.onSessionEnded]
+ * @param {(offsetMs: number) => void} [options.onClockOffset] Server clock minus device clock.
+ */
+export function createApiClient({ onClockOffset, ...transportOptions }) {
+  const sendRequest = createAuthenticatedTransport(transportOptions);
+
+  /** `isExpected(body, response)` tells whether a 2xx response is this call's result. */
+  async function callApi({ isExpected, idempotencyKey, headers, ...config }) {
+    const sentAt = Date.now();
+    const response = await sendRequest({
+      ...config,
+      headers: { ...headers, "Idempotency-Key": idempotencyKey },
+    });
+    const { status, data: body } = response;
+
+    const isSuccess = isSuccessStatus(status) && isExpected(body, response);
+    if (!isSuccess && !isErrorResponse({ status, body })) {
+      throw createMalformedResponseError(response);
+    }
+    reportClockOffset(response, sentAt);
+    if (!isSuccess) throw createApiError({ status, body });
+    return body;
+  }
+
+  function reportClockOffset(response, sentAt) {
+    const serverTime = Date.parse(response.headers.date);
+    if (Number.isNaN(serverTime)) return;
+    onClockOffset?.(getClockOffsetMs({ serverTime, sentAt, receivedAt: Date.now() }));
+  }
+
+  return {
+    ...createDirectoryCalls(callApi),
+    ...createIncidentCalls(callApi),
+    ...createRecordCalls(callApi),
+  };
+}

@@ -1,0 +1,36 @@
+/** A well-formed error response of the Tagtrail API. */
+export class ApiError extends Error {
+  constructor({ status, code, fields, record }) {
+    super(`The API responded with status ${status} and code ${code}.`);
+    this.name = "ApiError";
+    this.status = status;
+    this.code = code;
+    this.fields = fields;
+    this.record = record;
+  }
+}
+
+/** No well-formed response arrived, so the server may or may not have processed the request. */
+export class NetworkError extends Error {
+  constructor(message) {
+    super(message);
+    this.name = "NetworkError";
+  }
+}
+
+/** The server explicitly rejected the credentials of the device session. */
+export class SessionEndedError extends Error {
+  constructor() {
+    super("The server rejected the device session.");
+    this.name = "SessionEndedError";
+  }
+}
+
+/** @param {{status: number, body: import("./api").components["schemas"]["Error"]}} response */
+export function createApiError({ status, body }) {
+  return new ApiError({ status, code: body.code, fields: body.fields, record: body.record });
+}
+
+export function createMalformedResponseError({ config, status }) {
+  return new NetworkError(`The response to ${config.url} (status ${status}) is malformed.`);
+}

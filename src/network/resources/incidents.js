@@ -1,0 +1,23 @@
+import { isEntityList } from "../responses";
+
+/** @typedef {import("../api").components["schemas"]} Schemas */
+
+export function createIncidentCalls(callApi) {
+  return {
+    /** @returns {Promise<Schemas["Incident"][]>} */
+    listIncidents: () => callApi({ url: "/incidents", isExpected: isEntityList }),
+
+    /**
+     * @param {{incident: Schemas["IncidentRequest"], idempotencyKey: string}} options
+     * @returns {Promise<Schemas["Incident"]>}
+     */
+    createIncident: ({ incident, idempotencyKey }) =>
+      callApi({
+        method: "post",
+        url: "/incidents",
+        data: incident,
+        idempotencyKey,
+        isExpected: (body) => body?.id === incident.id,
+      }),
+  };
+}
