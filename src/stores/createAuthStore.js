@@ -1,0 +1,148 @@
+import { createStore } from "zustand/vanilla";
+
+import { authenticateUser } from "~/auth/authenticateUser";
+import { createTokenProvider } from "~/auth/createTokenProvider";
+import { deleteCredentials, loadCredentials, saveCredentials } from "~/auth/credentials";
+import { revokeCredentials } from "~/auth/revokeCredentials";
+import { eraseUserData } from "~/db/eraseUserData";
+import { DataKeyLostError } from "~/db/errors";
+
+const INITIAL_STATE = {
+  /** @type {"loading" | "signedOut" | "signingIn" | "signedIn" | "storageError"} */
+  phase: "loading",
+  session: null,
+  /** @type {null | "failed" | "sessionEnded"} */
+  signInError: null,
+  /** @type {null | "unavailable" | "keyLost"} */
+  storageError: null,
+  /** The exception that caused `signInError` or `storageError`. */
+  error: null,
+  unsentCount: 0,
+};
+
+/** Opens and closes the user session. Actions report failures through the state and never reject. */
+export function createAuthStore({ adapters, serverUrl, createUserSession }) {
+  const { keyStore, signInBrowser } = adapters;
+  let credentials = null;
+  let pendingTransition = null;
+
+  const store = createStore(() => ({
+    ...INITIAL_STATE,
+    restoreSession: () => runTransition(["loading", "storageError"], restoreSession),
+    signIn: () => runTransition(["loading", "signedOut"], signIn),
+    signOut: () => runTransition(["signedIn"], signOut),
+    eraseUnreadableData: () => runTransition(["storageError"], eraseUnreadableData),
+  }));
+
+  function setPhase(phase, details) {
+    store.setState({ ...INITIAL_STATE, phase, ...details });
+  }
+
+  /** Starts `transition` from one of `sourcePhases`, unless another transition is still running. */
+  async function runTransition(sourcePhases, transition) {
+    if (sourcePhases.includes(store.getState().phase)) {
+      pendingTransition ??= transition()
+        .catch(reportStorageError)
+        .finally(() => {
+          pendingTransition = null;
+        });
+    }
+    await pendingTransition;
+  }
+
+  function reportStorageError(error) {
+    if (error instanceof DataKeyLostError) {
+      setPhase("storageError", { storageError: "keyLost", unsentCount: error.unsentCount, error });
+    } else {
+      setPhase("storageError", { storageError: "unavailable", error });
+    }
+  }
+
+  async function restoreSession() {
+    setPhase("loading");
+    credentials = await loadCredentials(keyStore);
+    if (credentials === null) return setPhase("signedOut");
+
+    const session = await openSession();
+    // The iOS keychain outlives an uninstall, so credentials can exist without a cached profile.
+    if (!session.stores.directory.getState().user) return endSession(session);
+    startSession(session);
+  }
+
+  async function signIn() {
+    const { signInError, unsentCount } = store.getState();
+    setPhase("signingIn", { unsentCount });
+    let authentication;
+    try {
+      authentication = await authenticateUser({ signInBrowser, serverUrl });
+    } catch (error) {
+      return setPhase("signedOut", { signInError: "failed", unsentCount, error });
+    }
+    if (authentication === null) return setPhase("signedOut", { signInError, unsentCount });
+
+    credentials = authentication.credentials;
+    // The session caches the profile first, so that saved credentials can be restored offline.
+    const session = await openSession(authentication.profile);
+    await closeOnFailure(session, () => saveCredentials(keyStore, credentials));
+    startSession(session);
+  }
+
+  function signOut(details) {
+    const { session } = store.getState();
+    setPhase("loading");
+    return endSession(session, details);
+  }
+
+  async function eraseUnreadableData() {
+    if (store.getState().storageError !== "keyLost") return;
+    setPhase("loading");
+    await discardCredentials();
+    await eraseUserData({ adapters, userId: credentials.userId });
+    setPhase("signedOut");
+  }
+
+  async function openSession(profile) {
+    const session = await createUserSession({
+      adapters,
+      serverUrl,
+      userId: credentials.userId,
+      profile,
+      ...createTokenProvider({ serverUrl, tokens: credentials }),
+      onSessionEnded() {
+        // A late response to a closed session must not sign out the next user.
+        if (store.getState().session !== session) return;
+        runTransition(["signedIn"], () => signOut({ signInError: "sessionEnded" }));
+      },
+    });
+    return session;
+  }
+
+  function startSession(session) {
+    session.start();
+    setPhase("signedIn", { session });
+  }
+
+  async function endSession(session, details) {
+    await closeOnFailure(session, discardCredentials);
+    const { unsentCount } = await session.close({ erase: true });
+    setPhase("signedOut", { ...details, unsentCount });
+  }
+
+  async function discardCredentials() {
+    await deleteCredentials(keyStore);
+    // Not awaited: a weak signal must not delay sign-out.
+    revokeCredentials({ serverUrl, credentials });
+  }
+
+  return store;
+}
+
+/** Releases the database of `session`, with its data intact, if `operation` rejects. */
+async function closeOnFailure(session, operation) {
+  try {
+    await operation();
+  } catch (error) {
+    await session.close({ erase: false });
+    throw error;
+  }
+}
