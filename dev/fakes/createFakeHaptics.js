@@ -1,0 +1,13 @@
+export function createFakeHaptics() {
+  const signals = [];
+  const createRecorder = (signal) => async () => {
+    signals.push(signal);
+  };
+
+  return {
+    signalSuccess: createRecorder("success"),
+    signalError: createRecorder("error"),
+    signalSelection: createRecorder("selection"),
+    signals,
+  };
+}

@@ -1,0 +1,5 @@
+import { randomFillSync } from "node:crypto";
+
+export const nodeRandom = {
+  getBytes: (byteCount) => randomFillSync(new Uint8Array(byteCount)),
+};

@@ -1,0 +1,31 @@
+import { URL, URLSearchParams } from "node:url";
+import { gunzipSync } from "node:zlib";
+
+/** Resolves once the whole body has arrived, and never if the client aborts before that. */
+export async function readRequest(incomingMessage) {
+  const chunks = [];
+  incomingMessage.on("data", (chunk) => chunks.push(chunk));
+  await new Promise((resolve) => incomingMessage.on("end", resolve));
+
+  const { method, headers, url } = incomingMessage;
+  const { pathname, searchParams } = new URL(url, "http://127.0.0.1");
+  const body = parseBody(Buffer.concat(chunks), headers);
+  return { method, path: pathname, query: Object.fromEntries(searchParams), headers, body };
+}
+
+export function writeResponse(serverResponse, { status, body }) {
+  serverResponse.writeHead(status, { "Cache-Control": "no-store", "Content-Type": "application/json" });
+  serverResponse.end(JSON.stringify(body));
+}
+
+export function createErrorResponse(status, code, details) {
+  return { status, body: { code, message: `The request failed with code ${code}.`, ...details } };
+}
+
+function parseBody(bytes, headers) {
+  if (bytes.length === 0) return undefined;
+  const text = (headers["content-encoding"] === "gzip" ? gunzipSync(bytes) : bytes).toString();
+  return headers["content-type"].startsWith("application/json")
+    ? JSON.parse(text)
+    : Object.fromEntries(new URLSearchParams(text));
+}
