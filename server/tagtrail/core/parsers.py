@@ -5,12 +5,13 @@ import zlib
 from collections.abc import Mapping
 from typing import IO, Any
 
-from rest_framework.exceptions import ParseError, UnsupportedMediaType
+from rest_framework.exceptions import ParseError
 from rest_framework.parsers import JSONParser
 
 from tagtrail.core.exceptions import PayloadTooLarge
 from tagtrail.core.limits import MAX_JSON_BYTES, MAX_JSON_DEPTH
 
+GZIP_MAGIC_NUMBER = b"\x1f\x8b"
 # PostgreSQL can store neither NUL nor an unpaired surrogate.
 UNSTORABLE_CHARACTER_PATTERN = re.compile(r"[\x00\ud800-\udfff]")
 DEPTH_ERROR_MESSAGE = f"The JSON body is nested deeper than {MAX_JSON_DEPTH} levels."
@@ -22,9 +23,10 @@ class BoundedJSONParser(JSONParser):
     def parse(
         self, stream: IO[Any], media_type: str | None = None, parser_context: Mapping[str, Any] | None = None
     ) -> Any:
-        headers = parser_context["request"].headers if parser_context else {}
-        content_encoding = headers.get("Content-Encoding", "identity")
-        body = _decode_body(_read_bounded(stream), content_encoding.lower())
+        body = _read_bounded(stream)
+        # React Native on Android strips Content-Encoding from a binary body. No JSON text starts with these bytes.
+        if body.startswith(GZIP_MAGIC_NUMBER):
+            body = _decompress_body(body)
         try:
             document = super().parse(io.BytesIO(body))
         except RecursionError as error:
@@ -40,15 +42,11 @@ def _read_bounded(stream: IO[bytes] | gzip.GzipFile) -> bytes:
     return content
 
 
-def _decode_body(body: bytes, content_encoding: str) -> bytes:
-    if content_encoding == "identity":
-        return body
-    if content_encoding != "gzip":
-        raise UnsupportedMediaType(content_encoding, "Content-Encoding must be gzip or identity.")
+def _decompress_body(body: bytes) -> bytes:
     try:
         return _read_bounded(gzip.GzipFile(fileobj=io.BytesIO(body)))
     except (gzip.BadGzipFile, EOFError, zlib.error) as error:
-        raise ParseError("Content-Encoding is gzip, but the body is not valid gzip.") from error
+        raise ParseError("The gzipped body is truncated or corrupt.") from error
 
 
 def _validate_node(node: Any, depth: int) -> None:

@@ -42,7 +42,7 @@ class AutoSchema(openapi.AutoSchema):
         operation = super().get_operation(*args, **kwargs)
         if operation is None:
             return None
-        error = ResolvedComponent("Error", ResolvedComponent.SCHEMA, ERROR_SCHEMA, "Error")  # type: ignore[no-untyped-call]
+        error = ResolvedComponent("Error", ResolvedComponent.SCHEMA, ERROR_SCHEMA, "Error")
         self.registry.register_on_missing(error)
         for status_range, description in (("4XX", "Refused request"), ("5XX", "Server error")):
             operation["responses"][status_range] = {
