@@ -1,0 +1,5 @@
+import uuid
+
+
+def build_batch(payloads):
+    return [{"idempotencyKey": str(uuid.uuid4()), "record": payload} for payload in payloads]

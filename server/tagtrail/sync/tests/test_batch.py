@@ -1,0 +1,91 @@
+from unittest.mock import patch
+
+import pytest
+
+from tagtrail.incidents.tests.factories import IncidentFactory
+from tagtrail.records.models import TrackingRecord
+from tagtrail.records.tests.factories import RecordFactory, build_edit_payload, build_record_payload
+from tagtrail.sync.tests.factories import build_batch
+
+
+@pytest.fixture
+def post_batch(create_api_client, responder):
+    return lambda batch: create_api_client(responder).post("/records/batch", batch)
+
+
+def get_statuses(response):
+    return [result["status"] for result in response.json()]
+
+
+def test_refused_items_do_not_affect_the_others(post_batch, incident):
+    payloads = [
+        build_record_payload(incident, vitals={"hr": 999}),
+        build_record_payload(incident),
+        build_edit_payload(RecordFactory(incident=incident), version=5),
+        {"id": ["malformed"]},
+        build_edit_payload(RecordFactory(incident=incident), notes="Stable"),
+    ]
+
+    assert get_statuses(post_batch(build_batch(payloads))) == [400, 201, 409, 400, 200]
+    assert TrackingRecord.objects.count() == 3
+
+
+def test_first_item_keeps_a_repeated_tag(post_batch, incident):
+    payloads = [build_record_payload(incident, tagNumber="T-1") for _ in range(2)]
+
+    created, refused = post_batch(build_batch(payloads)).json()
+
+    assert (refused["body"]["code"], refused["body"]["record"]) == ("duplicate_tag", created["body"])
+
+
+def test_item_can_take_a_tag_that_an_earlier_item_released(post_batch, incident):
+    record = RecordFactory(incident=incident, tag_number="T-1")
+    payloads = [build_edit_payload(record, tagNumber="T-2"), build_record_payload(incident, tagNumber="T-1")]
+
+    assert get_statuses(post_batch(build_batch(payloads))) == [200, 201]
+
+
+def test_put_replays_a_batch_item(post_batch, create_api_client, responder, incident):
+    payload = build_record_payload(incident)
+    [result] = post_batch([{"idempotencyKey": "a", "record": payload}]).json()
+    record_id = payload.pop("id")
+
+    replay = create_api_client(responder).put(f"/records/{record_id}", payload, headers={"Idempotency-Key": "a"})
+
+    assert {"status": replay.status_code, "body": replay.json()} == result
+
+
+def test_batch_replays_a_put_and_applies_the_other_items(post_batch, put_record, responder, incident):
+    batch = build_batch([build_record_payload(incident) for _ in range(3)])
+    put_record(responder, batch[1]["record"], key=batch[1]["idempotencyKey"])
+
+    assert [result["body"]["revision"] for result in post_batch(batch).json()] == [2, 1, 3]
+
+
+def test_server_error_rolls_back_the_records_and_their_keys(post_batch, incident):
+    batch = build_batch([build_record_payload(incident)])
+    with patch("tagtrail.records.services.revision.create_audit_event", side_effect=RuntimeError):
+        failure = post_batch(batch)
+
+    assert (failure.status_code, TrackingRecord.objects.count()) == (500, 0)
+    assert get_statuses(post_batch(batch)) == [201]
+
+
+@pytest.mark.parametrize(
+    "defect", ["too many items", "repeated id", "repeated key", "two incidents", "no key", "not a list"]
+)
+def test_refuses_a_malformed_batch(post_batch, incident, defect):
+    payload = build_record_payload(incident)
+    batches = {
+        "too many items": build_batch([build_record_payload(incident) for _ in range(101)]),
+        "repeated id": build_batch([payload, payload]),
+        "repeated key": [{"idempotencyKey": "a", "record": build_record_payload(incident)} for _ in range(2)],
+        "two incidents": build_batch([payload, build_record_payload(IncidentFactory())]),
+        "no key": [{"record": payload}],
+        "not a list": payload,
+    }
+
+    response = post_batch(batches[defect])
+
+    assert (response.status_code, response.json()["code"]) == (400, "validation_error")
+    assert not TrackingRecord.objects.exists()
