@@ -48,6 +48,17 @@ body {
   text-align: center;
 }
 
+/* Leaves room for the form when the keyboard is open. */
+@media (max-height: 560px) {
+  .panel-header {
+    padding: var(--space-1);
+  }
+
+  .panel-header > :not(.panel-product-name) {
+    display: none;
+  }
+}
+
 @media (min-width: 600px) {
   body {
     place-items: center;

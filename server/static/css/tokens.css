@@ -70,6 +70,6 @@
     --color-text-muted: #a3b4c6;
     --color-divider: #2e3a47;
     --color-error: #ffa8a8;
-    --color-error-container: #451a1a;
+    --color-error-container: #451c1f;
   }
 }

@@ -7,4 +7,8 @@ for (const toggle of document.querySelectorAll(".password-toggle")) {
     input.type = input.type === "password" ? "text" : "password";
     toggle.setAttribute("aria-pressed", String(input.type === "text"));
   });
+  // Browsers keep the value of a submitted text input in their autofill history.
+  input.form.addEventListener("submit", () => {
+    input.type = "password";
+  });
 }
