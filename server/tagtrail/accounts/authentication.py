@@ -7,6 +7,12 @@ from tagtrail.accounts.models import DeviceSession, User
 from tagtrail.accounts.selectors import get_active_device_session
 
 
+class AuthenticatedRequest(Request):
+    """The static type of a request that has passed `IsAuthenticated`."""
+
+    user: User
+
+
 class DeviceSessionAuthentication(BaseAuthentication):
     """Accepts a bearer access token while its device session is active. `request.auth` is that session."""
 
