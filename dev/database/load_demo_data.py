@@ -1,0 +1,18 @@
+"""Loads dev/accounts.json and dev/demo-data into a database that has no organisation yet."""
+
+import django
+from django.db import transaction
+
+if __name__ == "__main__":
+    # Models can be imported only after django.setup().
+    django.setup()
+
+    from demo_directory import create_organisations, create_users
+    from demo_incidents import create_incidents
+    from tagtrail.organisations.models import Organisation
+
+    if not Organisation.objects.exists():
+        with transaction.atomic():
+            create_organisations()
+            create_users()
+            create_incidents()
