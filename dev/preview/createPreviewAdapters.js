@@ -1,0 +1,28 @@
+import { createNativeAdapters } from "~/adapters/createNativeAdapters";
+
+import { isAirplaneModeOn } from "./airplaneMode";
+
+// A browser has no secure store. localStorage is acceptable because the preview holds only demo data.
+const keyStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};
+
+const connectivity = {
+  subscribe(listener) {
+    const subscription = new AbortController();
+    const notifyListener = () => listener(navigator.onLine && !isAirplaneModeOn());
+
+    for (const eventType of ["online", "offline", "storage"]) {
+      window.addEventListener(eventType, notifyListener, { signal: subscription.signal });
+    }
+    notifyListener();
+    return () => subscription.abort();
+  },
+};
+
+/** Returns the native adapters, with fakes for those that a browser cannot run or the panel controls. */
+export function createPreviewAdapters({ serverUrl }) {
+  return { ...createNativeAdapters({ serverUrl }), keyStore, connectivity };
+}
