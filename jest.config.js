@@ -10,7 +10,12 @@ function createPlatformProject(platform) {
     roots: ["<rootDir>/src"],
     testMatch: [`<rootDir>/src/@(${UI_DIRECTORIES})/**/*.test.js`],
     setupFilesAfterEnv: ["<rootDir>/dev/testing/setupNativeMocks.js"],
-    moduleNameMapper,
+    // Scene tests use real HTTP and the in-memory server, which need the Node builds of these packages.
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      "^axios$": require.resolve("axios"),
+      "^yaml$": require.resolve("yaml"),
+    },
   };
 }
 

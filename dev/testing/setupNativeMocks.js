@@ -1,13 +1,9 @@
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
 
-jest.mock("react-native-worklets", () =>
-  require("react-native-worklets/lib/module/mock"),
-);
+jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
-jest.mock("react-native-keyboard-controller", () =>
-  require("react-native-keyboard-controller/jest"),
-);
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 
 jest.mock(
   "react-native-safe-area-context",
@@ -19,9 +15,7 @@ jest.mock(
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measureViewport = () => ({ x: 0, y: 0, width: 400, height: 900 });
   return {
-    ...jest.requireActual(
-      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
-    ),
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
     measureParentSize: measureViewport,
     measureFirstChildLayout: measureViewport,
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),

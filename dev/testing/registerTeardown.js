@@ -1,0 +1,13 @@
+import { cleanupAsync } from "@testing-library/react-native";
+
+const teardownCallbacks = [];
+
+afterEach(async () => {
+  await cleanupAsync();
+  while (teardownCallbacks.length > 0) await teardownCallbacks.pop()();
+});
+
+/** Runs `callback` once the current test's tree is unmounted, in reverse order of registration. */
+export function registerTeardown(callback) {
+  teardownCallbacks.push(callback);
+}
