@@ -1,5 +1,6 @@
 export { useTheme } from "react-native-paper";
 
+export { INCIDENT_TYPE_ICONS } from "./incidentTypes";
 export { default as ThemeProvider } from "./ThemeProvider";
 export { DARK_THEME, LIGHT_THEME } from "./themes";
 export { TRIAGE_ICONS } from "./triage";

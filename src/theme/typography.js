@@ -10,6 +10,8 @@ export const FONT_ASSETS = {
   [FONT_FAMILIES.regular]: require("../assets/fonts/OpenSans-Regular.ttf"),
   [FONT_FAMILIES.semibold]: require("../assets/fonts/OpenSans-SemiBold.ttf"),
   [FONT_FAMILIES.bold]: require("../assets/fonts/OpenSans-Bold.ttf"),
+  // The icon package would load its font on first use, and draw blank icons until then.
+  MaterialDesignIcons: require("@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf"),
 };
 
 export const TEXT_VARIANTS = {

@@ -1,3 +1,4 @@
+export { default as app } from "./app.json";
 export { default as common } from "./common.json";
 export { default as conflict } from "./conflict.json";
 export { default as domain } from "./domain.json";
@@ -10,5 +11,6 @@ export { default as recordDetail } from "./recordDetail.json";
 export { default as recordEditor } from "./recordEditor.json";
 export { default as recordList } from "./recordList.json";
 export { default as signIn } from "./signIn.json";
+export { default as signOut } from "./signOut.json";
 export { default as storageError } from "./storageError.json";
 export { default as syncQueue } from "./syncQueue.json";

@@ -1,0 +1,33 @@
+import { useTranslation } from "react-i18next";
+
+import Card from "~/components/Card";
+import Icon from "~/components/Icon";
+import IconTile from "~/components/IconTile";
+import SummaryRow from "~/components/SummaryRow";
+import useCurrentTime from "~/hooks/useCurrentTime";
+import useRecordsStore from "~/hooks/useRecordsStore";
+import { formatClockTime } from "~/i18n/formatTime";
+import { joinParts } from "~/i18n/joinParts";
+import { INCIDENT_TYPE_ICONS } from "~/theme";
+
+export default function IncidentCard({ incident, onPress }) {
+  const { t } = useTranslation("incidentPicker");
+  const currentTime = useCurrentTime();
+  const isOpen = useRecordsStore((state) => state.incidentId === incident.id);
+  const typeText = t(`domain:incidentType.${incident.type}`);
+  const startText = t("started", { time: formatClockTime(incident.startedAt, currentTime) });
+  const labelParts = [incident.name, typeText, startText, incident.locationText, isOpen && t("current")];
+
+  return (
+    <Card label={labelParts.filter(Boolean).join(", ")} isSelected={isOpen} onPress={onPress}>
+      <SummaryRow
+        leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
+        title={incident.name}
+        lines={[joinParts(typeText, startText), incident.locationText]}
+        trailing={
+          isOpen ? <Icon name="check-circle" color="primary" /> : <Icon name="chevron-right" color="muted" />
+        }
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from "react-i18next";
+
+import Button from "~/components/Button";
+import EmptyState from "~/components/EmptyState";
+import LoadingState from "~/components/LoadingState";
+import SectionHeader from "~/components/SectionHeader";
+import SaveErrorNotice from "~/containers/SaveErrorNotice";
+import useDirectoryStore from "~/hooks/useDirectoryStore";
+import useSaveAction from "~/hooks/useSaveAction";
+import useSelectIncident from "~/hooks/useSelectIncident";
+
+import IncidentCard from "./IncidentCard";
+
+export default function IncidentList({ canCreate }) {
+  const { t } = useTranslation("incidentPicker");
+  const { incidents, loadState, refreshDirectory } = useDirectoryStore();
+  const selectIncident = useSelectIncident();
+  const { runSave, saveError } = useSaveAction();
+  const activeIncidents = incidents
+    .filter((incident) => incident.status === "active")
+    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
+
+  if (activeIncidents.length > 0) {
+    return (
+      <>
+        <SaveErrorNotice error={saveError} />
+        <SectionHeader title={t("active")} />
+        {activeIncidents.map((incident) => (
+          <IncidentCard
+            key={incident.id}
+            incident={incident}
+            onPress={() => runSave(() => selectIncident(incident.id))}
+          />
+        ))}
+      </>
+    );
+  }
+  if (loadState === "loading") return <LoadingState label={t("loading")} />;
+  if (loadState === "error") {
+    return (
+      <EmptyState
+        icon="cloud-alert-outline"
+        tone="warning"
+        title={t("error.title")}
+        message={t("error.message")}
+      >
+        <Button icon="refresh" label={t("common:retry")} variant="tonal" onPress={refreshDirectory} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="map-marker-check-outline"
+      title={t("empty.title")}
+      message={t(canCreate ? "empty.supervisorMessage" : "empty.message")}
+    />
+  );
+}
