@@ -1,0 +1,86 @@
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
+import { getFullName } from "~/domain/recordFields";
+import useCurrentTime from "~/hooks/useCurrentTime";
+import useStatusText from "~/hooks/useStatusText";
+import { formatRecordName, getDisplayTag } from "~/i18n/formatRecord";
+import { formatElapsedTime } from "~/i18n/formatTime";
+import { joinParts } from "~/i18n/joinParts";
+import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
+
+import SyncIcon from "./SyncIcon";
+import TriageChip from "./TriageChip";
+
+/** `onPress` receives the record's id, so that all rows share one callback and stay memoized. */
+function RecordRow({ record, onPress }) {
+  const { t } = useTranslation("recordList");
+  const styles = useThemedStyles(getStyles);
+  const currentTime = useCurrentTime();
+  const statusText = useStatusText(record);
+
+  const tag = getDisplayTag(record);
+  const name = formatRecordName(record);
+  const kindText = t(`domain:kind.${record.kind}`);
+  const duplicateText = record.duplicateTagNumber ? t("possibleDuplicate") : null;
+  const spokenParts = [
+    t(`domain:triage.${record.triage}`),
+    tag,
+    name,
+    kindText,
+    statusText,
+    duplicateText,
+    t(`syncQueue:syncState.${record.syncState}`),
+  ];
+
+  return (
+    <Touchable
+      testID="record-row"
+      label={spokenParts.filter(Boolean).join(", ")}
+      onPress={() => onPress(record.id)}
+      style={styles.row}
+    >
+      <TriageChip triage={record.triage} kind={record.kind} />
+      <View style={styles.summary}>
+        <Text numberOfLines={2} color={getFullName(record) ? "text" : "muted"}>
+          {tag && <Text weight="bold">{`${tag}  `}</Text>}
+          {name}
+        </Text>
+        <Text variant="secondary" color="muted" numberOfLines={2}>
+          {joinParts(kindText, statusText)}
+        </Text>
+        {duplicateText && (
+          <Text variant="label" color="warning">
+            {duplicateText}
+          </Text>
+        )}
+      </View>
+      <View style={styles.sync}>
+        <SyncIcon syncState={record.syncState} />
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {formatElapsedTime(record.updatedAt, currentTime)}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(RecordRow);
+
+const getStyles = ({ colors, spacing }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  summary: { flex: 1 },
+  sync: { alignItems: "flex-end", gap: spacing.xs },
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+
+import Badge from "~/components/Badge";
+import Card from "~/components/Card";
+import Icon from "~/components/Icon";
+import SectionHeader from "~/components/SectionHeader";
+import Text from "~/components/Text";
+import TriageBadge from "~/containers/TriageBadge";
+import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
+
+import { formatFieldValue } from "./formatFieldValue";
+
+// A longer value is hard to read in half the screen's width.
+const MAX_COLUMN_TEXT_LENGTH = 60;
+
+/** Shows the local and the server value of one field as a radio group. */
+export default function FieldChoice({ choice, onSelect }) {
+  const { t } = useTranslation("conflict");
+  const styles = useThemedStyles(getStyles);
+  const { fontScale } = useWindowDimensions();
+  const { field, label, localValue, serverValue, preselected, selectedSide } = choice;
+
+  const options = Object.entries({ local: localValue, server: serverValue }).map(([side, value]) => ({
+    side,
+    value,
+    text: formatFieldValue(field, value),
+    isSelected: side === selectedSide,
+  }));
+  const hasColumns =
+    fontScale <= COMPACT_FONT_SCALE && options.every(({ text }) => text.length <= MAX_COLUMN_TEXT_LENGTH);
+
+  return (
+    <View style={styles.section}>
+      <SectionHeader title={label}>
+        {!preselected && <Badge tone="warning" label={t("bothChanged")} />}
+      </SectionHeader>
+      <View role="radiogroup" aria-label={label} style={[styles.options, hasColumns && styles.columns]}>
+        {options.map(({ side, value, text, isSelected }) => (
+          <Card
+            key={side}
+            role="radio"
+            label={`${label}, ${t(`side.${side}`)}: ${text || t("empty")}`}
+            aria-checked={isSelected}
+            isSelected={isSelected}
+            onPress={() => onSelect(side)}
+            style={[styles.option, hasColumns && styles.column]}
+          >
+            <View style={styles.side}>
+              <Icon
+                name={isSelected ? "radiobox-marked" : "radiobox-blank"}
+                color={isSelected ? "primary" : "muted"}
+              />
+              <Text variant="secondary" weight="semibold" color="muted">
+                {t(`side.${side}`)}
+              </Text>
+            </View>
+            {field === "triage" ? (
+              <TriageBadge triage={value} style={styles.badge} />
+            ) : (
+              <Text color={text ? "text" : "muted"}>{text || t("empty")}</Text>
+            )}
+          </Card>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const getStyles = ({ spacing }) => ({
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+  options: { gap: spacing.sm },
+  columns: { flexDirection: "row" },
+  option: { paddingHorizontal: spacing.md },
+  column: { flex: 1 },
+  side: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  badge: { alignSelf: "flex-start" },
+});

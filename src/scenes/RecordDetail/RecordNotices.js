@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+
+import Button from "~/components/Button";
+import Notice from "~/components/Notice";
+import useSyncStore from "~/hooks/useSyncStore";
+import { formatErrorCode } from "~/i18n/formatErrorCode";
+
+export default function RecordNotices({ record }) {
+  const { t } = useTranslation("recordDetail");
+  const navigation = useNavigation();
+  const failedItem = useSyncStore((state) =>
+    state.items.find((item) => item.recordId === record.id && item.state === "failed"),
+  );
+
+  return (
+    <>
+      {record.conflict && (
+        <Notice
+          tone="warning"
+          icon="source-branch"
+          title={t("conflict:notice.title", { name: record.conflict.server.updatedByName })}
+          message={t("conflict.message")}
+        >
+          <Button
+            isCompact
+            label={t("conflict:title")}
+            onPress={() => navigation.navigate("Conflict", { recordId: record.id })}
+          />
+        </Notice>
+      )}
+      {failedItem && (
+        <Notice tone="error" title={t("refused.title")} message={formatErrorCode(failedItem.lastError)}>
+          <Button isCompact label={t("refused.action")} onPress={() => navigation.navigate("SyncQueue")} />
+        </Notice>
+      )}
+      {record.duplicateTagNumber && (
+        <Notice
+          tone="warning"
+          title={t("recordList:possibleDuplicate")}
+          message={t("duplicate.message", { tag: record.duplicateTagNumber })}
+        />
+      )}
+    </>
+  );
+}

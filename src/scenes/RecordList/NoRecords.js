@@ -1,0 +1,51 @@
+import { useTranslation } from "react-i18next";
+
+import EmptyState from "~/components/EmptyState";
+import LoadingState from "~/components/LoadingState";
+import SyncNowButton from "~/containers/SyncNowButton";
+import { canCreateRecord, hasRole } from "~/domain/permissions";
+import useRecordsStore from "~/hooks/useRecordsStore";
+import useUser from "~/hooks/useUser";
+
+const VARIANT_ICONS = {
+  closed: "lock-outline",
+  field: "tag-plus-outline",
+  transport: "ambulance",
+  receiver: "hospital-building",
+};
+
+/** Explains why this phone has no record of `incident`. */
+export default function NoRecords({ incident }) {
+  const { t } = useTranslation("recordList");
+  const loadState = useRecordsStore((state) => state.loadState);
+  const variant = getVariant(useUser(), incident);
+
+  if (loadState === "loading") return <LoadingState label={t("loading")} />;
+
+  if (loadState === "notDownloaded") {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t("notDownloaded.title")}
+        message={t("notDownloaded.message", { context: variant })}
+      >
+        <SyncNowButton variant="tonal" isCompact />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <EmptyState
+      icon={VARIANT_ICONS[variant]}
+      title={t(`empty.${variant}.title`)}
+      message={t(`empty.${variant}.message`)}
+    />
+  );
+}
+
+function getVariant(user, incident) {
+  if (incident.status === "closed") return "closed";
+  if (canCreateRecord(user)) return "field";
+  return hasRole(user, "transport") ? "transport" : "receiver";
+}

@@ -1,0 +1,40 @@
+import { useMemo, useState } from "react";
+
+import {
+  countRecordsByTriage,
+  EMPTY_FILTERS,
+  filterRecords,
+  searchRecords,
+  sortRecords,
+  toggleFilterValue,
+} from "~/domain/recordQuery";
+import useRecordsStore from "~/hooks/useRecordsStore";
+
+/** Holds the search text and the filters, and returns the open incident's records that match them. */
+export default function useRecordQuery() {
+  const recordsById = useRecordsStore((state) => state.recordsById);
+  const [searchText, setSearchText] = useState("");
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+
+  const sortedRecords = useMemo(() => sortRecords(recordsById.values()), [recordsById]);
+  const { records, countByTriage } = useMemo(() => {
+    // The counts ignore the triage filter: each tile shows how many rows it would select.
+    const { triage, ...otherFilters } = filters;
+    const candidates = searchRecords(filterRecords(sortedRecords, otherFilters), searchText);
+    return {
+      records: filterRecords(candidates, { triage }),
+      countByTriage: countRecordsByTriage(candidates),
+    };
+  }, [sortedRecords, searchText, filters]);
+
+  return {
+    records,
+    countByTriage,
+    totalCount: recordsById.size,
+    searchText,
+    filters,
+    setSearchText,
+    toggleFilter: (field, value) => setFilters((current) => toggleFilterValue(current, field, value)),
+    clearFilters: () => setFilters(EMPTY_FILTERS),
+  };
+}

@@ -1,0 +1,102 @@
+import { randomUUID } from "node:crypto";
+
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import { renderScene } from "../../../dev/testing/renderScene";
+import { createConflict, editRecord } from "../../../dev/testing/syncScenarios";
+import SyncQueue from ".";
+
+const record = buildRecord({ tagNumber: "T-1003", firstName: "Tom" });
+
+const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
+
+async function renderUnsentEdit(serverMode, options) {
+  const scene = await renderScene(SyncQueue, { records: [record], ...options });
+  await editRecord(scene, { record, changedFields: { triage: "minor" }, serverMode });
+  return scene;
+}
+
+test.each([
+  ["offline", /server could not be reached/, "Retry now"],
+  ["forbidden", /do not have permission/, "Retry"],
+])("explains and retries an edit made while the server is %s", async (serverMode, expectedError, action) => {
+  const { server } = await renderUnsentEdit(serverMode);
+  expect(screen.getByText("T-1003 · Tom")).toBeOnTheScreen();
+  expect(screen.getByText(expectedError)).toBeOnTheScreen();
+
+  server.setMode("normal");
+  pressButton(action);
+
+  expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
+  expect(server.getRecord(record.id).triage).toBe("minor");
+});
+
+test("opens the editor for an unsent edit", async () => {
+  const { getCurrentRoute } = await renderUnsentEdit("forbidden");
+
+  pressButton("Edit");
+
+  expect(getCurrentRoute()).toMatchObject({ name: "RecordEditor", params: { recordId: record.id } });
+});
+
+test("discards an item after confirmation", async () => {
+  const { session } = await renderUnsentEdit("forbidden");
+
+  pressButton("Discard");
+  pressButton("Discard change");
+
+  expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
+  expect(session.stores.records.getState().recordsById.get(record.id).triage).toBe("none");
+});
+
+test("leads from a conflict to the conflict view", async () => {
+  const scene = await renderScene(SyncQueue, { records: [record] });
+  await createConflict(scene, {
+    record,
+    localFields: { triage: "minor" },
+    serverFields: { triage: "delayed" },
+  });
+  expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+
+  pressButton("Choose what to keep");
+
+  expect(scene.getCurrentRoute()).toMatchObject({ name: "Conflict", params: { recordId: record.id } });
+});
+
+test("switches to the incident of an item that is not in the open one", async () => {
+  const otherIncident = buildIncident({ id: randomUUID() });
+  const { session, getCurrentRoute } = await renderUnsentEdit("forbidden", {
+    incidents: [buildIncident(), otherIncident],
+  });
+  await act(() => session.stores.records.getState().openIncident(otherIncident.id));
+
+  pressButton("Switch to this incident");
+
+  await waitFor(() => expect(getCurrentRoute().name).toBe("Incident"));
+  expect(session.stores.records.getState().incidentId).toBe(record.incidentId);
+});
+
+test.each([
+  ["Record deleted", "T-1003 · Tom", ({ records }) => records.getState().deleteRecord(record.id)],
+  [
+    "Unit assignment",
+    "T-1003 · Tom",
+    ({ records }) => records.getState().assignUnit(record.id, randomUUID()),
+  ],
+  [
+    "New incident",
+    "Flood",
+    ({ directory }) =>
+      directory.getState().createIncident({ name: "Flood", type: "other", locationText: "" }),
+  ],
+])("describes an item as %s", async (expectedChange, expectedSubject, saveChange) => {
+  const user = buildUser({ roles: ["supervisor"] });
+  const { session, server } = await renderScene(SyncQueue, { user, records: [record] });
+  server.setMode("offline");
+
+  await act(() => saveChange(session.stores));
+
+  expect(await screen.findByText(expectedChange)).toBeOnTheScreen();
+  expect(screen.getByText(expectedSubject)).toBeOnTheScreen();
+});
