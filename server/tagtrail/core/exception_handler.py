@@ -5,12 +5,14 @@ from collections.abc import Iterator
 from typing import Any, cast
 
 from django.core.exceptions import PermissionDenied as DjangoPermissionDenied
-from django.core.exceptions import SuspiciousOperation
+from django.core.exceptions import RequestDataTooBig, SuspiciousOperation
 from django.http import Http404
 from rest_framework import exceptions
 from rest_framework.response import Response
 from rest_framework.settings import api_settings
 from rest_framework.views import exception_handler
+
+from tagtrail.core.exceptions import PayloadTooLarge
 
 logger = logging.getLogger(__name__)
 
@@ -42,6 +44,8 @@ def _convert_to_api_error(error: Exception) -> exceptions.APIException:
         return exceptions.NotFound()
     if isinstance(error, DjangoPermissionDenied):
         return exceptions.PermissionDenied()
+    if isinstance(error, RequestDataTooBig):
+        return PayloadTooLarge()
     if isinstance(error, SuspiciousOperation):
         return exceptions.ParseError()
     logger.error("Unhandled exception in an API view", exc_info=error)

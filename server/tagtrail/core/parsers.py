@@ -38,7 +38,7 @@ class BoundedJSONParser(JSONParser):
 def _read_bounded(stream: IO[bytes] | gzip.GzipFile) -> bytes:
     content = stream.read(MAX_JSON_BYTES + 1)
     if len(content) > MAX_JSON_BYTES:
-        raise PayloadTooLarge(f"The JSON body exceeds {MAX_JSON_BYTES} bytes.")
+        raise PayloadTooLarge
     return content
 
 

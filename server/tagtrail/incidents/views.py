@@ -4,9 +4,9 @@ from rest_framework.response import Response
 from rest_framework.serializers import ListSerializer
 from rest_framework.views import APIView
 
+from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, run_idempotent_request
 from tagtrail.incidents import selectors
-from tagtrail.incidents.request import AuthenticatedRequest
 from tagtrail.incidents.serializers import IncidentCreationSerializer, IncidentSerializer
 from tagtrail.incidents.services import create_incident
 from tagtrail.organisations.serializers import FacilitySerializer, UnitSerializer

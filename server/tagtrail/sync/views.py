@@ -6,9 +6,9 @@ from rest_framework.response import Response
 from rest_framework.serializers import ListSerializer
 from rest_framework.views import APIView
 
+from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import IDEMPOTENCY_HEADER
 from tagtrail.core.limits import MAX_BATCH_SIZE
-from tagtrail.incidents.request import AuthenticatedRequest
 from tagtrail.records.api.upsert import build_upsert_write, run_upsert_writes
 from tagtrail.sync.feed import read_feed_page
 from tagtrail.sync.serializers import BatchItemSerializer, BatchResultSerializer, RecordFeedSerializer

@@ -33,6 +33,7 @@ def test_accepts_body(post_body, body):
     ("body", "expected_status", "expected_code"),
     [
         pytest.param(OVERSIZED_BODY, 413, "payload_too_large", id="oversized"),
+        pytest.param(OVERSIZED_BODY * 2, 413, "payload_too_large", id="past DATA_UPLOAD_MAX_MEMORY_SIZE"),
         pytest.param(gzip.compress(OVERSIZED_BODY), 413, "payload_too_large", id="oversized gzip"),
         pytest.param(b"\x1f\x8b corrupt body", 400, "parse_error", id="corrupt gzip"),
         pytest.param(gzip.compress(b"[]")[:-4], 400, "parse_error", id="truncated gzip"),

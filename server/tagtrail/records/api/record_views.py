@@ -6,8 +6,8 @@ from rest_framework.exceptions import ValidationError
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, get_idempotency_key, run_idempotent_request
-from tagtrail.incidents.request import AuthenticatedRequest
 from tagtrail.records.api.record_serializers import AssignmentSerializer, RecordSerializer, RecordUpsertSerializer
 from tagtrail.records.api.upsert import build_upsert_write, run_upsert_writes
 from tagtrail.records.selectors import get_visible_records
