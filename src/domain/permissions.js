@@ -47,8 +47,6 @@ function isAssignedCrew(user, record) {
 
 function isDestinationReceiver(user, record) {
   return (
-    hasRole(user, "receiver") &&
-    Boolean(user.facilityId) &&
-    record.destinationFacilityId === user.facilityId
+    hasRole(user, "receiver") && Boolean(user.facilityId) && record.destinationFacilityId === user.facilityId
   );
 }

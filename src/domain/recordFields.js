@@ -62,7 +62,5 @@ export function getFullName({ firstName, lastName }) {
 }
 
 function isFieldEqual(field, first, second) {
-  return field === "vitals"
-    ? areVitalsEqual(first.vitals, second.vitals)
-    : first[field] === second[field];
+  return field === "vitals" ? areVitalsEqual(first.vitals, second.vitals) : first[field] === second[field];
 }

@@ -1,0 +1,27 @@
+import permissionCases from "../../contracts/permissions.json";
+import {
+  canAssignUnit,
+  canCreateIncident,
+  canCreateRecord,
+  canDeleteRecord,
+  canViewRecord,
+  getEditableFields,
+} from "./permissions";
+
+const createFieldPredicate = (field) => (user, record) => getEditableFields(user, record).includes(field);
+
+const PREDICATE_BY_ACTION = {
+  view: canViewRecord,
+  create: canCreateRecord,
+  changeTriage: createFieldPredicate("triage"),
+  editIdentity: createFieldPredicate("firstName"),
+  editVitals: createFieldPredicate("vitals"),
+  editNotes: createFieldPredicate("notes"),
+  delete: canDeleteRecord,
+  assignUnit: canAssignUnit,
+  createIncident: canCreateIncident,
+};
+
+test.each(permissionCases)("$name", ({ user, record, action, allowed }) => {
+  expect(PREDICATE_BY_ACTION[action](user, record)).toBe(allowed);
+});
