@@ -1,0 +1,30 @@
+import { useTranslation } from "react-i18next";
+
+import SectionHeader from "~/components/SectionHeader";
+import { useThemedStyles } from "~/theme";
+
+import FormRow from "./FormRow";
+import FormTextField from "./FormTextField";
+
+export default function DetailsSection() {
+  const { t } = useTranslation("recordEditor");
+  const styles = useThemedStyles(getStyles);
+  return (
+    <>
+      <SectionHeader title={t("section.details")} />
+      <FormRow inputNames={["chiefComplaint"]}>
+        <FormTextField name="chiefComplaint" />
+      </FormRow>
+      <FormRow inputNames={["address"]}>
+        <FormTextField name="address" autoCapitalize="words" />
+      </FormRow>
+      <FormRow inputNames={["notes"]}>
+        <FormTextField name="notes" multiline contentStyle={styles.notes} />
+      </FormRow>
+    </>
+  );
+}
+
+const getStyles = ({ targetSizes }) => ({
+  notes: { minHeight: 2 * targetSizes.primary },
+});

@@ -1,0 +1,39 @@
+import { useContext } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
+
+import SectionHeader from "~/components/SectionHeader";
+
+import { FieldAccessContext } from "./FieldAccessContext";
+import FormRow from "./FormRow";
+import FormTextField from "./FormTextField";
+import SexField from "./SexField";
+
+// Fits a full date, and leaves two columns on a 320 dp screen.
+const MIN_COLUMN_WIDTH = 136;
+
+// The iOS numeric keypads have no date separator.
+const DATE_KEYBOARD_TYPE = Platform.select({ ios: "numbers-and-punctuation", default: "numeric" });
+
+export default function IdentitySection() {
+  const { t } = useTranslation("recordEditor");
+  const { visibleFields } = useContext(FieldAccessContext);
+  const isVisible = (fieldName) => visibleFields.includes(fieldName);
+  return (
+    <>
+      <SectionHeader title={t("section.identity")} />
+      <FormRow inputNames={["firstName", "lastName"]} minColumnWidth={MIN_COLUMN_WIDTH}>
+        <FormTextField name="firstName" autoCapitalize="words" />
+        {isVisible("lastName") && <FormTextField name="lastName" autoCapitalize="words" />}
+      </FormRow>
+      {(isVisible("dob") || isVisible("sex")) && (
+        <FormRow inputNames={["dob"]} minColumnWidth={MIN_COLUMN_WIDTH}>
+          {isVisible("dob") && (
+            <FormTextField name="dob" keyboardType={DATE_KEYBOARD_TYPE} placeholder={t("dobPlaceholder")} />
+          )}
+          {isVisible("sex") && <SexField />}
+        </FormRow>
+      )}
+    </>
+  );
+}

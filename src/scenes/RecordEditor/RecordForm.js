@@ -1,0 +1,79 @@
+import { useState } from "react";
+import { FormProvider, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import ScrollPage from "~/components/ScrollPage";
+import Screen from "~/containers/Screen";
+import { formatDateOfBirth } from "~/domain/dateOfBirth";
+import useCurrentTime from "~/hooks/useCurrentTime";
+import useDiscardPrompt from "~/hooks/useDiscardPrompt";
+import useOpenIncident from "~/hooks/useOpenIncident";
+import useUser from "~/hooks/useUser";
+
+import DetailsSection from "./DetailsSection";
+import { FieldAccessContext } from "./FieldAccessContext";
+import { getVisibleFormFields, toFormValues } from "./formValues";
+import { getEditorAccess } from "./getEditorAccess";
+import IdentitySection from "./IdentitySection";
+import KindSection from "./KindSection";
+import { recordResolver } from "./recordResolver";
+import RestrictionNotice from "./RestrictionNotice";
+import SaveFooter from "./SaveFooter";
+import TagSection from "./TagSection";
+import TriageSection from "./TriageSection";
+import VitalsSection from "./VitalsSection";
+
+/** `baseRecord` is the record when editing began and `record` its current view. A new record has neither. */
+export default function RecordForm({ baseRecord, record, initialFields }) {
+  const { t } = useTranslation("recordEditor");
+  const user = useUser();
+  const incident = useOpenIncident();
+  const currentTime = useCurrentTime();
+  const isNewRecord = !baseRecord;
+  const { editableFields, restriction } = getEditorAccess({ user, incident, record, isNewRecord });
+
+  const form = useForm({
+    defaultValues: toFormValues(baseRecord ?? initialFields),
+    resolver: recordResolver,
+    context: { currentTime, savedDobText: formatDateOfBirth(baseRecord?.dob) },
+    mode: "onTouched",
+    // The built-in focus follows mount order, which differs from screen order after a change of kind.
+    shouldFocusError: false,
+  });
+  const { discardDialog, skipDiscardPrompt } = useDiscardPrompt(form.formState.isDirty);
+
+  // Recomputed only when the kind changes, so that an input does not disappear while it is being cleared.
+  const computeVisibleFields = () => getVisibleFormFields(form.getValues(), currentTime);
+  const [visibleFields, setVisibleFields] = useState(computeVisibleFields);
+
+  return (
+    <FormProvider {...form}>
+      <FieldAccessContext value={{ visibleFields, editableFields }}>
+        <Screen
+          title={t(isNewRecord ? "title.new" : "title.edit")}
+          subtitle={incident?.name}
+          footer={
+            editableFields.length > 0 && (
+              <SaveFooter
+                baseRecord={baseRecord}
+                isDeleted={restriction === "recordDeleted"}
+                onSaved={skipDiscardPrompt}
+              />
+            )
+          }
+        >
+          <ScrollPage>
+            {restriction && <RestrictionNotice restriction={restriction} />}
+            <KindSection onKindChange={() => setVisibleFields(computeVisibleFields())} />
+            {visibleFields.includes("triage") && <TriageSection />}
+            <TagSection />
+            <IdentitySection />
+            {visibleFields.includes("vitals") && <VitalsSection />}
+            <DetailsSection />
+          </ScrollPage>
+          {discardDialog}
+        </Screen>
+      </FieldAccessContext>
+    </FormProvider>
+  );
+}

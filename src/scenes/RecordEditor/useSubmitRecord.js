@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import { useFormContext } from "react-hook-form";
+import { Keyboard } from "react-native";
+
+import { normalizeTagNumber } from "~/domain/tags";
+import useAdapters from "~/hooks/useAdapters";
+import useCurrentTime from "~/hooks/useCurrentTime";
+import useRecordsStore from "~/hooks/useRecordsStore";
+import useSaveAction from "~/hooks/useSaveAction";
+import { DuplicateTagError } from "~/stores/errors";
+
+import { getEditedFields, TEXT_INPUT_NAMES, toRecordFields } from "./formValues";
+
+/** Validates the form, saves it and leaves the screen. Without `recordToUpdate`, it creates a record. */
+export default function useSubmitRecord({ recordToUpdate, onSaved }) {
+  const navigation = useNavigation();
+  const { handleSubmit, setError, setFocus } = useFormContext();
+  const { haptics } = useAdapters();
+  const currentTime = useCurrentTime();
+  const createRecord = useRecordsStore((state) => state.createRecord);
+  const updateRecord = useRecordsStore((state) => state.updateRecord);
+  const { runSave, isSaving, saveError } = useSaveAction();
+
+  async function writeRecord(values) {
+    if (!recordToUpdate) {
+      await createRecord(toRecordFields(values, currentTime));
+      return;
+    }
+    const editedFields = getEditedFields(recordToUpdate, values, currentTime);
+    if (Object.keys(editedFields).length > 0) {
+      await updateRecord(recordToUpdate, editedFields);
+    }
+  }
+
+  async function saveAndLeave(values) {
+    try {
+      await writeRecord(values);
+    } catch (error) {
+      if (error instanceof DuplicateTagError) {
+        const params = { recordId: error.recordId, tagNumber: normalizeTagNumber(values.tagNumber) };
+        setError("tagNumber", { type: "duplicateTag", params });
+        setFocus("tagNumber");
+      }
+      throw error;
+    }
+    onSaved();
+    navigation.goBack();
+  }
+
+  function focusFirstError(errors) {
+    haptics.signalError();
+    setFocus(TEXT_INPUT_NAMES.find((name) => name in errors));
+  }
+
+  async function submitRecord() {
+    // A second tap during the closing transition would create a second record.
+    if (!navigation.isFocused()) return;
+    // An input scrolls into view only when it gains focus, so the focused one must lose it first.
+    Keyboard.dismiss();
+    await handleSubmit((values) => runSave(() => saveAndLeave(values)), focusFirstError)();
+  }
+
+  return { submitRecord, isSaving, saveError: saveError instanceof DuplicateTagError ? null : saveError };
+}
