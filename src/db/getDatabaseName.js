@@ -1,0 +1,3 @@
+export function getDatabaseName(userId) {
+  return `user-${userId}.db`;
+}

@@ -1,0 +1,71 @@
+import { mapInBatches } from "./batches";
+
+/**
+ * @typedef {object} OutboxItem
+ * @property {string} id Also the write's idempotency key.
+ * @property {number} sequence Position in the outbox. A replacement inherits it.
+ * @property {string} entity With `op`, selects the item's handler.
+ * @property {"upsert" | "delete"} op
+ * @property {string} incidentId
+ * @property {string | null} recordId Null for a write to the incident itself.
+ * @property {"queued" | "failed" | "conflict"} state Only a queued item is uploaded.
+ * @property {number} attempts Count of unsuccessful uploads.
+ * @property {string | null} lastError An API error code, or "network".
+ * @property {string} createdAt
+ * @property {object} subject Identifies the record or incident to the user. Encrypted.
+ * @property {object} payload Defined by the handler. Encrypted.
+ */
+
+export function createOutboxRepository({ connection, cipher }) {
+  return {
+    /** @returns {Promise<OutboxItem[]>} */
+    async getItems() {
+      const rows = await connection.getAllAsync(
+        `SELECT id, sequence, entity, op, incident_id AS incidentId, record_id AS recordId, state,
+           attempts, last_error AS lastError, created_at AS createdAt, ciphertext
+         FROM outbox ORDER BY sequence`,
+      );
+      return mapInBatches(rows, ({ ciphertext, ...columns }) => ({
+        ...columns,
+        ...cipher.decryptJson(ciphertext),
+      }));
+    },
+
+    saveItem: (item) =>
+      connection.runAsync(
+        `REPLACE INTO outbox (id, sequence, entity, op, incident_id, record_id, state, attempts,
+           last_error, created_at, ciphertext)
+         VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+        [
+          item.id,
+          item.sequence,
+          item.entity,
+          item.op,
+          item.incidentId,
+          item.recordId,
+          item.state,
+          item.attempts,
+          item.lastError,
+          item.createdAt,
+          cipher.encryptJson({ subject: item.subject, payload: item.payload }),
+        ],
+      ),
+
+    /** Unlike `saveItem`, this encrypts nothing, so a failed upload of a backlog stays cheap. */
+    saveItemStatus: ({ id, state, attempts, lastError }) =>
+      connection.runAsync("UPDATE outbox SET state = ?, attempts = ?, last_error = ? WHERE id = ?", [
+        state,
+        attempts,
+        lastError,
+        id,
+      ]),
+
+    deleteItem: (itemId) => connection.runAsync("DELETE FROM outbox WHERE id = ?", [itemId]),
+  };
+}
+
+/** Needs no data key. */
+export async function countOutboxItems(connection) {
+  const { itemCount } = await connection.getFirstAsync("SELECT COUNT(*) AS itemCount FROM outbox");
+  return itemCount;
+}

@@ -1,0 +1,99 @@
+import { mapInBatches, splitIntoBatches } from "./batches";
+
+/** The revision of a row that the server has not confirmed since the feed was reset. */
+export const STALE_REVISION = -1;
+
+const ROWS_PER_STATEMENT = 100;
+// Takes one JSON array, so that the id count is not bound by SQLite's parameter limit.
+const ID_LIST = "(SELECT value FROM json_each(?))";
+
+/** Returns the argument of `saveRecords`. It runs outside a transaction, so a large page delays no save. */
+export function encryptRecords(cipher, records) {
+  return mapInBatches(records, (record) => ({
+    record,
+    tagDigest: record.tagNumber === null ? null : hashTag(cipher, record),
+    ciphertext: cipher.encryptJson(record),
+  }));
+}
+
+/** The server copies of records, across incidents. Pending changes are stored only in the outbox. */
+export function createRecordRepository({ connection, cipher }) {
+  const decryptRow = (row) => cipher.decryptJson(row.ciphertext);
+
+  // One aggregated row crosses the native boundary much faster than thousands of rows.
+  async function selectIds(condition, parameters) {
+    const { ids } = await connection.getFirstAsync(
+      `SELECT json_group_array(id) AS ids FROM (SELECT id FROM records WHERE ${condition})`,
+      parameters,
+    );
+    return JSON.parse(ids);
+  }
+
+  function selectByIds(columns, recordIds) {
+    return connection.getAllAsync(`SELECT id, ${columns} FROM records WHERE id IN ${ID_LIST}`, [
+      JSON.stringify(recordIds),
+    ]);
+  }
+
+  return {
+    async getRecordsById(recordIds) {
+      const rows = await selectByIds("ciphertext", recordIds);
+      return new Map(rows.map((row) => [row.id, decryptRow(row)]));
+    },
+
+    async getMetadataById(recordIds) {
+      const rows = await selectByIds("revision, version, is_removed AS isRemoved", recordIds);
+      return new Map(rows.map((row) => [row.id, { ...row, isRemoved: row.isRemoved === 1 }]));
+    },
+
+    /** Ordered from the most recently saved, because REPLACE gives a row a new rowid. */
+    getIncidentRecordIds: (incidentId) => selectIds("incident_id = ? ORDER BY rowid DESC", [incidentId]),
+
+    findIdsByTag: ({ incidentId, tagNumber }) =>
+      selectIds("tag_digest = ?", [hashTag(cipher, { incidentId, tagNumber })]),
+
+    getStaleIds: (incidentId) =>
+      selectIds("incident_id = ? AND revision = ? AND is_removed = 0", [incidentId, STALE_REVISION]),
+
+    async saveRecords(encryptedRecords) {
+      for (const batch of splitIntoBatches(encryptedRecords, ROWS_PER_STATEMENT)) {
+        await connection.runAsync(
+          `REPLACE INTO records (id, incident_id, revision, version, tag_digest, ciphertext)
+           VALUES ${batch.map(() => "(?, ?, ?, ?, ?, ?)").join(", ")}`,
+          batch.flatMap(({ record, tagDigest, ciphertext }) => [
+            record.id,
+            record.incidentId,
+            record.revision,
+            record.version,
+            tagDigest,
+            ciphertext,
+          ]),
+        );
+      }
+    },
+
+    markIncidentStale: (incidentId) =>
+      connection.runAsync("UPDATE records SET revision = ? WHERE incident_id = ?", [
+        STALE_REVISION,
+        incidentId,
+      ]),
+
+    markRecordsRemoved: (recordIds) =>
+      connection.runAsync(`UPDATE records SET is_removed = 1 WHERE id IN ${ID_LIST}`, [
+        JSON.stringify(recordIds),
+      ]),
+
+    markAllRecordsRemoved: () => connection.runAsync("UPDATE records SET is_removed = 1"),
+
+    /** A removed record is retained while it has outbox items, so that its author can still read them. */
+    deleteRemovedRecords: () =>
+      connection.runAsync(
+        `DELETE FROM records
+         WHERE is_removed = 1 AND NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id)`,
+      ),
+  };
+}
+
+function hashTag(cipher, { incidentId, tagNumber }) {
+  return cipher.hashText(`${incidentId}/${tagNumber}`);
+}
