@@ -1,0 +1,35 @@
+import { createDerivedStore } from "./createDerivedStore";
+import { createAssignmentActions } from "./records/createAssignmentActions";
+import { createEditActions } from "./records/createEditActions";
+import { createViewCache } from "./records/createViewCache";
+
+/** The record views of the open incident, and the actions that write records. */
+export function createRecordsStore({ localStore, coordinator, random }) {
+  const viewCache = createViewCache({ localStore, onError: coordinator.status.reportOutcome });
+
+  function deriveState() {
+    const { incidentId, recordsById } = viewCache.getState();
+    return { incidentId, recordsById, loadState: getLoadState() };
+  }
+
+  /** `recordsById` can hold rows in each state. */
+  function getLoadState() {
+    const { incidentId, isLoading } = viewCache.getState();
+    if (isLoading) return "loading";
+    if (incidentId === null || incidentId in localStore.getState().values.feeds) return "ready";
+    return coordinator.status.getState().failedIncidentId === incidentId ? "notDownloaded" : "loading";
+  }
+
+  const openIncident = (openIncidentId) =>
+    localStore.runTransaction((transaction) => transaction.saveValues({ openIncidentId }));
+
+  return createDerivedStore({
+    sources: [viewCache, localStore, coordinator.status],
+    deriveState,
+    actions: {
+      openIncident,
+      ...createEditActions({ localStore, viewCache, random }),
+      ...createAssignmentActions({ localStore }),
+    },
+  });
+}

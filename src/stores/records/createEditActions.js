@@ -1,0 +1,62 @@
+import { normalizeTagNumber } from "~/domain/tags";
+import { generateId } from "~/storage/generateId";
+import { queueRecordDeletion } from "~/sync/handlers/recordDeletion";
+import { queueConflictResolution, queueRecordCreation, queueRecordEdit } from "~/sync/outbox/recordWrites";
+
+import { DuplicateTagError } from "../errors";
+
+export function createEditActions({ localStore, viewCache, random }) {
+  return {
+    /** Resolves with the open incident's record that has the tag, or with null. */
+    async findRecordByTag(text) {
+      const { incidentId } = viewCache.getState();
+      const view = await localStore.findViewByTag({ incidentId, tagNumber: normalizeTagNumber(text) });
+      if (view !== null) viewCache.addView(view);
+      return view;
+    },
+
+    /** Creates a record in the open incident and resolves with its id. */
+    async createRecord(enteredFields) {
+      const record = { id: generateId(random), incidentId: viewCache.getState().incidentId };
+      const fields = normalizeFields(enteredFields);
+      await localStore.runTransaction(async (transaction) => {
+        await assertTagAvailable(transaction, record, fields.tagNumber);
+        await queueRecordCreation(transaction, { ...record, fields });
+      });
+      return record.id;
+    },
+
+    /** `displayedRecord` is the view that was displayed when editing began. */
+    async updateRecord(displayedRecord, changedFields) {
+      if (Object.keys(changedFields).length === 0) return;
+      const fields = normalizeFields(changedFields);
+      await localStore.runTransaction(async (transaction) => {
+        await assertTagAvailable(transaction, displayedRecord, fields.tagNumber);
+        await queueRecordEdit(transaction, displayedRecord, fields);
+      });
+    },
+
+    deleteRecord: (recordId) =>
+      localStore.runTransaction(async (transaction) =>
+        queueRecordDeletion(transaction, await transaction.getView(recordId)),
+      ),
+
+    async resolveConflict(recordId, chosenFields) {
+      // The choice refers to the displayed server copy. If a newer one exists, the conflict appears again.
+      const conflict = viewCache.getState().recordsById.get(recordId)?.conflict;
+      if (!conflict) throw new Error(`Record ${recordId} has no conflict.`);
+      await localStore.runTransaction((transaction) =>
+        queueConflictResolution(transaction, conflict, chosenFields),
+      );
+    },
+  };
+}
+
+function normalizeFields(fields) {
+  return "tagNumber" in fields ? { ...fields, tagNumber: normalizeTagNumber(fields.tagNumber) } : fields;
+}
+
+async function assertTagAvailable(transaction, { id, incidentId }, tagNumber) {
+  const taggedRecord = await transaction.findViewByTag({ incidentId, tagNumber });
+  if (taggedRecord && taggedRecord.id !== id) throw new DuplicateTagError({ recordId: taggedRecord.id });
+}

@@ -1,0 +1,19 @@
+import { saveIncidentList } from "../local/incidents";
+import { storeDownload } from "./storeDownload";
+
+/** Replaces the stored profile, incidents, facilities and units, unless `signal` aborts first. */
+export async function downloadDirectory({ api, localStore, signal }) {
+  const { invalidationCount } = localStore.getState();
+  const [user, incidents, facilities, units] = await Promise.all([
+    api.getProfile(),
+    api.listIncidents(),
+    api.listFacilities(),
+    api.listUnits(),
+  ]);
+
+  const isStored = await storeDownload({ localStore, signal, invalidationCount }, async (transaction) => {
+    await transaction.saveValues({ user, facilities, units });
+    await saveIncidentList(transaction, incidents);
+  });
+  if (!isStored && !signal.aborted) await downloadDirectory({ api, localStore, signal });
+}

@@ -1,0 +1,48 @@
+import { saveFeed, saveIncident } from "../local/incidents";
+import { hasItemType } from "../outbox/items";
+import { PRIORITY } from "../outbox/priorities";
+
+const INCIDENT_CREATION = { entity: "incident", op: "upsert" };
+
+export async function queueIncidentCreation(transaction, { id, name, type, locationText = "" }) {
+  await transaction.addItem({
+    ...INCIDENT_CREATION,
+    incidentId: id,
+    recordId: null,
+    subject: { name },
+    payload: { id, name, type, locationText, startedAt: transaction.getTimestamp() },
+  });
+  // A new incident has no records, so it is usable without a first download.
+  await saveFeed(transaction, id, { cursor: null, resetReason: null });
+}
+
+export function isIncidentCreation(item) {
+  return hasItemType(item, INCIDENT_CREATION);
+}
+
+/** @type {import(".").Handler} */
+export const incidentCreationHandler = {
+  ...INCIDENT_CREATION,
+  queue: "events",
+  getPriority: () => PRIORITY.urgent,
+  getProvidedKeys: (item) => [item.incidentId],
+  isDependant: (item, other) => other.incidentId === item.incidentId,
+
+  applyToView: (incident, { payload }, { organisationId, partnerIds }) =>
+    incident ?? {
+      ...payload,
+      status: "active",
+      closedAt: null,
+      organisationId,
+      participantIds: [organisationId, ...partnerIds],
+    },
+
+  sendItem: (api, { id, payload }) => api.createIncident({ incident: payload, idempotencyKey: id }),
+
+  async storeResponse(transaction, _item, incident) {
+    // A replayed response must not replace a copy that was downloaded since.
+    if (transaction.getValues().incidents?.some(({ id }) => id === incident.id)) return;
+    await saveIncident(transaction, incident);
+    transaction.invalidateDownloads();
+  },
+};

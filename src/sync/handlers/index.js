@@ -1,0 +1,37 @@
+import { hasItemType } from "../outbox/items";
+import { assignmentHandler } from "./assignment";
+import { incidentCreationHandler } from "./incidentCreation";
+import { recordDeletionHandler } from "./recordDeletion";
+import { recordUpsertHandler } from "./recordUpsert";
+
+/**
+ * @typedef {import("~/db/outboxRepository").OutboxItem} Item
+ * @typedef {import("../local/createTransaction").Transaction} Transaction
+ *
+ * @typedef {object} Handler Defines everything that is specific to one type of outbox item.
+ * @property {string} entity
+ * @property {string} op
+ * @property {string} queue One owner's items of the same queue upload one at a time, in order.
+ * @property {boolean} [isVoidWhenFailed] A failed item leaves the local view and blocks nothing.
+ * @property {(item: Item) => number} getPriority
+ * @property {(item: Item) => string[]} [getProvidedKeys] Later items that require one of these keys wait.
+ * @property {(item: Item) => string[]} [getRequiredKeys] Besides the item's incident id and record id.
+ * @property {(item: Item, other: Item) => boolean} [isDependant] Discarding `item` discards `other`.
+ * @property {(view: object | null, item: Item, user: object) => object | null} applyToView
+ * @property {(api: object, item: Item) => Promise<object>} sendItem
+ * @property {(api: object, items: Item[]) => Promise<{status: number, body: object}[]>} [sendBatch]
+ * @property {(transaction: Transaction, item: Item, body: object) => Promise<void>} storeResponse
+ * @property {(transaction: Transaction, item: Item, error: Error) => Promise<void>} [handleRefusal]
+ *   Runs after the error has been stored on the item.
+ */
+
+/** @type {Handler[]} */
+const HANDLERS = [assignmentHandler, incidentCreationHandler, recordDeletionHandler, recordUpsertHandler];
+
+export function getHandler(item) {
+  return HANDLERS.find((handler) => hasItemType(item, handler));
+}
+
+export function isItemVoid(item) {
+  return item.state === "failed" && getHandler(item).isVoidWhenFailed === true;
+}

@@ -1,0 +1,100 @@
+import { DEFAULT_RECORD_FIELDS, getChangedFields } from "~/domain/recordFields";
+
+import { getTriagePriority } from "../outbox/priorities";
+import { getReleasedTagKeys, getTagKeys } from "../outbox/tagDependencies";
+import { getUpserts, isCreation, mergeUpserts, RECORD_UPSERT, replaceUpserts } from "../outbox/upserts";
+import { advanceVersionChain } from "../outbox/versionChain";
+
+/** @type {import(".").Handler} */
+export const recordUpsertHandler = {
+  ...RECORD_UPSERT,
+  queue: "edits",
+  getPriority: getTriagePriority,
+  getRequiredKeys: (item) => getTagKeys(item, item.payload.fields.tagNumber),
+  isDependant: (item, other) => isCreation(item) && other.recordId === item.recordId,
+
+  getProvidedKeys(item) {
+    if (isCreation(item)) return [item.recordId];
+    const { base, fields } = item.payload;
+    return "tagNumber" in fields ? getReleasedTagKeys(item, base.tagNumber) : [];
+  },
+
+  applyToView(view, item, user) {
+    const { fields, updatedAt } = item.payload;
+    const record = view ?? buildEmptyRecord(item, user);
+    const vitalsUpdatedAt = "vitals" in getChangedFields(record, fields) ? updatedAt : record.vitalsUpdatedAt;
+    return { ...record, ...fields, updatedAt, updatedByName: user.displayName, vitalsUpdatedAt };
+  },
+
+  sendItem: (api, item) => api.putRecord(buildWrite(item)),
+  sendBatch: (api, items) => api.putRecordBatch(items.map(buildWrite)),
+
+  async storeResponse(transaction, item, record) {
+    await transaction.saveResponseRecord(record);
+    await advanceVersionChain(transaction, item, record.version);
+  },
+
+  handleRefusal(transaction, item, { code, record }) {
+    if (code === "version_conflict") return storeConflict(transaction, item, record);
+    if (code === "duplicate_tag" && item.payload.fields.tagNumber)
+      return requeueAsDuplicate(transaction, item);
+    return mergeWithLaterEdits(transaction, item);
+  },
+};
+
+function buildWrite({ id, incidentId, recordId, payload: { fields, version, updatedAt } }) {
+  return { idempotencyKey: id, record: { ...fields, id: recordId, incidentId, version, updatedAt } };
+}
+
+function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
+  return {
+    ...DEFAULT_RECORD_FIELDS,
+    id: recordId,
+    incidentId,
+    location: null,
+    status: "registered",
+    destinationFacilityId: null,
+    unitId: null,
+    createdBy: user.id,
+    createdByName: user.displayName,
+    createdAt,
+    vitalsUpdatedAt: null,
+    version: 0,
+    revision: 0,
+  };
+}
+
+async function storeConflict(transaction, item, serverRecord) {
+  await transaction.saveResponseRecord(serverRecord);
+
+  const { fields, isRestoration } = item.payload;
+  const isRestoredByOtherDevice =
+    isRestoration && Object.keys(getChangedFields(serverRecord, fields)).length === 0;
+  if (isRestoredByOtherDevice) {
+    await transaction.removeItems([item]);
+    await advanceVersionChain(transaction, item, serverRecord.version);
+  } else {
+    await transaction.updateItemStatus(item, { state: "conflict" });
+  }
+}
+
+/** The record must reach the server even though another record has its tag. */
+async function requeueAsDuplicate(transaction, item) {
+  const { payload } = item;
+  const fields = { ...payload.fields, tagNumber: null, duplicateTagNumber: payload.fields.tagNumber };
+  await transaction.removeItems([item]);
+
+  const retag = getUpserts(transaction, item.recordId).find((edit) => "tagNumber" in edit.payload.fields);
+  if (retag) {
+    await transaction.updateItemPayload(retag, {
+      fields: { ...retag.payload.fields, duplicateTagNumber: null },
+    });
+  }
+  await transaction.addItem({ ...item, payload: { ...payload, fields } });
+}
+
+/** An edit that waits behind the refused item may hold the correction. */
+async function mergeWithLaterEdits(transaction, { recordId }) {
+  const upserts = getUpserts(transaction, recordId);
+  if (upserts.length > 1) await replaceUpserts(transaction, mergeUpserts(upserts));
+}

@@ -1,0 +1,62 @@
+import { createStore } from "zustand/vanilla";
+
+import { groupItemsByOwnerId } from "../outbox/items";
+import { createTransaction } from "./createTransaction";
+import { findViewByTag, getRecordIds, getViewsById } from "./viewQueries";
+
+const DEFAULT_VALUES = {
+  user: null,
+  /** Null until the directory has been downloaded. */
+  incidents: null,
+  facilities: [],
+  units: [],
+  /** `{cursor, resetReason}` by incident id, once the incident's first page is stored. */
+  feeds: {},
+  openIncidentId: null,
+  clockOffsetMs: 0,
+  lastSyncedAt: null,
+};
+
+/**
+ * The device's copy of the user's data, through which every write passes. Its state mirrors the
+ * committed values and outbox; `changedViews` holds the record views that the last commit changed,
+ * with null for a record that left the local view.
+ */
+export async function createLocalStore({ database, random }) {
+  const storedValues = await database.runQuery(({ values }) => values.getValues());
+  const items = await database.runQuery(({ outbox }) => outbox.getItems());
+  const { getState, setState, subscribe } = createStore(() => ({
+    values: { ...DEFAULT_VALUES, ...storedValues },
+    items,
+    itemsByOwnerId: groupItemsByOwnerId(items),
+    changedViews: new Map(),
+    invalidationCount: 0,
+  }));
+  const ownVersionRanges = new Map();
+
+  return {
+    getState,
+    subscribe,
+    encryptRecords: database.encryptRecords,
+
+    /** Runs `task(transaction)` atomically. The state changes only after SQLite has committed. */
+    runTransaction: (task) =>
+      database.runTransaction(async (repositories) => {
+        const { transaction, buildNextState } = createTransaction({
+          state: getState(),
+          repositories,
+          encryptRecords: database.encryptRecords,
+          ownVersionRanges,
+          random,
+        });
+        await task(transaction);
+        return buildNextState();
+      }, setState),
+
+    getRecordIds: (incidentId) =>
+      database.runQuery(({ records }) => getRecordIds(getState(), records, incidentId)),
+    getViewsById: (recordIds) =>
+      database.runQuery(({ records }) => getViewsById(getState(), records, recordIds)),
+    findViewByTag: (tag) => database.runQuery(({ records }) => findViewByTag(getState(), records, tag)),
+  };
+}

@@ -1,0 +1,64 @@
+import { findViewByTag, getViewsById } from "./viewQueries";
+
+export function createRecordOperations({ draft, changes, repository, encryptRecords }) {
+  async function saveRecords(encryptedRecords) {
+    await repository.saveRecords(encryptedRecords);
+    for (const { record } of encryptedRecords) {
+      changes.recordIds.add(record.id);
+      changes.savedRecordsById.set(record.id, record);
+    }
+  }
+
+  /** Each record leaves the device once it has no outbox item. */
+  async function removeRecords(recordIds) {
+    await repository.markRecordsRemoved(recordIds);
+    for (const recordId of recordIds) {
+      changes.recordIds.add(recordId);
+      changes.savedRecordsById.delete(recordId);
+    }
+  }
+
+  /** Saves `record` whatever the revision of the stored copy. */
+  async function overwriteRecord(record) {
+    await saveRecords(await encryptRecords([record]));
+  }
+
+  return {
+    removeRecords,
+    overwriteRecord,
+    getServerRecordsById: repository.getRecordsById,
+    getRecordMetadataById: repository.getMetadataById,
+    getStaleRecordIds: repository.getStaleIds,
+    markIncidentStale: repository.markIncidentStale,
+
+    /** Rejects if the record is not in the local view. */
+    async getView(recordId) {
+      const view = (await getViewsById(draft, repository, [recordId])).get(recordId);
+      if (view === null) throw new Error(`Record ${recordId} is not on this device.`);
+      return view;
+    },
+
+    findViewByTag: (tag) => findViewByTag(draft, repository, tag),
+
+    /** Saves the records of a feed page, except those whose stored copy is as recent. */
+    async saveFeedRecords(encryptedRecords) {
+      const metadataById = await repository.getMetadataById(encryptedRecords.map(({ record }) => record.id));
+      await saveRecords(
+        encryptedRecords.filter(({ record }) => {
+          const stored = metadataById.get(record.id);
+          return !stored || stored.isRemoved || record.revision > stored.revision;
+        }),
+      );
+    },
+
+    /** Saves the record of a write's response, which may be a replay of an old result. */
+    async saveResponseRecord(record) {
+      const stored = (await repository.getMetadataById([record.id])).get(record.id);
+      // A lower version at a higher revision comes from a restored server, which needs the stored copy.
+      if (stored && (record.revision <= stored.revision || record.version < stored.version)) return;
+      await overwriteRecord(record);
+      // The feed reports a removal only once, so only the feed may reverse it.
+      if (stored?.isRemoved) await removeRecords([record.id]);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+export const NETWORK_ERROR_CODE = "network";
+
+// The same request can succeed later after one of these errors.
+const TRANSIENT_ERROR_CODES = [NETWORK_ERROR_CODE, "server_error", "throttled"];
+
+/** An item's owner is the record that it changes, or the incident if it changes no record. */
+export function getOwnerId(item) {
+  return item.recordId ?? item.incidentId;
+}
+
+/** Returns the items of `ownerId` in upload order. */
+export function getOwnerItems({ itemsByOwnerId }, ownerId) {
+  return itemsByOwnerId.get(ownerId) ?? [];
+}
+
+export function groupItemsByOwnerId(items) {
+  const itemsByOwnerId = new Map(items.map((item) => [getOwnerId(item), []]));
+  items.forEach((item) => itemsByOwnerId.get(getOwnerId(item)).push(item));
+  return itemsByOwnerId;
+}
+
+export function hasItemType(item, { entity, op }) {
+  return item.entity === entity && item.op === op;
+}
+
+/** Tells whether the server rejected the last upload of `item` because of the item itself. */
+export function isItemRefused({ lastError }) {
+  return lastError !== null && !TRANSIENT_ERROR_CODES.includes(lastError);
+}
+
+/** Returns the item properties that identify `record`. */
+export function getRecordReference({ id, incidentId, tagNumber, firstName, lastName, triage, kind }) {
+  return { incidentId, recordId: id, subject: { tagNumber, firstName, lastName, triage, kind } };
+}
+
+export function requeueItem(transaction, item) {
+  return transaction.updateItemStatus(item, { state: "queued", lastError: null });
+}

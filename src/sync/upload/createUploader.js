@@ -1,0 +1,82 @@
+import { getOwnerId, getOwnerItems } from "../outbox/items";
+import { createBackoff } from "./createBackoff";
+import { groupIntoRequests } from "./groupIntoRequests";
+import { getQueueKey, selectReadyItems } from "./selectReadyItems";
+import { BatchFailedError, sendItems } from "./sendItems";
+import { storeUploadResults } from "./storeUploadResults";
+
+// Android allows five concurrent requests per host, and the download needs one of them.
+const MAX_CONCURRENT_REQUESTS = 3;
+
+/** Schedules the requests that empty the outbox, until `signal` aborts. */
+export function createUploader({ api, localStore, status, signal }) {
+  const activeRequests = new Set();
+  // Keyed by queue, so that the replacement of an item in flight waits for that item's response.
+  const busyQueueKeys = new Set();
+  const unbatchedIds = new Set();
+  const backoff = createBackoff(startRequests);
+  let resetCount = 0;
+
+  signal.addEventListener("abort", backoff.resetAllItems);
+
+  function startRequests() {
+    const freeSlotCount = MAX_CONCURRENT_REQUESTS - activeRequests.size;
+    if (signal.aborted || freeSlotCount === 0) return;
+
+    const dueItems = selectReadyItems(localStore.getState().items).filter(
+      (item) => !backoff.isItemDelayed(item.id) && !busyQueueKeys.has(getQueueKey(item)),
+    );
+    groupIntoRequests(dueItems, unbatchedIds).slice(0, freeSlotCount).forEach(startRequest);
+  }
+
+  function startRequest(items) {
+    const queueKeys = items.map(getQueueKey);
+    queueKeys.forEach((key) => busyQueueKeys.add(key));
+    const request = uploadItems(items).finally(() => {
+      queueKeys.forEach((key) => busyQueueKeys.delete(key));
+      activeRequests.delete(request);
+      startRequests();
+    });
+    activeRequests.add(request);
+  }
+
+  async function uploadItems(items) {
+    const initialResetCount = resetCount;
+    try {
+      const results = await sendItems(api, items);
+      if (signal.aborted) return;
+      await localStore.runTransaction((transaction) => storeUploadResults(transaction, results));
+      status.reportOutcome(results[0].error);
+    } catch (error) {
+      if (error instanceof BatchFailedError) return items.forEach(({ id }) => unbatchedIds.add(id));
+      status.reportOutcome(error);
+    }
+    // A request that began before a reset says nothing about the connection since.
+    if (signal.aborted || resetCount !== initialResetCount) return;
+    const remainingIds = new Set(items.filter(isStillQueued).map(({ id }) => id));
+    items.filter(({ id }) => !remainingIds.has(id)).forEach(({ id }) => backoff.resetItem(id));
+    backoff.delayItems([...remainingIds]);
+  }
+
+  function isStillQueued(item) {
+    const ownerItems = getOwnerItems(localStore.getState(), getOwnerId(item));
+    return ownerItems.some(({ id, state }) => id === item.id && state === "queued");
+  }
+
+  return {
+    /** Resolves once every remaining item is blocked, delayed, failed or in conflict. Never rejects. */
+    async uploadDueItems() {
+      startRequests();
+      while (activeRequests.size > 0) await Promise.all(activeRequests);
+    },
+
+    startRequests,
+    resetItemBackoff: backoff.resetItem,
+
+    resetBackoff() {
+      resetCount += 1;
+      backoff.resetAllItems();
+      unbatchedIds.clear();
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { NetworkError } from "~/network/errors";
+
+import { getHandler } from "../handlers";
+import { getOwnerId, isItemRefused, NETWORK_ERROR_CODE } from "../outbox/items";
+
+const FORBIDDEN_STATUS = 403;
+
+export async function storeUploadResults(transaction, results) {
+  for (const { item, body, error } of results) {
+    if (error) await storeFailure(transaction, item, error);
+    else await storeAcknowledgement(transaction, item, body);
+  }
+}
+
+async function storeAcknowledgement(transaction, item, body) {
+  await transaction.removeItems([item]);
+  await getHandler(item).storeResponse(transaction, item, body);
+}
+
+async function storeFailure(transaction, sentItem, error) {
+  const item = transaction.getOwnerItems(getOwnerId(sentItem)).find(({ id }) => id === sentItem.id);
+  // The user discarded or replaced the item while it was in flight.
+  if (!item) return;
+
+  const status = {
+    state: error.status === FORBIDDEN_STATUS ? "failed" : "queued",
+    attempts: item.attempts + 1,
+    lastError: error instanceof NetworkError ? NETWORK_ERROR_CODE : error.code,
+  };
+  await transaction.updateItemStatus(item, status);
+  if (isItemRefused(status))
+    await getHandler(item).handleRefusal?.(transaction, { ...item, ...status }, error);
+}
