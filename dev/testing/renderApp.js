@@ -1,10 +1,11 @@
-import { renderAsync, screen, userEvent } from "@testing-library/react-native";
+import { renderAsync, screen } from "@testing-library/react-native";
 
 import { createApp } from "~/app/createApp";
 import * as userSessionModule from "~/app/createUserSession";
 
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { buildIncident, buildUser } from "./builders";
+import { pressButton } from "./pressButton";
 import { registerTeardown } from "./registerTeardown";
 import { startSeededServer } from "./startSeededServer";
 
@@ -44,11 +45,6 @@ export async function renderApp({
   registerTeardown(closeSessions);
   await startApp();
   return { server, adapters, restartApp };
-}
-
-/** Waits for the button with the accessible name `name`, and presses it. */
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }
 
 /** Renders the app, signs in and opens the default incident. */

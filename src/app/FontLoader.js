@@ -10,9 +10,8 @@ export default function FontLoader({ children }) {
   const isSettled = isLoaded || loadError !== null;
 
   useEffect(() => {
-    if (loadError) console.warn(`Font loading failed: ${loadError.message}`);
     if (isSettled) hideSplashScreen();
-  }, [isSettled, loadError]);
+  }, [isSettled]);
 
   return isSettled ? children : null;
 }

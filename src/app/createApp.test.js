@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import * as timeFormat from "~/i18n/formatTime";
 
 import { buildRecord } from "../../dev/testing/builders";
-import { pressButton, renderApp, renderAppInIncident } from "../../dev/testing/renderApp";
+import { pressButton } from "../../dev/testing/pressButton";
+import { renderApp, renderAppInIncident } from "../../dev/testing/renderApp";
 
 const records = [buildRecord({ tagNumber: "T-1001" })];
 

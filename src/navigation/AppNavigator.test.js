@@ -1,7 +1,8 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
 import { buildFacility, buildUnit, buildUser } from "../../dev/testing/builders";
-import { pressButton, renderAppInIncident, saveRecordOffline } from "../../dev/testing/renderApp";
+import { pressButton } from "../../dev/testing/pressButton";
+import { renderAppInIncident, saveRecordOffline } from "../../dev/testing/renderApp";
 
 test("shows the user's name, roles, unit and facility in the drawer", async () => {
   const unit = buildUnit();

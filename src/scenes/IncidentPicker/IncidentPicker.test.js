@@ -4,7 +4,7 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 import moment from "moment";
 
 import { buildIncident, buildUser } from "../../../dev/testing/builders";
-import { pressButton } from "../../../dev/testing/renderApp";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import IncidentPicker from ".";
 

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { buildUser } from "../../../dev/testing/builders";
-import { pressButton } from "../../../dev/testing/renderApp";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import NewIncident from ".";
 

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useForm } from "react-hook-form";
 
 import { INCIDENT_TYPES } from "~/domain/enums";
@@ -21,6 +22,7 @@ const resolver = createFormResolver({
 
 export default function useIncidentForm() {
   const { control, formState, handleSubmit, setFocus } = useForm({ defaultValues: DEFAULT_VALUES, resolver });
+  const navigation = useNavigation();
   const createIncident = useDirectoryStore((state) => state.createIncident);
   const selectIncident = useSelectIncident();
   const { runSave, isSaving, saveError } = useSaveAction();
@@ -29,7 +31,9 @@ export default function useIncidentForm() {
   async function saveIncident({ name, type, locationText }) {
     const incidentId = await createIncident({ name: name.trim(), type, locationText: locationText.trim() });
     skipDiscardPrompt();
-    await selectIncident(incidentId);
+    // A second submission would duplicate the incident, so a failure to open it returns to the
+    // picker, which lists it.
+    await selectIncident(incidentId).catch(() => navigation.goBack());
   }
 
   const submitForm = handleSubmit((values) => runSave(() => saveIncident(values)));

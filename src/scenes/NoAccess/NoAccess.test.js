@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildUser } from "../../../dev/testing/builders";
-import { pressButton, renderApp } from "../../../dev/testing/renderApp";
+import { pressButton } from "../../../dev/testing/pressButton";
+import { renderApp } from "../../../dev/testing/renderApp";
 
 async function signInWithoutRoles() {
   const app = await renderApp({ user: buildUser({ roles: [] }) });

@@ -1,11 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import {
-  pressButton,
-  renderApp,
-  renderAppInIncident,
-  saveRecordOffline,
-} from "../../../dev/testing/renderApp";
+import { pressButton } from "../../../dev/testing/pressButton";
+import { renderApp, renderAppInIncident, saveRecordOffline } from "../../../dev/testing/renderApp";
 
 const SIGN_IN_LABEL = "Sign in with your organisation";
 

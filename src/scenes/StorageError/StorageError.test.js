@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { deleteDataKey } from "~/storage/dataKey";
 
 import { buildUser } from "../../../dev/testing/builders";
-import { pressButton, renderAppInIncident, saveRecordOffline } from "../../../dev/testing/renderApp";
+import { pressButton } from "../../../dev/testing/pressButton";
+import { renderAppInIncident, saveRecordOffline } from "../../../dev/testing/renderApp";
 
 async function restartWithoutDataKey() {
   const { server, adapters, restartApp } = await renderAppInIncident();
