@@ -26,7 +26,7 @@ export function createFakeDatabase() {
       files.delete(name);
     },
 
-    /** Returns the file's bytes. sql.js reopens the connection, which resets its pragmas. */
+    /** Returns the file's bytes. Throws while a write transaction is open. */
     exportFile: (name) => getFile(name).connection.export(),
     getNames: () => [...files.keys()],
   };
@@ -64,8 +64,8 @@ function openHandle({ connection, handles }) {
     async closeAsync() {
       assertOpen();
       handles.delete(handle);
-      // Exporting reopens the connection, which rolls back an unfinished transaction.
-      if (handles.size === 0) connection.export();
+      // Closing rolls back an unfinished transaction. The savepoint makes ROLLBACK valid without one.
+      if (handles.size === 0) connection.exec("SAVEPOINT closing; ROLLBACK");
     },
   };
   handles.add(handle);

@@ -1,5 +1,22 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
 import { URL, URLSearchParams } from "node:url";
 import { gunzipSync } from "node:zlib";
+
+/** Listens on a free loopback port. */
+export async function startHttpServer(handleRequest) {
+  const server = createServer(handleRequest);
+  await once(server.listen(0, "127.0.0.1"), "listening");
+
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close: () =>
+      new Promise((resolve) => {
+        server.close(() => resolve());
+        server.closeAllConnections();
+      }),
+  };
+}
 
 /** Resolves once the whole body has arrived, and never if the client aborts before that. */
 export async function readRequest(incomingMessage) {

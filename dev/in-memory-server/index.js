@@ -1,10 +1,8 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
 import { setTimeout as delay } from "node:timers/promises";
 
-import { createState, saveRecord } from "./state";
-import { readRequest, writeResponse } from "./http";
+import { readRequest, startHttpServer, writeResponse } from "./http";
 import { routeRequest } from "./routeRequest";
+import { createState, removeRecord, restoreBackup, saveRecord } from "./state";
 import { createAuthorizationCode, createDeviceSession } from "./tokens";
 
 const SLOW_RESPONSE_DELAY_MS = 500;
@@ -13,8 +11,9 @@ const SLOW_RESPONSE_DELAY_MS = 500;
 export async function startInMemoryServer() {
   const state = createState();
   const requests = [];
+  let interceptor = null;
 
-  const server = createServer(async (incomingMessage, serverResponse) => {
+  const server = await startHttpServer(async (incomingMessage, serverResponse) => {
     const { mode } = state;
     if (mode === "offline") return serverResponse.destroy();
     if (mode === "captivePortal") {
@@ -23,15 +22,15 @@ export async function startInMemoryServer() {
 
     const request = await readRequest(incomingMessage);
     requests.push(request);
-    const response = routeRequest(state, request);
+    const getResponse = () => routeRequest(state, request);
+    const response = interceptor ? await interceptor(request, getResponse) : getResponse();
     if (mode === "loseResponses") return serverResponse.destroy();
     if (mode === "slow") await delay(SLOW_RESPONSE_DELAY_MS, null, { ref: false });
     writeResponse(serverResponse, response);
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
 
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    ...server,
     /** Each request that reached the routes, as `{method, path, query, headers, body}`. */
     requests,
 
@@ -49,6 +48,11 @@ export async function startInMemoryServer() {
       state.mode = mode;
     },
 
+    /** `intercept(request, getResponse)` can delay or replace each `{status, body}`; null removes it. */
+    setInterceptor(intercept) {
+      interceptor = intercept;
+    },
+
     /** Adds or replaces a user, and returns the token response of a new device session. */
     addUser(profile) {
       state.users.set(profile.id, profile);
@@ -63,14 +67,11 @@ export async function startInMemoryServer() {
     addUnit: (unit) => addEntity(state.units, unit),
     /** Adds or replaces a record, as another device's write would. */
     addRecord: (record) => saveRecord(state, record),
+    removeRecord: (recordId) => removeRecord(state, state.records.get(recordId)),
+    /** Keeps only `records` and starts a new epoch. Device sessions stay valid. */
+    restoreBackup: (records) => restoreBackup(state, records),
     getRecord: (recordId) => state.records.get(recordId),
     getRecords: () => [...state.records.values()],
-
-    close: () =>
-      new Promise((resolve) => {
-        server.close(() => resolve());
-        server.closeAllConnections();
-      }),
   };
 }
 

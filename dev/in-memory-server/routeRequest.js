@@ -1,3 +1,4 @@
+import { assertValidResponse } from "./assertValidResponse";
 import { createErrorResponse } from "./http";
 import { authRoutes } from "./routes/auth";
 import { directoryRoutes } from "./routes/directory";
@@ -19,6 +20,7 @@ export function routeRequest(state, { method, path, query, headers, body }) {
 
   const [, id] = matchPath(route, path);
   const response = route.handle({ state, user, id, query, body, idempotencyKey: headers["idempotency-key"] });
+  assertValidResponse(route, response);
   return response;
 }
 

@@ -1,6 +1,7 @@
 export function createState() {
   return {
     mode: "normal",
+    epoch: 0,
     revision: 0,
     users: new Map(),
     facilities: new Map(),
@@ -19,6 +20,15 @@ export function saveRecord(state, record) {
   const savedRecord = { ...record, revision: ++state.revision };
   state.records.set(record.id, savedRecord);
   return savedRecord;
+}
+
+export function restoreBackup(state, records) {
+  state.epoch += 1;
+  state.revision = 0;
+  state.records.clear();
+  state.deletedRecords.clear();
+  state.responsesByIdempotencyKey.clear();
+  records.forEach((record) => saveRecord(state, record));
 }
 
 export function removeRecord(state, record) {

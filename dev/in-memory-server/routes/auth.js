@@ -1,6 +1,9 @@
 import { createDeviceSession, issueTokens } from "../tokens";
 
-const INVALID_GRANT_RESPONSE = { status: 400, body: { error: "invalid_grant" } };
+const INVALID_GRANT_RESPONSE = {
+  status: 400,
+  body: { error: "invalid_grant", error_description: "The grant is invalid or revoked." },
+};
 
 export const authRoutes = [
   { method: "POST", path: "/auth/token", isPublic: true, handle: exchangeGrant },

@@ -13,7 +13,8 @@ function getRecordFeed({ state, user, id, query: { since } }) {
   if (!incident || !canViewIncident(user, incident)) return createErrorResponse(404, "not_found");
 
   const scope = [...user.roles, user.unitId, user.facilityId].join("_");
-  const [sinceRevision, cursorScope] = since ? since.split(".") : [0, scope];
+  const [sinceRevision, cursorScope, epoch] = since ? since.split(".") : [0, scope, state.epoch];
+  if (Number(epoch) !== state.epoch) return createErrorResponse(410, "server_restored");
   if (cursorScope !== scope) return createErrorResponse(410, "scope_changed");
 
   const changes = [...state.records.values(), ...state.deletedRecords.values()]
@@ -26,7 +27,7 @@ function getRecordFeed({ state, user, id, query: { since } }) {
     incident,
     records: page.filter(isVisible),
     removedIds: page.filter((record) => !isVisible(record)).map((record) => record.id),
-    cursor: `${page.at(-1)?.revision ?? sinceRevision}.${scope}`,
+    cursor: `${page.at(-1)?.revision ?? sinceRevision}.${scope}.${state.epoch}`,
     hasMore: changes.length > page.length,
   };
   return { status: 200, body };
