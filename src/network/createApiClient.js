@@ -14,10 +14,11 @@ import { isErrorResponse, isSuccessStatus } from "./responses";
  * @param {string} options.serverUrl
  * @param {() => string | Promise<string>} options.getAccessToken
  * @param {(rejectedToken: string) => Promise<string>} options.refreshAccessToken
+ * @param {AbortSignal} [options.signal] Aborts every call that has no signal of its own.
  * @param {() => void} [options.onSessionEnded]
  * @param {(offsetMs: number) => void} [options.onClockOffset] Server clock minus device clock.
  */
-export function createApiClient({ onClockOffset, ...transportOptions }) {
+export function createApiClient({ signal, onClockOffset, ...transportOptions }) {
   const sendRequest = createAuthenticatedTransport(transportOptions);
 
   /** `isExpected(body, response)` tells whether a 2xx response is this call's result. */
@@ -25,6 +26,7 @@ export function createApiClient({ onClockOffset, ...transportOptions }) {
     const sentAt = Date.now();
     const response = await sendRequest({
       ...config,
+      signal: config.signal ?? signal,
       headers: { ...headers, "Idempotency-Key": idempotencyKey },
     });
     const { status, data: body } = response;

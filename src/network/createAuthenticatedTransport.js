@@ -1,5 +1,5 @@
 import { createTransport } from "./createTransport";
-import { SessionEndedError } from "./errors";
+import { NetworkError, SessionEndedError } from "./errors";
 import { isErrorResponse } from "./responses";
 
 /** Returns a `sendRequest` that adds the bearer token and refreshes it once after a 401. */
@@ -17,11 +17,12 @@ export function createAuthenticatedTransport({
   }
 
   async function sendWithRefresh(config) {
-    const accessToken = await getAccessToken();
+    const accessToken = await rejectOnAbort(getAccessToken(), config.signal);
     const response = await sendWithToken(config, accessToken);
     if (!isTokenRejected(response)) return response;
 
-    const retryResponse = await sendWithToken(config, await refreshAccessToken(accessToken));
+    const refreshedToken = await rejectOnAbort(refreshAccessToken(accessToken), config.signal);
+    const retryResponse = await sendWithToken(config, refreshedToken);
     if (isTokenRejected(retryResponse)) throw new SessionEndedError();
     return retryResponse;
   }
@@ -34,6 +35,18 @@ export function createAuthenticatedTransport({
       throw error;
     }
   };
+}
+
+/** A refresh is shared, so an aborted request stops waiting for it instead of cancelling it. */
+function rejectOnAbort(pendingToken, signal) {
+  return new Promise((resolve, reject) => {
+    const handleAbort = () => reject(new NetworkError("The request was aborted."));
+    if (signal?.aborted) handleAbort();
+    signal?.addEventListener("abort", handleAbort);
+    Promise.resolve(pendingToken)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener("abort", handleAbort));
+  });
 }
 
 function isTokenRejected({ status, data }) {

@@ -4,7 +4,6 @@ import { BULK_TIMEOUT_MS } from "../createTransport";
 import { isEntityList, isErrorResponse, isNoContentResponse, isSuccessStatus } from "../responses";
 
 /** @typedef {import("../api").components["schemas"]} Schemas */
-/** @typedef {{record: Schemas["RecordRequest"] & {id: string}, idempotencyKey: string}} RecordWrite */
 
 export function createRecordCalls(callApi) {
   return {
@@ -19,7 +18,7 @@ export function createRecordCalls(callApi) {
       }),
 
     /**
-     * @param {RecordWrite} write
+     * @param {Schemas["BatchItemRequest"]} write
      * @returns {Promise<Schemas["Record"]>}
      */
     putRecord: ({ record: { id, ...fields }, idempotencyKey }) =>
@@ -32,8 +31,8 @@ export function createRecordCalls(callApi) {
       }),
 
     /**
-     * @param {RecordWrite[]} writes
-     * @returns {Promise<{status: number, body: Schemas["Record"] | Schemas["Error"]}[]>}
+     * @param {Schemas["BatchItemRequest"][]} writes
+     * @returns {Promise<Schemas["BatchResult"][]>}
      */
     putRecordBatch: (writes) =>
       callApi({
