@@ -7,16 +7,18 @@ import useOpenIncident from "~/hooks/useOpenIncident";
 import useSyncStore from "~/hooks/useSyncStore";
 import { formatElapsedTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
+import { isItemRefused } from "~/sync/outbox/items";
 
 // An online save uploads within this delay, so it never shows the banner and shifts the content below.
 const WAITING_DELAY_MS = 5_000;
 
 const MAX_CLOCK_OFFSET_MS = 5 * 60_000;
 
-/** Shows one banner each for the upload state, a closed incident and a wrong device clock. */
+/** Shows one banner each for the upload state, a storage error, a closed incident and a wrong device clock. */
 export default function SyncBanner() {
   const { t } = useTranslation("syncQueue", { keyPrefix: "banner" });
   const isClosed = useOpenIncident()?.status === "closed";
+  const hasLocalError = useSyncStore((state) => Boolean(state.localError));
   const clockErrorText = useSyncStore(({ clockOffsetMs }) =>
     Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS ? formatElapsedTime(0, Math.abs(clockOffsetMs)) : null,
   );
@@ -24,6 +26,9 @@ export default function SyncBanner() {
   return (
     <>
       <UploadBanner />
+      {hasLocalError && (
+        <Banner tone="error" icon="database-alert" title={t("storageError")} message={t("storageAdvice")} />
+      )}
       {isClosed && <Banner tone="neutral" icon="lock-outline" title={t("closed")} message={t("readOnly")} />}
       {clockErrorText && (
         <Banner
@@ -42,13 +47,13 @@ function UploadBanner() {
   const navigation = useNavigation();
   const isOffline = useSyncStore((state) => state.isOffline);
   const items = useSyncStore((state) => state.items);
-  const waitingCount = items.filter((item) => item.state === "queued").length;
-  const blockedCount = items.length - waitingCount;
+  const refusedCount = items.filter(isItemRefused).length;
+  const waitingCount = items.length - refusedCount;
   const isUploadSlow = useDelayedFlag(waitingCount > 0, WAITING_DELAY_MS);
 
   const [title, ...details] = [
     isOffline && t("offline"),
-    blockedCount > 0 && t("blocked", { count: blockedCount }),
+    refusedCount > 0 && t("refused", { count: refusedCount }),
     waitingCount > 0 && (isOffline || isUploadSlow) && t("waiting", { count: waitingCount }),
     isOffline && items.length === 0 && t("keepWorking"),
   ].filter(Boolean);
@@ -57,8 +62,8 @@ function UploadBanner() {
   const waitingIcon = isOffline ? "cloud-off-outline" : "cloud-upload-outline";
   return (
     <Banner
-      tone={blockedCount > 0 ? "error" : "warning"}
-      icon={blockedCount > 0 ? "alert-circle" : waitingIcon}
+      tone={refusedCount > 0 ? "error" : "warning"}
+      icon={refusedCount > 0 ? "alert-circle" : waitingIcon}
       title={title}
       message={joinParts(...details)}
       action={items.length > 0 && { label: t("view"), onPress: () => navigation.navigate("SyncQueue") }}

@@ -30,6 +30,14 @@ test("stays hidden during an online save", async () => {
   expect(screen.queryByRole("status")).toBeNull();
 });
 
+test("reports a storage error during sync", async () => {
+  const { session } = await renderScene(SyncBanner);
+
+  act(() => session.stores.sync.setState({ localError: new Error("SQLITE_FULL") }));
+
+  expect(screen.getByRole("status")).toHaveTextContent(/Records may be out of date/);
+});
+
 test("reports a closed incident", async () => {
   await renderScene(SyncBanner, { incident: buildIncident({ status: "closed" }) });
 

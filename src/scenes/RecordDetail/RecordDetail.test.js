@@ -3,13 +3,12 @@ import { randomUUID } from "node:crypto";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildIncident, buildRecord, buildUnit, buildUser } from "../../../dev/testing/builders";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { createConflict, editRecord } from "../../../dev/testing/syncScenarios";
 import RecordDetail from ".";
 
 const unit = buildUnit();
-
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 function renderRecordDetail(record, options) {
   return renderScene(RecordDetail, {
@@ -91,10 +90,10 @@ test("reports a triage change that could not be stored", async () => {
 test("assigns a unit, and offers only those of participants", async () => {
   const record = buildRecord();
   const externalUnit = buildUnit({ name: "Medic 99", organisationId: randomUUID() });
-  const { server, session } = await renderRecordDetail(record);
-  act(() => session.stores.directory.setState({ units: [unit, externalUnit] }));
+  const user = buildUser({ partnerIds: [externalUnit.organisationId] });
+  const { server } = await renderRecordDetail(record, { user, units: [unit, externalUnit] });
 
-  pressButton("Assign unit");
+  await pressButton("Assign unit");
   expect(screen.queryByRole("radio", { name: "Medic 99" })).toBeNull();
   fireEvent.press(screen.getByRole("radio", { name: "Medic 12" }));
 
@@ -104,8 +103,8 @@ test("assigns a unit, and offers only those of participants", async () => {
 test("deletes the record after confirmation", async () => {
   const { server, getCurrentRoute } = await renderRecordDetail(buildRecord());
 
-  pressButton("Delete record");
-  pressButton("Delete");
+  await pressButton("Delete record");
+  await pressButton("Delete");
 
   await waitFor(() => expect(server.getRecords()).toEqual([]));
   expect(getCurrentRoute().name).toBe("Incident");
@@ -146,7 +145,7 @@ test("leads from a conflict to the conflict view", async () => {
   });
   expect(screen.getByLabelText("Conflict")).toBeOnTheScreen();
 
-  pressButton("Choose what to keep");
+  await pressButton("Choose what to keep");
 
   expect(scene.getCurrentRoute()).toMatchObject({ name: "Conflict", params: { recordId: record.id } });
 });
@@ -157,7 +156,7 @@ test("leads from a refused edit to the sync queue", async () => {
   await editRecord(scene, { record, changedFields: { triage: "minor" }, serverMode: "forbidden" });
   expect(screen.getByLabelText("Not sent")).toBeOnTheScreen();
 
-  pressButton("Review change");
+  await pressButton("Review change");
 
   expect(scene.getCurrentRoute().name).toBe("SyncQueue");
 });
@@ -166,7 +165,7 @@ test("leads from a removed record back to the list", async () => {
   const { getCurrentRoute } = await renderRecordDetail(buildRecord(), { records: [] });
   expect(screen.getByRole("heading", { name: "Record no longer available" })).toBeOnTheScreen();
 
-  pressButton("Back to records");
+  await pressButton("Back to records");
 
   expect(getCurrentRoute().name).toBe("Incident");
 });

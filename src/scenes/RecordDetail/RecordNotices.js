@@ -5,12 +5,15 @@ import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import useSyncStore from "~/hooks/useSyncStore";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
+import { isItemRefused } from "~/sync/outbox/items";
 
 export default function RecordNotices({ record }) {
   const { t } = useTranslation("recordDetail");
   const navigation = useNavigation();
-  const failedItem = useSyncStore((state) =>
-    state.items.find((item) => item.recordId === record.id && item.state === "failed"),
+  const refusedItem = useSyncStore((state) =>
+    state.items.find(
+      (item) => item.recordId === record.id && item.state !== "conflict" && isItemRefused(item),
+    ),
   );
 
   return (
@@ -29,8 +32,8 @@ export default function RecordNotices({ record }) {
           />
         </Notice>
       )}
-      {failedItem && (
-        <Notice tone="error" title={t("refused.title")} message={formatErrorCode(failedItem.lastError)}>
+      {refusedItem && (
+        <Notice tone="error" title={t("refused.title")} message={formatErrorCode(refusedItem.lastError)}>
           <Button isCompact label={t("refused.action")} onPress={() => navigation.navigate("SyncQueue")} />
         </Notice>
       )}

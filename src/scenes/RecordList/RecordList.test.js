@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import TriageChip from "~/containers/TriageChip";
 
 import { buildFacility, buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { runSync } from "../../../dev/testing/syncScenarios";
 import RecordList from ".";
@@ -15,11 +16,18 @@ const immediateRecord = buildRecord({ tagNumber: "T-2", triage: "immediate", sta
 const petRecord = buildRecord({ tagNumber: "T-3", kind: "pet" });
 const records = [minorRecord, immediateRecord, petRecord];
 
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 const getListedTags = () =>
   screen
     .queryAllByRole("button", { name: /T-\d/ })
     .map((row) => row.props.accessibilityLabel.match(/T-\d/)[0]);
+
+async function renderFirstDownload(serverMode) {
+  const incident = buildIncident();
+  const scene = await renderScene(RecordList, { incident: null, incidents: [incident], records });
+  scene.server.setMode(serverMode);
+  await act(() => scene.session.stores.records.getState().openIncident(incident.id));
+  return scene;
+}
 
 test("lists records by triage priority under the incident's name", async () => {
   await renderScene(RecordList, { records });
@@ -33,7 +41,7 @@ test("labels a row with one sentence and opens its record", async () => {
   const record = { ...immediateRecord, destinationFacilityId: facility.id };
   const { getCurrentRoute } = await renderScene(RecordList, { records: [record], facilities: [facility] });
 
-  pressButton("Immediate, T-2, Unknown, Patient, In transport to Mercy General, Synced");
+  await pressButton("Immediate, T-2, Unknown, Patient, In transport to Mercy General, Synced");
 
   expect(getCurrentRoute()).toMatchObject({ name: "RecordDetail", params: { recordId: record.id } });
 });
@@ -82,21 +90,21 @@ describe("search and filters", () => {
   test.each([
     ["In transport", "T-2"],
     ["Pet", "T-3"],
-  ])("applies and removes the %s filter", (label, expectedTag) => {
-    pressButton("Filters");
+  ])("applies and removes the %s filter", async (label, expectedTag) => {
+    await pressButton("Filters");
     fireEvent.press(screen.getByRole("checkbox", { name: label }));
-    pressButton("Show 1 record");
+    await pressButton("Show 1 record");
     expect(getListedTags()).toEqual([expectedTag]);
 
-    pressButton(`Remove filter: ${label}`);
+    await pressButton(`Remove filter: ${label}`);
     expect(getListedTags()).toHaveLength(3);
   });
 
-  test("offers to clear a query without matches", () => {
+  test("offers to clear a query without matches", async () => {
     fireEvent.changeText(screen.getByLabelText("Search tag or name"), "zzz");
     expect(screen.getByText("No matching records")).toBeOnTheScreen();
 
-    pressButton("Show all records");
+    await pressButton("Show all records");
     expect(getListedTags()).toHaveLength(3);
   });
 });
@@ -104,7 +112,7 @@ describe("search and filters", () => {
 test("opens the editor for a new record", async () => {
   const { getCurrentRoute } = await renderScene(RecordList);
 
-  pressButton("New record");
+  await pressButton("New record");
 
   expect(getCurrentRoute().name).toBe("RecordEditor");
 });
@@ -121,19 +129,18 @@ test.each([
   expect(screen.queryAllByRole("button", { name: "New record" })).toHaveLength(buttonCount);
 });
 
+test("shows progress during the first download", async () => {
+  await renderFirstDownload("slow");
+
+  expect(screen.getByRole("progressbar", { name: "Loading records" })).toBeOnTheScreen();
+});
+
 test("retries a failed first download", async () => {
-  const incident = buildIncident();
-  const { session, server } = await renderScene(RecordList, {
-    incident: null,
-    incidents: [incident],
-    records,
-  });
-  server.setMode("offline");
-  await act(() => session.stores.records.getState().openIncident(incident.id));
+  const { server } = await renderFirstDownload("offline");
   await screen.findByText("Records not downloaded yet");
 
   server.setMode("normal");
-  pressButton("Retry now");
+  await pressButton("Retry now");
 
   expect(await screen.findByRole("button", { name: /T-1/ })).toBeOnTheScreen();
 });
@@ -144,7 +151,7 @@ test("leads to the picker when the user no longer belongs to the incident", asyn
   await act(() => session.stores.directory.getState().refreshDirectory());
   expect(getListedTags()).toEqual([]);
 
-  pressButton("Choose an incident");
+  await pressButton("Choose an incident");
 
   expect(getCurrentRoute().name).toBe("IncidentPicker");
 });

@@ -19,7 +19,7 @@ export default function RecordList() {
   const user = useUser();
   const incident = useOpenIncident();
   const recordCount = useRecordsStore((state) => state.recordsById.size);
-  const isLoaded = useRecordsStore((state) => state.loadState === "ready");
+  const loadState = useRecordsStore((state) => state.loadState);
   if (!incident) return <UnavailableIncident />;
 
   const canCreate = incident.status === "active" && canCreateRecord(user);
@@ -28,7 +28,8 @@ export default function RecordList() {
       title={incident.name}
       subtitle={joinParts(
         t(`domain:incidentType.${incident.type}`),
-        isLoaded && t("recordCount", { count: recordCount }),
+        loadState === "loading" && t("loading"),
+        loadState === "ready" && t("recordCount", { count: recordCount }),
       )}
       footer={
         canCreate && (

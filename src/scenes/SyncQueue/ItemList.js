@@ -8,6 +8,7 @@ import SectionHeader from "~/components/SectionHeader";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
 import useSaveAction from "~/hooks/useSaveAction";
 import useSyncStore from "~/hooks/useSyncStore";
+import { isItemRefused } from "~/sync/outbox/items";
 import { useThemedStyles } from "~/theme";
 
 import DiscardSheet from "./DiscardSheet";
@@ -26,13 +27,10 @@ export default function ItemList({ items }) {
   // Looking the item up on each render closes the sheet if it uploads in the meantime.
   const itemToDiscard = items.find((item) => item.id === discardItemId);
   const rows = [
-    ...createSectionRows(
-      t("section.blocked"),
-      items.filter((item) => item.state !== "queued"),
-    ),
+    ...createSectionRows(t("section.refused"), items.filter(isItemRefused)),
     ...createSectionRows(
       t("section.queued"),
-      items.filter((item) => item.state === "queued"),
+      items.filter((item) => !isItemRefused(item)),
     ),
   ];
 

@@ -1,15 +1,14 @@
 import { randomUUID } from "node:crypto";
 
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { createConflict, editRecord } from "../../../dev/testing/syncScenarios";
 import SyncQueue from ".";
 
 const record = buildRecord({ tagNumber: "T-1003", firstName: "Tom" });
-
-const pressButton = (name) => fireEvent.press(screen.getByRole("button", { name }));
 
 async function renderUnsentEdit(serverMode, options) {
   const scene = await renderScene(SyncQueue, { records: [record], ...options });
@@ -26,7 +25,7 @@ test.each([
   expect(screen.getByText(expectedError)).toBeOnTheScreen();
 
   server.setMode("normal");
-  pressButton(action);
+  await pressButton(action);
 
   expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
   expect(server.getRecord(record.id).triage).toBe("minor");
@@ -35,7 +34,7 @@ test.each([
 test("opens the editor for an unsent edit", async () => {
   const { getCurrentRoute } = await renderUnsentEdit("forbidden");
 
-  pressButton("Edit");
+  await pressButton("Edit");
 
   expect(getCurrentRoute()).toMatchObject({ name: "RecordEditor", params: { recordId: record.id } });
 });
@@ -43,8 +42,8 @@ test("opens the editor for an unsent edit", async () => {
 test("discards an item after confirmation", async () => {
   const { session } = await renderUnsentEdit("forbidden");
 
-  pressButton("Discard");
-  pressButton("Discard change");
+  await pressButton("Discard");
+  await pressButton("Discard change");
 
   expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
   expect(session.stores.records.getState().recordsById.get(record.id).triage).toBe("none");
@@ -59,7 +58,7 @@ test("leads from a conflict to the conflict view", async () => {
   });
   expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
 
-  pressButton("Choose what to keep");
+  await pressButton("Choose what to keep");
 
   expect(scene.getCurrentRoute()).toMatchObject({ name: "Conflict", params: { recordId: record.id } });
 });
@@ -71,7 +70,7 @@ test("switches to the incident of an item that is not in the open one", async ()
   });
   await act(() => session.stores.records.getState().openIncident(otherIncident.id));
 
-  pressButton("Switch to this incident");
+  await pressButton("Switch to this incident");
 
   await waitFor(() => expect(getCurrentRoute().name).toBe("Incident"));
   expect(session.stores.records.getState().incidentId).toBe(record.incidentId);
