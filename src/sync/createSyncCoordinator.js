@@ -13,13 +13,11 @@ export function createSyncCoordinator({ adapters, localStore, apiOptions }) {
   const stop = () => controller.abort();
 
   const status = createSyncStatus({ signal, onSessionEnded: stop });
-  const api = createApiClient({
-    ...apiOptions,
-    signal,
-    onClockOffset: (offsetMs) => saveClockOffset(localStore, offsetMs).catch(status.reportOutcome),
-  });
-  const uploader = createUploader({ api, localStore, status, signal });
-  const downloader = createDownloader({ api, localStore, status, signal, onReconnect: retryUploads });
+  const onClockOffset = (offsetMs) => saveClockOffset(localStore, offsetMs).catch(status.reportOutcome);
+  const createApi = (requestSignal) =>
+    createApiClient({ ...apiOptions, signal: requestSignal, onClockOffset });
+  const uploader = createUploader({ api: createApi(signal), localStore, status, signal });
+  const downloader = createDownloader({ createApi, localStore, status, signal, onReconnect: retryUploads });
 
   function retryUploads() {
     uploader.resetBackoff();
@@ -27,6 +25,7 @@ export function createSyncCoordinator({ adapters, localStore, apiOptions }) {
   }
 
   async function syncNow() {
+    status.setState({ localError: null });
     retryUploads();
     await Promise.all([downloader.refreshFeed(), downloader.refreshDirectory()]);
     // A download can queue items, after a server restore or when an incident was reopened.

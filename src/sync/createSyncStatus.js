@@ -9,7 +9,7 @@ export function createSyncStatus({ signal, onSessionEnded }) {
     hasDirectoryFailed: false,
     /** The incident whose last download failed. */
     failedIncidentId: null,
-    /** The last exception that neither the network nor the API caused, such as a full disk. */
+    /** The last exception since `syncNow` that neither the network nor the API caused, such as a full disk. */
     localError: null,
   }));
 

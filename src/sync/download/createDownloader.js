@@ -10,7 +10,7 @@ const POLL_INTERVAL_MS = 2_000;
 const POLL_JITTER_MS = 500;
 
 /** Refreshes the directory and follows the open incident's feed, until `signal` aborts. Never rejects. */
-export function createDownloader({ api, localStore, status, signal, onReconnect }) {
+export function createDownloader({ createApi, localStore, status, signal, onReconnect }) {
   const refreshDirectory = createRestartableTask(runDirectoryDownload, signal);
   const refreshFeed = createRestartableTask(runFeedRound, signal);
   let isPolling = false;
@@ -20,7 +20,7 @@ export function createDownloader({ api, localStore, status, signal, onReconnect 
   async function runDirectoryDownload(runSignal) {
     isDirectoryOutdated = false;
     try {
-      await downloadDirectory({ api, localStore, signal: runSignal });
+      await downloadDirectory({ api: createApi(runSignal), localStore, signal: runSignal });
       status.reportOutcome();
     } catch (error) {
       if (runSignal.aborted) return;
@@ -46,7 +46,7 @@ export function createDownloader({ api, localStore, status, signal, onReconnect 
   async function runFeedDownload(incidentId, runSignal) {
     try {
       await downloadRecords({
-        api,
+        api: createApi(runSignal),
         localStore,
         incidentId,
         signal: runSignal,

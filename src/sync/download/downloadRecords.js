@@ -17,7 +17,7 @@ async function downloadPages({ api, localStore, incidentId, signal }) {
   // Never rejects, because a prefetched page can fail before it is awaited.
   function requestPage(cursor) {
     const { invalidationCount } = localStore.getState();
-    return api.getRecordFeed({ incidentId, cursor, signal }).then(
+    return api.getRecordFeed({ incidentId, cursor }).then(
       (page) => ({ page, invalidationCount }),
       (error) => ({ error }),
     );

@@ -1,13 +1,7 @@
 import { CIPHER_BATCH_SIZE, splitIntoBatches, yieldToEventLoop } from "~/db/batches";
 import { STALE_REVISION } from "~/db/recordRepository";
-import { getChangedFields, pickEditableFields } from "~/domain/recordFields";
 
-import { buildUpsert } from "../outbox/recordWrites";
-import { getUpserts, mergeUpserts, replaceUpserts } from "../outbox/upserts";
-import { resetVersionChain } from "../outbox/versionChain";
-
-// Other items start at sequence 1, so a restoration precedes everything queued for its record.
-const RESTORATION_SEQUENCE = 0;
+import { queueRestoration } from "../outbox/restoration";
 
 /** Queues the stored copy of each of `serverRecords` that the restored server holds at a lower version. */
 export async function restoreOutdatedRecords(transaction, serverRecords) {
@@ -20,23 +14,17 @@ export async function restoreOutdatedRecords(transaction, serverRecords) {
     )
     .map(({ id }) => id);
 
-  await visitStoredRecords(transaction, outdatedIds, (storedRecord) => {
-    const serverRecord = serverRecordsById.get(storedRecord.id);
-    return queueRestoration(transaction, storedRecord, {
-      fields: getChangedFields(serverRecord, storedRecord),
-      base: pickEditableFields(serverRecord),
-      version: serverRecord.version,
-    });
-  });
+  await visitStoredRecords(transaction, outdatedIds, (lostRecord) =>
+    queueRestoration(transaction, { lostRecord, serverRecord: serverRecordsById.get(lostRecord.id) }),
+  );
 }
 
 /** Queues the creation of each of `recordIds`, which the restored server lacks. */
 export function restoreMissingRecords(transaction, recordIds) {
-  return visitStoredRecords(transaction, recordIds, async (storedRecord) => {
+  return visitStoredRecords(transaction, recordIds, async (lostRecord) => {
     // The server restarts this record's counters, and its response must replace the stored copy.
-    await transaction.overwriteRecord({ ...storedRecord, version: 0, revision: 0 });
-    const fields = { ...pickEditableFields(storedRecord), location: storedRecord.location };
-    await queueRestoration(transaction, storedRecord, { fields, base: null, version: 0 });
+    await transaction.overwriteRecord({ ...lostRecord, version: 0, revision: 0 });
+    await queueRestoration(transaction, { lostRecord, serverRecord: null });
   });
 }
 
@@ -46,15 +34,4 @@ async function visitStoredRecords(transaction, recordIds, visitRecord) {
     for (const record of recordsById.values()) await visitRecord(record);
     await yieldToEventLoop();
   }
-}
-
-/** Pending edits carry versions that the server has lost, so they become part of the restoration. */
-function queueRestoration(transaction, storedRecord, payload) {
-  const restoration = {
-    ...buildUpsert(storedRecord, { ...payload, updatedAt: storedRecord.updatedAt, isRestoration: true }),
-    sequence: RESTORATION_SEQUENCE,
-  };
-  const edits = getUpserts(transaction, storedRecord.id);
-  resetVersionChain(transaction, storedRecord.id);
-  return replaceUpserts(transaction, edits.length > 0 ? mergeUpserts([restoration, ...edits]) : restoration);
 }

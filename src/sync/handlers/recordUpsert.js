@@ -1,6 +1,7 @@
 import { DEFAULT_RECORD_FIELDS, getChangedFields } from "~/domain/recordFields";
 
 import { getTriagePriority } from "../outbox/priorities";
+import { queueRestoration } from "../outbox/restoration";
 import { getReleasedTagKeys, getTagKeys } from "../outbox/tagDependencies";
 import { getUpserts, isCreation, mergeUpserts, RECORD_UPSERT, replaceUpserts } from "../outbox/upserts";
 import { advanceVersionChain } from "../outbox/versionChain";
@@ -20,6 +21,7 @@ export const recordUpsertHandler = {
   },
 
   applyToView(view, item, user) {
+    if (view === null && !isCreation(item)) return null;
     const { fields, updatedAt } = item.payload;
     const record = view ?? buildEmptyRecord(item, user);
     const vitalsUpdatedAt = "vitals" in getChangedFields(record, fields) ? updatedAt : record.vitalsUpdatedAt;
@@ -30,6 +32,8 @@ export const recordUpsertHandler = {
   sendBatch: (api, items) => api.putRecordBatch(items.map(buildWrite)),
 
   async storeResponse(transaction, item, record) {
+    const isRecreated = record.version <= item.payload.version;
+    if (isRecreated) return completeRecreatedRecord(transaction, item, record);
     await transaction.saveResponseRecord(record);
     await advanceVersionChain(transaction, item, record.version);
   },
@@ -62,6 +66,13 @@ function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
     version: 0,
     revision: 0,
   };
+}
+
+/** A restored server that lacked the record has created it from the edit's changed fields alone. */
+async function completeRecreatedRecord(transaction, { payload }, serverRecord) {
+  await transaction.overwriteRecord(serverRecord);
+  const lostRecord = { ...serverRecord, ...payload.base, ...payload.fields };
+  await queueRestoration(transaction, { lostRecord, serverRecord });
 }
 
 async function storeConflict(transaction, item, serverRecord) {
