@@ -1,0 +1,74 @@
+import { buildRecord } from "../../../dev/testing/builders";
+import {
+  isFeedRequest,
+  isWriteRequest,
+  rejectRequests,
+  startServerAndDevice,
+} from "../../../dev/testing/devices";
+
+const backupRecord = buildRecord({ firstName: "Ana", triage: "minor" });
+
+describe.each([
+  { version: 1, backupState: "lacks", backupRecords: [] },
+  { version: 4, backupState: "lacks", backupRecords: [] },
+  { version: 4, backupState: "holds at version 1", backupRecords: [backupRecord] },
+])("a record of version $version that the restored server $backupState", ({ version, backupRecords }) => {
+  const record = { ...backupRecord, triage: "immediate", version };
+
+  async function startWithRestoredServer() {
+    const { server, device } = await startServerAndDevice({ records: [record] });
+    server.restoreBackup(backupRecords);
+    return { server, device };
+  }
+
+  test("is uploaded again", async () => {
+    const { server, device } = await startWithRestoredServer();
+
+    await device.syncNow();
+
+    expect(server.getRecord(record.id)).toMatchObject({ firstName: "Ana", triage: "immediate" });
+    expect(device.getView(record.id)).toMatchObject({ ...server.getRecord(record.id), syncState: "synced" });
+  });
+
+  test.each([
+    ["before", isFeedRequest],
+    ["after", isWriteRequest],
+  ])("keeps its fields and an edit that is uploaded %s the download", async (_order, isPostponed) => {
+    const { server, device } = await startWithRestoredServer();
+    await device.editRecord(record.id, { notes: "unsent" });
+    rejectRequests(server, isPostponed, { status: 429, code: "throttled" });
+    await device.syncNow();
+
+    server.setInterceptor(null);
+    await device.syncNow();
+
+    expect(server.getRecord(record.id)).toMatchObject({
+      firstName: "Ana",
+      triage: "immediate",
+      notes: "unsent",
+    });
+    expect(device.getItems()).toEqual([]);
+  });
+
+  test("is no conflict if another phone restores it first", async () => {
+    const { server, device } = await startWithRestoredServer();
+    server.setInterceptor((request, getResponse) => {
+      if (isWriteRequest(request)) server.addRecord({ ...record, version: 2 });
+      return getResponse();
+    });
+
+    await device.syncNow();
+
+    expect(device.getView(record.id)).toMatchObject({ version: 2, syncState: "synced" });
+  });
+});
+
+test("a record that the restored server still has is not uploaded", async () => {
+  const { server, device } = await startServerAndDevice({ records: [backupRecord] });
+  server.restoreBackup([backupRecord]);
+
+  await device.syncNow();
+
+  expect(server.requests.filter(isWriteRequest)).toEqual([]);
+  expect(device.getView(backupRecord.id).syncState).toBe("synced");
+});
