@@ -1,4 +1,3 @@
-import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +8,7 @@ import useOpenIncident from "~/hooks/useOpenIncident";
 import useSyncStore from "~/hooks/useSyncStore";
 import { INCIDENT_TYPE_ICONS, useThemedStyles } from "~/theme";
 
+import packageJson from "../../package.json";
 import DrawerLink from "./DrawerLink";
 import DrawerProfile from "./DrawerProfile";
 
@@ -51,7 +51,7 @@ export default function DrawerMenu({ onNavigate }) {
         <View style={styles.footer}>
           <SignOutButton />
           <Text variant="secondary" color="muted" align="center">
-            {t("version", { version: Constants.expoConfig.version })}
+            {t("version", { version: packageJson.version })}
           </Text>
         </View>
       </ScrollView>
