@@ -21,15 +21,10 @@ export default function useSubmitRecord({ recordToUpdate, onSaved }) {
   const updateRecord = useRecordsStore((state) => state.updateRecord);
   const { runSave, isSaving, saveError } = useSaveAction();
 
-  async function writeRecord(values) {
-    if (!recordToUpdate) {
-      await createRecord(toRecordFields(values, currentTime));
-      return;
-    }
-    const editedFields = getEditedFields(recordToUpdate, values, currentTime);
-    if (Object.keys(editedFields).length > 0) {
-      await updateRecord(recordToUpdate, editedFields);
-    }
+  function writeRecord(values) {
+    return recordToUpdate
+      ? updateRecord(recordToUpdate, getEditedFields(recordToUpdate, values, currentTime))
+      : createRecord(toRecordFields(values, currentTime));
   }
 
   async function saveAndLeave(values) {
