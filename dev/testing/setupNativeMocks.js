@@ -1,6 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 import { setUpTests } from "react-native-reanimated";
 
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
@@ -21,5 +23,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
   };
 });
+
+// The drawer reveals its content through animated props, which never update in the test renderer.
+jest.mock("react-native-drawer-layout", () => ({
+  ...jest.requireActual("react-native-drawer-layout"),
+  Drawer: ({ open, renderDrawerContent, children }) => (
+    <>
+      {children}
+      {open && renderDrawerContent()}
+    </>
+  ),
+}));
 
 setUpTests();
