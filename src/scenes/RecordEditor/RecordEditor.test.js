@@ -35,6 +35,11 @@ async function saveForm(scene, buttonName = "Save") {
   await waitFor(() => expect(scene.getCurrentRoute().name).toBe("Incident"));
 }
 
+async function downloadChange({ server, session }, record) {
+  server.addRecord(record);
+  await act(() => session.stores.sync.getState().syncNow());
+}
+
 beforeEach(() => TextInput.prototype.focus.mockClear());
 
 describe("new record", () => {
@@ -259,6 +264,28 @@ describe("existing record", () => {
     await saveForm(scene, "Save as new record");
 
     expect(getRecords(scene)).toMatchObject([{ firstName: "Ana", notes: "Alert" }]);
+  });
+
+  test("reports a conflict when another device saved during the edit", async () => {
+    const record = buildRecord();
+    const scene = await renderEditor({ record });
+    await fillInputs({ Notes: "Alert" });
+
+    await downloadChange(scene, { ...record, notes: "Drowsy", version: 2 });
+    await saveForm(scene);
+
+    await waitFor(() => expect(getRecords(scene)).toMatchObject([{ syncState: "conflict" }]));
+  });
+
+  test("keeps the inputs when the record leaves the user's unit", async () => {
+    const scene = await renderAsTransport();
+    const record = scene.server.getRecord(getRecords(scene)[0].id);
+    await fillInputs({ Notes: "Alert" });
+
+    await downloadChange(scene, { ...record, unitId: null });
+
+    expect(await screen.findByText("This record is no longer available")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Notes")).toHaveDisplayValue("Alert");
   });
 
   test("explains an unknown recordId", async () => {

@@ -18,7 +18,7 @@ import IdentitySection from "./IdentitySection";
 import KindSection from "./KindSection";
 import { recordResolver } from "./recordResolver";
 import RestrictionNotice from "./RestrictionNotice";
-import SaveFooter from "./SaveFooter";
+import SaveButton from "./SaveButton";
 import TagSection from "./TagSection";
 import TriageSection from "./TriageSection";
 import VitalsSection from "./VitalsSection";
@@ -31,6 +31,7 @@ export default function RecordForm({ baseRecord, record, initialFields }) {
   const currentTime = useCurrentTime();
   const isNewRecord = !baseRecord;
   const { editableFields, restriction } = getEditorAccess({ user, incident, record, isNewRecord });
+  const isPartiallyEditable = restriction === "vitalsAndNotesOnly";
 
   const form = useForm({
     defaultValues: toFormValues(baseRecord ?? initialFields),
@@ -53,17 +54,23 @@ export default function RecordForm({ baseRecord, record, initialFields }) {
           title={t(isNewRecord ? "title.new" : "title.edit")}
           subtitle={incident?.name}
           footer={
-            editableFields.length > 0 && (
-              <SaveFooter
-                baseRecord={baseRecord}
-                isDeleted={restriction === "recordDeleted"}
-                onSaved={skipDiscardPrompt}
-              />
-            )
+            <>
+              {/* These restrictions can begin during an edit, so they must show at any scroll position. */}
+              {restriction && !isPartiallyEditable && (
+                <RestrictionNotice restriction={restriction} tone="warning" />
+              )}
+              {editableFields.length > 0 && (
+                <SaveButton
+                  baseRecord={baseRecord}
+                  isDeleted={restriction === "recordDeleted"}
+                  onSaved={skipDiscardPrompt}
+                />
+              )}
+            </>
           }
         >
           <ScrollPage>
-            {restriction && <RestrictionNotice restriction={restriction} />}
+            {isPartiallyEditable && <RestrictionNotice restriction={restriction} tone="info" />}
             <KindSection onKindChange={() => setVisibleFields(computeVisibleFields())} />
             {visibleFields.includes("triage") && <TriageSection />}
             <TagSection />

@@ -5,7 +5,7 @@ import SaveErrorNotice from "~/containers/SaveErrorNotice";
 
 import useSubmitRecord from "./useSubmitRecord";
 
-export default function SaveFooter({ baseRecord, isDeleted, onSaved }) {
+export default function SaveButton({ baseRecord, isDeleted, onSaved }) {
   const { t } = useTranslation("recordEditor");
   const { submitRecord, isSaving, saveError } = useSubmitRecord({
     recordToUpdate: isDeleted ? undefined : baseRecord,
