@@ -17,6 +17,10 @@ module.exports = {
   icon: `${IMAGE_DIRECTORY}/icon.png`,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    infoPlist: {
+      // HTTPS is required, except for a development server on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     icon: {
       light: `${IMAGE_DIRECTORY}/icon.png`,
       dark: `${IMAGE_DIRECTORY}/icon-dark.png`,
