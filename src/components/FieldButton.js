@@ -1,23 +1,39 @@
 import { View } from "react-native";
 
+import { useThemedStyles } from "~/theme";
+
+import FieldError from "./FieldError";
+import Icon from "./Icon";
 import TextField from "./TextField";
 import Touchable from "./Touchable";
 
 /** Looks like a TextField that holds `text`, and opens a picker. */
 export default function FieldButton({ label, text, icon, error, disabled = false, style, ...props }) {
+  const styles = useThemedStyles(getStyles);
   return (
-    <Touchable label={text ? `${label}, ${text}` : label} disabled={disabled} style={style} {...props}>
-      <View aria-hidden pointerEvents="none">
-        <TextField
-          label={label}
-          value={text}
-          error={error}
-          readOnly={disabled}
-          editable={false}
-          tabIndex={-1}
-          action={disabled ? undefined : { icon }}
-        />
-      </View>
-    </Touchable>
+    <View style={[styles.field, style]}>
+      <Touchable label={text ? `${label}, ${text}` : label} disabled={disabled} {...props}>
+        <View aria-hidden pointerEvents="none">
+          <TextField
+            label={label}
+            value={text}
+            isInvalid={Boolean(error)}
+            readOnly={disabled}
+            editable={false}
+            tabIndex={-1}
+            contentStyle={styles.text}
+          />
+          {/* TextField's `action` would nest a second button inside this one. */}
+          <View style={styles.icon}>{!disabled && <Icon name={icon} color="primary" />}</View>
+        </View>
+      </Touchable>
+      <FieldError message={error} />
+    </View>
   );
 }
+
+const getStyles = ({ spacing }) => ({
+  field: { gap: spacing.xs },
+  text: { paddingRight: spacing.xxl },
+  icon: { position: "absolute", top: spacing.sm, right: spacing.sm, bottom: 0, justifyContent: "center" },
+});
