@@ -25,6 +25,7 @@ export default function DetailsSection() {
   );
 }
 
-const getStyles = ({ targetSizes }) => ({
-  notes: { minHeight: 2 * targetSizes.primary },
+const getStyles = ({ spacing, targetSizes }) => ({
+  // A margin replaces the padding, so that scrolled text does not overlap the label.
+  notes: { minHeight: 2 * targetSizes.primary, marginVertical: spacing.md, paddingTop: 0, paddingBottom: 0 },
 });

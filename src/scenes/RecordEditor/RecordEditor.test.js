@@ -177,10 +177,12 @@ describe("validation", () => {
     );
     await pressButton("Open existing record");
 
-    expect(scene.getCurrentRoute()).toMatchObject({
-      name: "RecordDetail",
-      params: { recordId: existingRecord.id },
-    });
+    await waitFor(() =>
+      expect(scene.getCurrentRoute()).toMatchObject({
+        name: "RecordDetail",
+        params: { recordId: existingRecord.id },
+      }),
+    );
   });
 });
 
