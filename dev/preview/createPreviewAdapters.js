@@ -1,6 +1,7 @@
 import { createNativeAdapters } from "~/adapters/createNativeAdapters";
 
 import { isAirplaneModeOn } from "./airplaneMode";
+import { encodeBlobsAsText } from "./encodeBlobsAsText";
 
 // A browser has no secure store. localStorage is acceptable because the preview holds only demo data.
 const keyStore = {
@@ -24,5 +25,6 @@ const connectivity = {
 
 /** Returns the native adapters, with fakes for those that a browser cannot run or the panel controls. */
 export function createPreviewAdapters({ serverUrl }) {
-  return { ...createNativeAdapters({ serverUrl }), keyStore, connectivity };
+  const adapters = createNativeAdapters({ serverUrl });
+  return { ...adapters, keyStore, connectivity, database: encodeBlobsAsText(adapters.database) };
 }
