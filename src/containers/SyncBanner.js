@@ -9,6 +9,8 @@ import { formatElapsedTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
 import { isItemRefused } from "~/sync/outbox/items";
 
+import LocalErrorBanner from "./LocalErrorBanner";
+
 // An online save uploads within this delay, so it never shows the banner and shifts the content below.
 const WAITING_DELAY_MS = 5_000;
 
@@ -18,7 +20,6 @@ const MAX_CLOCK_OFFSET_MS = 5 * 60_000;
 export default function SyncBanner() {
   const { t } = useTranslation("syncQueue", { keyPrefix: "banner" });
   const isClosed = useOpenIncident()?.status === "closed";
-  const hasLocalError = useSyncStore((state) => Boolean(state.localError));
   const clockErrorText = useSyncStore(({ clockOffsetMs }) =>
     Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS ? formatElapsedTime(0, Math.abs(clockOffsetMs)) : null,
   );
@@ -26,9 +27,7 @@ export default function SyncBanner() {
   return (
     <>
       <UploadBanner />
-      {hasLocalError && (
-        <Banner tone="error" icon="database-alert" title={t("storageError")} message={t("storageAdvice")} />
-      )}
+      <LocalErrorBanner />
       {isClosed && <Banner tone="neutral" icon="lock-outline" title={t("closed")} message={t("readOnly")} />}
       {clockErrorText && (
         <Banner

@@ -35,7 +35,7 @@ test("reports a storage error during sync", async () => {
 
   act(() => session.stores.sync.setState({ localError: new Error("SQLITE_FULL") }));
 
-  expect(screen.getByRole("status")).toHaveTextContent(/Records may be out of date/);
+  expect(screen.getByRole("status")).toHaveTextContent(/Sync failed on this phone/);
 });
 
 test("reports a closed incident", async () => {

@@ -6,10 +6,15 @@ import SectionHeader from "~/components/SectionHeader";
 import Text from "~/components/Text";
 import { formatDateOfBirth } from "~/domain/dateOfBirth";
 
+// The header of a narrow screen truncates a longer tag number.
+const MAX_HEADER_TAG_LENGTH = 10;
+
 /** Lists the populated fields that no other card shows. */
-export default function DetailsCard({ record: { kind, dob, address, notes } }) {
+export default function DetailsCard({ record: { kind, tagNumber, dob, address, notes } }) {
   const { t } = useTranslation("domain");
-  const entries = Object.entries({ dob: formatDateOfBirth(dob), address, notes }).filter(([, text]) => text);
+  const longTagNumber = tagNumber?.length > MAX_HEADER_TAG_LENGTH ? tagNumber : null;
+  const textByField = { tagNumber: longTagNumber, dob: formatDateOfBirth(dob), address, notes };
+  const entries = Object.entries(textByField).filter(([, text]) => text);
   if (entries.length === 0) return null;
 
   return (

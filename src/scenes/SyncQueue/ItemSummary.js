@@ -2,12 +2,13 @@ import { useTranslation } from "react-i18next";
 
 import IconTile from "~/components/IconTile";
 import SummaryRow from "~/components/SummaryRow";
-import Text from "~/components/Text";
 import TriageChip from "~/containers/TriageChip";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
+import useRecordsStore from "~/hooks/useRecordsStore";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 import { formatElapsedTime } from "~/i18n/formatTime";
+import { joinParts } from "~/i18n/joinParts";
 
 export default function ItemSummary({ item: { entity, op, subject, incidentId, createdAt } }) {
   const { t } = useTranslation("syncQueue");
@@ -15,6 +16,7 @@ export default function ItemSummary({ item: { entity, op, subject, incidentId, c
   const incidentName = useDirectoryStore(
     (state) => state.incidents.find(({ id }) => id === incidentId)?.name,
   );
+  const isIncidentOpen = useRecordsStore((state) => state.incidentId === incidentId);
   const isIncident = entity === "incident";
 
   return (
@@ -27,12 +29,10 @@ export default function ItemSummary({ item: { entity, op, subject, incidentId, c
         )
       }
       title={isIncident ? subject.name : formatRecordTitle(subject)}
-      lines={[t(`change.${entity}`, { context: op }), !isIncident && incidentName]}
-      trailing={
-        <Text variant="caption" color="muted">
-          {formatElapsedTime(createdAt, currentTime)}
-        </Text>
-      }
+      lines={[
+        joinParts(t(`change.${entity}`, { context: op }), formatElapsedTime(createdAt, currentTime)),
+        !isIncident && !isIncidentOpen && incidentName,
+      ]}
     />
   );
 }

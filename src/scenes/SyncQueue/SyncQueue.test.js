@@ -96,6 +96,6 @@ test.each([
 
   await act(() => saveChange(session.stores));
 
-  expect(await screen.findByText(expectedChange)).toBeOnTheScreen();
+  expect(await screen.findByText(`${expectedChange} · now`)).toBeOnTheScreen();
   expect(screen.getByText(expectedSubject)).toBeOnTheScreen();
 });

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "~/components/EmptyState";
 import ScrollPage from "~/components/ScrollPage";
 import Text from "~/components/Text";
+import LocalErrorBanner from "~/containers/LocalErrorBanner";
 import Screen from "~/containers/Screen";
 import SyncNowButton from "~/containers/SyncNowButton";
 import useCurrentTime from "~/hooks/useCurrentTime";
@@ -22,6 +23,7 @@ export default function SyncQueue() {
       subtitle={hasItems && t("itemCount", { count: items.length })}
       footer={items.some((item) => item.state === "queued") && <SyncNowButton />}
     >
+      <LocalErrorBanner />
       {hasItems ? <ItemList items={items} /> : <EmptyQueue />}
     </Screen>
   );
