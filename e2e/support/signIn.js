@@ -1,10 +1,10 @@
 import { getDemoAccount } from "../../dev/launcher/accounts.mjs";
 
-/** Signs a demo account in through the login popup. `page` must show the preview's sign-in screen. */
-export async function signIn(page, username) {
+/** Signs a demo account in through the login popup. On a wide `page`, `app` is the phone's frame. */
+export async function signIn(page, username, app = page) {
   const [popup] = await Promise.all([
     page.waitForEvent("popup"),
-    page.getByRole("button", { name: /sign.in/i }).click(),
+    app.getByRole("button", { name: /^(Sign in|Retry sign-in)/ }).click(),
   ]);
   await popup.getByLabel("Username").fill(username);
   await popup.getByLabel(/^Password/).fill(getDemoAccount(username).password);
@@ -12,7 +12,8 @@ export async function signIn(page, username) {
     popup.waitForEvent("close"),
     popup.getByRole("button", { name: "Sign in" }).click({ noWaitAfter: true }),
   ]);
-  await page
+  // An account without roles has no menu.
+  await app
     .getByRole("button", { name: /^(Menu|Sign out)$/ })
     .first()
     .waitFor();
