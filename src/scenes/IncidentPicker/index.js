@@ -19,6 +19,7 @@ export default function IncidentPicker() {
   const navigation = useNavigation();
   const user = useUser();
   const isOffline = useSyncStore((state) => state.isOffline);
+  const hasCachedList = useDirectoryStore((state) => state.loadState === "ready");
   const refreshControl = usePullToRefresh(useDirectoryStore((state) => state.refreshDirectory));
   const canCreate = canCreateIncident(user);
   useDirectoryPolling();
@@ -33,7 +34,7 @@ export default function IncidentPicker() {
         )
       }
     >
-      {isOffline && (
+      {isOffline && hasCachedList && (
         <Banner
           tone="warning"
           icon="cloud-off-outline"
