@@ -65,7 +65,7 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
 
     const session = await openSession();
     // The iOS keychain outlives an uninstall, so credentials can exist without a cached profile.
-    if (!session.stores.directory.getState().user) return endSession(session);
+    if (!session.stores.directory.getState().user) return endSession(session, { erase: true });
     startSession(session);
   }
 
@@ -87,10 +87,8 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     startSession(session);
   }
 
-  function signOut(details) {
-    const { session } = store.getState();
-    setPhase("loading");
-    return endSession(session, details);
+  function signOut() {
+    return endSession(store.getState().session, { erase: true });
   }
 
   async function eraseUnreadableData() {
@@ -111,7 +109,8 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
       onSessionEnded() {
         // A late response to a closed session must not sign out the next user.
         if (store.getState().session !== session) return;
-        runTransition(["signedIn"], () => signOut({ signInError: "sessionEnded" }));
+        // A restore from backup ends every session, and this phone may hold the only copy of a record.
+        runTransition(["signedIn"], () => endSession(session, { erase: false, signInError: "sessionEnded" }));
       },
     });
     return session;
@@ -122,10 +121,11 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     setPhase("signedIn", { session });
   }
 
-  async function endSession(session, details) {
+  async function endSession(session, { erase, signInError = null }) {
+    setPhase("loading");
     await closeOnFailure(session, discardCredentials);
-    const { unsentCount } = await session.close({ erase: true });
-    setPhase("signedOut", { ...details, unsentCount });
+    const { unsentCount } = await session.close({ erase });
+    setPhase("signedOut", { signInError, unsentCount });
   }
 
   async function discardCredentials() {

@@ -5,7 +5,7 @@ import { deleteDataKey } from "~/storage/dataKey";
 import { createFakeAdapters } from "../../dev/fakes/createFakeAdapters";
 import { createFakeDatabase } from "../../dev/fakes/createFakeDatabase";
 import { startInMemoryServer } from "../../dev/in-memory-server";
-import { buildUser } from "../../dev/testing/builders";
+import { buildIncident, buildRecord, buildUser } from "../../dev/testing/builders";
 import { createAuthStore } from "./createAuthStore";
 
 const user = buildUser({ roles: ["supervisor"] });
@@ -175,6 +175,28 @@ describe("rejected tokens", () => {
 
     expect(store.getState()).toMatchObject({ signInError: "sessionEnded", unsentCount: 1 });
     expect(await loadCredentials(adapters.keyStore)).toBeNull();
+  });
+
+  test("keeps synced records for the next sign-in when the session is revoked", async () => {
+    const record = buildRecord();
+    server.addIncident(buildIncident());
+    server.addRecord(record);
+    await signIn();
+    await getSessionState("records").openIncident(record.incidentId);
+    await getSessionState("sync").syncNow();
+    server.revokeSessions();
+    await getSessionState("sync").syncNow();
+    await waitUntil(() => store.getState().phase === "signedOut");
+
+    // The next session starts offline, so its records come from the database.
+    createSessionSpy.mockImplementationOnce(async (options) => {
+      server.setMode("offline");
+      return createUserSession(options);
+    });
+    await signIn();
+    await getSessionState("records").openIncident(record.incidentId);
+
+    expect([...getSessionState("records").recordsById.keys()]).toEqual([record.id]);
   });
 
   test("ignores a late rejection of the previous user's session", async () => {
