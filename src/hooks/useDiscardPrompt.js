@@ -10,7 +10,7 @@ import ConfirmSheet from "~/components/ConfirmSheet";
  * `discardDialog`, and calls `skipDiscardPrompt` before it navigates away after a save.
  */
 export default function useDiscardPrompt(hasUnsavedChanges) {
-  const { t } = useTranslation("recordEditor", { keyPrefix: "discardPrompt" });
+  const { t } = useTranslation("common", { keyPrefix: "discardPrompt" });
   const navigation = useNavigation();
   const isSkippedRef = useRef(false);
   const [pendingAction, setPendingAction] = useState(null);
