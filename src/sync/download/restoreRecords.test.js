@@ -72,3 +72,19 @@ test("a record that the restored server still has is not uploaded", async () => 
   expect(server.requests.filter(isWriteRequest)).toEqual([]);
   expect(device.getView(backupRecord.id).syncState).toBe("synced");
 });
+
+test("an edit made since the restore conflicts with an older copy of a higher version", async () => {
+  const olderRecord = { ...backupRecord, triage: "delayed", version: 4, updatedAt: "2026-05-01T10:00:00Z" };
+  const newerRecord = { ...backupRecord, triage: "immediate", version: 2, updatedAt: "2026-05-01T11:00:00Z" };
+  const { server, device } = await startServerAndDevice({ records: [olderRecord] });
+  server.restoreBackup([backupRecord]);
+  server.addRecord(newerRecord);
+
+  await device.syncNow();
+
+  expect(server.getRecord(backupRecord.id).triage).toBe("immediate");
+  expect(device.getView(backupRecord.id).conflict).toMatchObject({
+    local: { triage: "delayed" },
+    server: { triage: "immediate" },
+  });
+});

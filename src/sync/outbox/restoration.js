@@ -9,9 +9,12 @@ const RESTORATION_SEQUENCE = 0;
 
 /** Queues the write that turns a restored server's copy, null if it has none, into `lostRecord`. */
 export function queueRestoration(transaction, { lostRecord, serverRecord }) {
+  // Versions restart after a restore, so only `updatedAt` shows that the server's copy is the newer one.
+  // A creation of an existing record is answered with a conflict, which leaves the choice to the user.
+  const canOverwrite = serverRecord && Date.parse(serverRecord.updatedAt) <= Date.parse(lostRecord.updatedAt);
   const restoration = {
     ...buildUpsert(lostRecord, {
-      ...(serverRecord ? getEditPayload(lostRecord, serverRecord) : getCreationPayload(lostRecord)),
+      ...(canOverwrite ? getEditPayload(lostRecord, serverRecord) : getCreationPayload(lostRecord)),
       updatedAt: lostRecord.updatedAt,
       isRestoration: true,
     }),
