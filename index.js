@@ -2,10 +2,8 @@ import { registerRootComponent } from "expo";
 
 import { createNativeAdapters } from "~/adapters/createNativeAdapters";
 import { createApp } from "~/app/createApp";
+import { parseServerUrl } from "~/network/parseServerUrl";
 
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-if (!serverUrl) {
-  throw new Error("EXPO_PUBLIC_SERVER_URL must be set to the Tagtrail server's URL at build time.");
-}
+const serverUrl = parseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
 
 registerRootComponent(createApp({ adapters: createNativeAdapters({ serverUrl }), serverUrl }));
