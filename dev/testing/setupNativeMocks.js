@@ -1,4 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
+import { act } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
@@ -36,3 +37,12 @@ jest.mock("react-native-drawer-layout", () => ({
 }));
 
 setUpTests();
+
+// The stack navigator and FlashList set state in animation frames, which run between a test's steps.
+const requestFrame = globalThis.requestAnimationFrame;
+globalThis.requestAnimationFrame = (callback) =>
+  requestFrame((timestamp) => {
+    act(() => {
+      callback(timestamp);
+    });
+  });
