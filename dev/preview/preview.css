@@ -16,7 +16,7 @@
   background: var(--background);
   color: var(--text);
   font:
-    14px/1.5 system-ui,
+    14px/1.5 var(--regular-font),
     sans-serif;
 }
 
@@ -49,7 +49,9 @@
 
 .preview-panel h1 {
   margin: 0 0 4px;
-  font-size: 24px;
+  font:
+    24px var(--bold-font),
+    sans-serif;
 }
 
 .preview-panel :is(p, small, th) {
@@ -60,8 +62,9 @@
 }
 
 .preview-panel :is(strong, caption) {
-  font-size: 16px;
-  font-weight: 600;
+  font:
+    16px var(--bold-font),
+    sans-serif;
   text-align: left;
 }
 
