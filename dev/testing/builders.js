@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { isAssessmentPositive } from "~/domain/assessments";
 import { DEFAULT_RECORD_FIELDS } from "~/domain/recordFields";
 
 // Constant default ids relate the built entities: a default record belongs to the default incident.
@@ -56,8 +57,24 @@ export function buildRecord(overrides) {
     vitalsUpdatedAt: null,
     version: 1,
     revision: 1,
+    assessments: [],
+    photos: [],
     ...overrides,
   };
+}
+
+export function buildAssessment(overrides) {
+  const assessment = {
+    id: randomUUID(),
+    recordId: randomUUID(),
+    type: "stroke",
+    answers: {},
+    onsetTime: null,
+    createdAt: new Date().toISOString(),
+    createdByName: USER_NAME,
+    ...overrides,
+  };
+  return { ...assessment, positive: isAssessmentPositive(assessment) };
 }
 
 export function buildFacility(overrides) {

@@ -33,6 +33,14 @@ export function canAssignUnit(user) {
   return hasFieldRole(user);
 }
 
+export function canAssess(user, record) {
+  return hasFieldRole(user) || isAssignedCrew(user, record);
+}
+
+export function canTakePhoto(user) {
+  return hasFieldRole(user);
+}
+
 export function canCreateIncident(user) {
   return hasRole(user, "supervisor");
 }

@@ -1,9 +1,11 @@
 import permissionCases from "../../contracts/permissions.json";
 import {
+  canAssess,
   canAssignUnit,
   canCreateIncident,
   canCreateRecord,
   canDeleteRecord,
+  canTakePhoto,
   canViewRecord,
   getEditableFields,
 } from "./permissions";
@@ -19,6 +21,8 @@ const PREDICATE_BY_ACTION = {
   editNotes: createFieldPredicate("notes"),
   delete: canDeleteRecord,
   assignUnit: canAssignUnit,
+  assess: canAssess,
+  takePhoto: canTakePhoto,
   createIncident: canCreateIncident,
 };
 
