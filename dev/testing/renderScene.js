@@ -15,12 +15,16 @@ const Stack = createStackNavigator();
 
 const SCENE_ROUTE_NAME = "SceneUnderTest";
 const STUB_ROUTE_NAMES = [
+  "Assessment",
   "Conflict",
   "Incident",
   "IncidentPicker",
   "NewIncident",
+  "PhotoCapture",
+  "PhotoViewer",
   "RecordDetail",
   "RecordEditor",
+  "Scanner",
   "SyncQueue",
 ];
 

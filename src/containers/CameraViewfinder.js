@@ -1,0 +1,36 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Button from "~/components/Button";
+import Notice from "~/components/Notice";
+import useAdapters from "~/hooks/useAdapters";
+import { useThemedStyles } from "~/theme";
+
+/** The camera adapter's Viewfinder, unmounted while its route is unfocused or the app is in the background. */
+export default function CameraViewfinder({ style, ...props }) {
+  const { t } = useTranslation("scanner");
+  const styles = useThemedStyles(getStyles);
+  const { appState, camera } = useAdapters();
+  const isFocused = useIsFocused();
+  const [isInBackground, setIsInBackground] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  useEffect(() => appState.subscribe((state) => setIsInBackground(state === "background")), [appState]);
+
+  if (hasFailed) {
+    return (
+      <View style={[style, styles.failure]}>
+        <Notice tone="error" title={t("cameraFailed")}>
+          <Button label={t("common:retry")} isCompact onPress={() => setHasFailed(false)} />
+        </Notice>
+      </View>
+    );
+  }
+  if (!isFocused || isInBackground) return <View style={style} />;
+  return <camera.Viewfinder style={style} onError={() => setHasFailed(true)} {...props} />;
+}
+
+const getStyles = ({ spacing }) => ({
+  failure: { justifyContent: "center", padding: spacing.xxl },
+});
