@@ -337,6 +337,119 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /photos:
+    post:
+      operationId: createPhoto
+      description: Add a photo to a record. A non-image is 400 `invalid_image`, an
+        oversized one 413 `payload_too_large`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      tags:
+      - photos
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/PhotoRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Photo'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/file:
+    get:
+      operationId: getPhotoFile
+      description: Download a photo of a visible record. Each download is audited.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /photos/{id}/thumbnail:
+    get:
+      operationId: getPhotoThumbnail
+      description: Download a photo of a visible record. Each download is audited.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - photos
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            image/jpeg:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /records/{id}:
     put:
       operationId: upsertRecord
@@ -417,6 +530,55 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /records/{id}/assessments:
+    post:
+      operationId: createAssessment
+      description: Add an assessment to a record without changing its `version`. The
+        server computes `positive`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AssessmentRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Assessment'
+          description: ''
         4XX:
           description: Refused request
           content:
@@ -547,6 +709,148 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    Assessment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - stemi
+          - stroke
+          - trauma
+          type: string
+          x-spec-enum-id: 228fa3369b4e15d3
+        answers:
+          $ref: '#/components/schemas/AssessmentAnswers'
+        onsetTime:
+          type: string
+          format: date-time
+          nullable: true
+        positive:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+        createdByName:
+          type: string
+      required:
+      - answers
+      - createdAt
+      - createdByName
+      - id
+      - onsetTime
+      - positive
+      - recordId
+      - type
+    AssessmentAnswers:
+      type: object
+      description: Holds only the keys of the assessment's type. An unanswered question
+        has no key.
+      properties:
+        stElevation:
+          type: boolean
+        ecgTime:
+          type: string
+          format: date-time
+        facialDroop:
+          type: integer
+          maximum: 1
+          minimum: 0
+        armDrift:
+          type: integer
+          maximum: 1
+          minimum: 0
+        speech:
+          type: integer
+          maximum: 1
+          minimum: 0
+        gcs:
+          type: integer
+          maximum: 15
+          minimum: 3
+        sbp:
+          type: integer
+          maximum: 300
+          minimum: 0
+        rr:
+          type: integer
+          maximum: 80
+          minimum: 0
+        penetratingInjury:
+          type: boolean
+        amputation:
+          type: boolean
+    AssessmentAnswersRequest:
+      type: object
+      description: Holds only the keys of the assessment's type. An unanswered question
+        has no key.
+      properties:
+        stElevation:
+          type: boolean
+        ecgTime:
+          type: string
+          format: date-time
+        facialDroop:
+          type: integer
+          maximum: 1
+          minimum: 0
+        armDrift:
+          type: integer
+          maximum: 1
+          minimum: 0
+        speech:
+          type: integer
+          maximum: 1
+          minimum: 0
+        gcs:
+          type: integer
+          maximum: 15
+          minimum: 3
+        sbp:
+          type: integer
+          maximum: 300
+          minimum: 0
+        rr:
+          type: integer
+          maximum: 80
+          minimum: 0
+        penetratingInjury:
+          type: boolean
+        amputation:
+          type: boolean
+    AssessmentRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - stemi
+          - stroke
+          - trauma
+          type: string
+          x-spec-enum-id: 228fa3369b4e15d3
+        answers:
+          $ref: '#/components/schemas/AssessmentAnswersRequest'
+        onsetTime:
+          type: string
+          format: date-time
+          nullable: true
+          description: For a stroke, the last-known-well time.
+        createdAt:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+      required:
+      - answers
+      - id
+      - type
     AssignmentRequest:
       type: object
       properties:
@@ -794,6 +1098,62 @@ components:
       required:
       - error
       - error_description
+    Photo:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        caption:
+          type: string
+        remoteKey:
+          type: string
+          description: The storage key. It is not a URL.
+        takenAt:
+          type: string
+          format: date-time
+        takenByName:
+          type: string
+        width:
+          type: integer
+        height:
+          type: integer
+      required:
+      - caption
+      - height
+      - id
+      - recordId
+      - remoteKey
+      - takenAt
+      - takenByName
+      - width
+    PhotoRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        caption:
+          type: string
+          maxLength: 200
+        takenAt:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+        file:
+          type: string
+          format: binary
+          description: JPEG, PNG or WebP; at most 10 MB and 50 megapixels.
+      required:
+      - file
+      - id
+      - recordId
     Profile:
       type: object
       properties:
@@ -945,8 +1305,19 @@ components:
           type: integer
         revision:
           type: integer
+        assessments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Assessment'
+          description: Oldest first.
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/Photo'
+          description: Oldest first.
       required:
       - address
+      - assessments
       - chiefComplaint
       - createdAt
       - createdBy
@@ -961,6 +1332,7 @@ components:
       - lastName
       - location
       - notes
+      - photos
       - revision
       - sex
       - status

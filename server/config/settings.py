@@ -8,6 +8,8 @@ from corsheaders.defaults import default_headers
 from csp.constants import NONE, SELF
 from environ import Env
 
+from tagtrail.core.limits import MAX_PHOTO_REQUEST_BYTES
+
 # Makes Django's generic classes subscriptable at run time, as their type stubs declare.
 django_stubs_ext.monkeypatch()
 
@@ -42,7 +44,7 @@ MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
-    "django.middleware.gzip.GZipMiddleware",
+    "config.middleware.TextGZipMiddleware",
     "config.middleware.NoStoreMiddleware",
     "csp.middleware.CSPMiddleware",
     "django.contrib.sessions.middleware.SessionMiddleware",
@@ -75,6 +77,15 @@ CACHES = {
         "OPTIONS": {"MAX_ENTRIES": 100_000},
     }
 }
+
+# Photos
+
+# No URL maps to this directory. Photos are served only by the authorised download views.
+MEDIA_ROOT = env("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+FILE_UPLOAD_PERMISSIONS = 0o600
+FILE_UPLOAD_DIRECTORY_PERMISSIONS = 0o700
+# Keeps an upload, which still has its metadata, out of the system's temporary directory.
+FILE_UPLOAD_MAX_MEMORY_SIZE = MAX_PHOTO_REQUEST_BYTES
 
 # HTTP security
 

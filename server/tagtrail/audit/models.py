@@ -12,6 +12,9 @@ class AuditAction(models.TextChoices):
     RECORD_UPDATED = "record_updated"
     RECORD_DELETED = "record_deleted"
     UNIT_ASSIGNED = "unit_assigned"
+    ASSESSMENT_CREATED = "assessment_created"
+    PHOTO_CREATED = "photo_created"
+    PHOTO_READ = "photo_read"
     INCIDENT_CREATED = "incident_created"
 
 

@@ -53,10 +53,13 @@ def get_idempotency_key(request: Request) -> str | None:
 
 
 def run_idempotent_request(
-    request: Request, *, execute: Callable[[], WriteResult], visible_entities: QuerySet[Any]
+    request: Request, *, execute: Callable[[], WriteResult], visible_entities: QuerySet[Any], payload: Any = None
 ) -> Response:
-    """Answer a request that holds one write. See `run_idempotent_writes`."""
-    write = Write(get_idempotency_key(request), f"{request.method} {request.path}", request.data)
+    """Answer a request that holds one write. See `run_idempotent_writes`.
+
+    A request whose body is not JSON passes a JSON `payload` that identifies its content.
+    """
+    write = Write(get_idempotency_key(request), f"{request.method} {request.path}", payload or request.data)
     [result] = run_idempotent_writes(
         user_id=cast(UUID, request.user.pk),
         writes=[write],

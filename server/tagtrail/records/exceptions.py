@@ -1,6 +1,8 @@
 from rest_framework import status
 from rest_framework.exceptions import APIException, PermissionDenied
 
+from tagtrail.core.exceptions import PayloadTooLarge
+from tagtrail.core.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
 from tagtrail.records.models import TrackingRecord
 
 
@@ -24,3 +26,13 @@ class VersionConflict(RecordConflict):
 
 class DuplicateTag(RecordConflict):
     default_code = "duplicate_tag"
+
+
+class InvalidImage(APIException):
+    status_code = status.HTTP_400_BAD_REQUEST
+    default_code = "invalid_image"
+    default_detail = "The file is not a complete JPEG, PNG or WebP image."
+
+
+class PhotoTooLarge(PayloadTooLarge):
+    default_detail = f"The photo exceeds {MAX_PHOTO_BYTES} bytes or {MAX_PHOTO_PIXELS} pixels."

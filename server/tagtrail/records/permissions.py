@@ -66,3 +66,11 @@ def can_delete_record(user: User, record: TrackingRecord) -> bool:
 
 def can_assign_unit(user: User) -> bool:
     return has_field_role(user)
+
+
+def can_assess(user: User, record: TrackingRecord) -> bool:
+    return has_field_role(user) or record.unit_id in get_assignment_ids(user)
+
+
+def can_take_photo(user: User) -> bool:
+    return has_field_role(user)

@@ -1,12 +1,12 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import BooleanField, ExpressionWrapper, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, Prefetch, QuerySet
 
 from tagtrail.accounts.models import User
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.selectors import get_visible_incidents
-from tagtrail.records.models import TrackingRecord
+from tagtrail.records.models import Assessment, Photo, TrackingRecord
 from tagtrail.records.permissions import build_visibility_filter, get_assignment_ids, has_field_role
 
 RECORD_FIELD_NAMES = [field.name for field in TrackingRecord._meta.fields if not field.primary_key]
@@ -22,10 +22,23 @@ def get_visible_records(user: User) -> QuerySet[TrackingRecord]:
     return TrackingRecord.objects.filter(build_visibility_filter(user), incident__in=get_visible_incidents(user))
 
 
+def get_visible_assessments(user: User) -> QuerySet[Assessment]:
+    return Assessment.objects.filter(record__in=get_visible_records(user))
+
+
+def get_visible_photos(user: User) -> QuerySet[Photo]:
+    return Photo.objects.filter(record__in=get_visible_records(user))
+
+
 def preload_relations(records: QuerySet[TrackingRecord]) -> QuerySet[TrackingRecord]:
     """Load everything that a record's API representation reads, in a constant number of queries."""
-    return records.select_related("created_by", "updated_by").only(
-        *RECORD_FIELD_NAMES, "created_by__display_name", "updated_by__display_name"
+    return (
+        records.select_related("created_by", "updated_by")
+        .only(*RECORD_FIELD_NAMES, "created_by__display_name", "updated_by__display_name")
+        .prefetch_related(
+            Prefetch("assessments", Assessment.objects.select_related("created_by"), to_attr="preloaded_assessments"),
+            Prefetch("photos", Photo.objects.select_related("taken_by"), to_attr="preloaded_photos"),
+        )
     )
 
 

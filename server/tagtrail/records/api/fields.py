@@ -4,6 +4,8 @@ from rest_framework import serializers
 
 from tagtrail.core.limits import MAX_TAG_LENGTH
 
+VITAL_RANGES = {"hr": (0, 300), "rr": (0, 80), "sbp": (0, 300), "dbp": (0, 200), "spo2": (0, 100), "gcs": (3, 15)}
+
 
 class NullableTextField(serializers.CharField):
     """Optional trimmed text. A blank value becomes null."""
@@ -30,12 +32,12 @@ class VitalField(serializers.IntegerField):
 
 
 class VitalsSerializer(serializers.Serializer[dict[str, int | None]]):
-    hr = VitalField(0, 300)
-    rr = VitalField(0, 80)
-    sbp = VitalField(0, 300)
-    dbp = VitalField(0, 200)
-    spo2 = VitalField(0, 100)
-    gcs = VitalField(3, 15)
+    hr = VitalField(*VITAL_RANGES["hr"])
+    rr = VitalField(*VITAL_RANGES["rr"])
+    sbp = VitalField(*VITAL_RANGES["sbp"])
+    dbp = VitalField(*VITAL_RANGES["dbp"])
+    spo2 = VitalField(*VITAL_RANGES["spo2"])
+    gcs = VitalField(*VITAL_RANGES["gcs"])
 
     def validate(self, attrs: dict[str, int | None]) -> dict[str, int | None]:
         sbp, dbp = attrs["sbp"], attrs["dbp"]

@@ -3,7 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from tagtrail.core.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_LENGTH
+from tagtrail.records.api.assessment_serializers import AssessmentSerializer
 from tagtrail.records.api.fields import LocationSerializer, NullableTextField, TagNumberField, VitalsSerializer
+from tagtrail.records.api.photo_serializers import PhotoSerializer
 from tagtrail.records.models import RecordKind, RecordStatus, Sex, TrackingRecord, Triage
 
 
@@ -35,6 +37,8 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     vitalsUpdatedAt = serializers.DateTimeField(source="vitals_updated_at", allow_null=True)
     version = serializers.IntegerField()
     revision = serializers.IntegerField()
+    assessments = AssessmentSerializer(source="preloaded_assessments", many=True, help_text="Oldest first.")
+    photos = PhotoSerializer(source="preloaded_photos", many=True, help_text="Oldest first.")
 
 
 class RecordUpsertSerializer(serializers.Serializer[None]):

@@ -1,5 +1,7 @@
 # ruff: noqa: DJ001 (the API represents an unknown name, tag or address as null)
 import uuid
+from collections.abc import Sequence
+from typing import TYPE_CHECKING
 
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
@@ -10,6 +12,9 @@ from tagtrail.accounts.models import User
 from tagtrail.core.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TAG_LENGTH, MAX_TEXT_LENGTH
 from tagtrail.incidents.models import Incident
 from tagtrail.organisations.models import Facility, Unit
+
+if TYPE_CHECKING:
+    from tagtrail.records.models import Assessment, Photo
 
 
 class RecordKind(models.TextChoices):
@@ -79,6 +84,10 @@ class TrackingRecord(models.Model):
     deleted_at = models.DateTimeField(null=True, blank=True)
     version = models.PositiveIntegerField(default=1)
     revision = models.PositiveBigIntegerField()
+
+    # Set by `preload_relations`. Plain lists avoid building two related managers and querysets per record.
+    preloaded_assessments: Sequence["Assessment"]
+    preloaded_photos: Sequence["Photo"]
 
     class Meta:
         constraints = [

@@ -9,6 +9,7 @@ from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
 from tagtrail.incidents.models import Incident
+from tagtrail.incidents.selectors import get_visible_incidents
 from tagtrail.incidents.services import allocate_revisions, check_incident_active, lock_incident
 from tagtrail.records.exceptions import RecordDeleted
 from tagtrail.records.models import TrackingRecord
@@ -28,6 +29,16 @@ def lock_writable_record(*, user: User, record_id: UUID) -> TrackingRecord:
     record.incident = incident
     check_record_writable(user, record)
     return record
+
+
+def check_write_access(*, user: User, record_id: UUID) -> None:
+    """Raise what `lock_writable_record` would, without locking, so that a refused write skips expensive work."""
+    record = TrackingRecord.objects.select_related("incident").filter(id=record_id).first()
+    if record is None:
+        raise NotFound(f"Record {record_id} was not found.")
+    if not get_visible_incidents(user).contains(record.incident):
+        raise PermissionDenied(f"The user does not participate in incident {record.incident_id}.")
+    check_record_writable(user, record)
 
 
 def check_record_writable(user: User, record: TrackingRecord) -> None:

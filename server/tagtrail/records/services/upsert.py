@@ -88,9 +88,11 @@ def _resolve_record(
         check_incident_active(incident)
         if not can_create_record(user):
             raise PermissionDenied("Creating a record requires the responder or supervisor role.")
-        return TrackingRecord(
+        record = TrackingRecord(
             id=upsert.record_id, incident=incident, created_by=user, location=upsert.location, version=0
         )
+        record.preloaded_assessments = record.preloaded_photos = ()
+        return record
 
     if record.incident_id != incident.id:
         raise PermissionDenied(f"Record {record.id} does not belong to incident {incident.id}.")
