@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Badge from "~/components/Badge";
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import TriageBadge from "~/containers/TriageBadge";
+import { getFullName } from "~/domain/recordFields";
+import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
+
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+
+/** Names the patient that the category buttons apply to. */
+export default function TargetHeader({ targetName, isTagged, record, canTriage }) {
+  const { t } = useTranslation("rapidTriage");
+  const styles = useThemedStyles(getStyles);
+  const fullName = record && getFullName(record);
+  return (
+    <View accessible aria-live="polite" testID="triage-target" style={styles.header}>
+      {!targetName && <Icon name="barcode-scan" color="muted" />}
+      <View style={styles.names}>
+        {/* The tags of one batch differ only in their last characters. */}
+        <Text variant="headline" color={targetName ? "text" : "muted"} ellipsizeMode="head" {...LINE_PROPS}>
+          {targetName ?? t("scanPrompt")}
+        </Text>
+        {fullName ? (
+          <Text variant="secondary" color="muted" {...LINE_PROPS}>
+            {fullName}
+          </Text>
+        ) : null}
+      </View>
+      {targetName && !record && <Badge label={t(isTagged ? "newTag" : "newRecord")} />}
+      {record && !canTriage && <Badge label={t(`domain:kind.${record.kind}`)} tone="warning" />}
+      {record && canTriage && (
+        <>
+          <Text variant="secondary" color="muted" {...LINE_PROPS}>
+            {t("currentTriage")}
+          </Text>
+          <TriageBadge triage={record.triage} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const getStyles = ({ spacing, targetSizes }) => ({
+  header: { minHeight: targetSizes.primary, flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  names: { flex: 1 },
+});
