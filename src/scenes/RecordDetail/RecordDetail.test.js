@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildIncident, buildRecord, buildUnit, buildUser } from "../../../dev/testing/builders";
+import {
+  buildAssessment,
+  buildIncident,
+  buildRecord,
+  buildUnit,
+  buildUser,
+} from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { createConflict, editRecord } from "../../../dev/testing/syncScenarios";
@@ -168,4 +174,24 @@ test("leads from a removed record back to the list", async () => {
   await pressButton("Back to records");
 
   expect(getCurrentRoute().name).toBe("Incident");
+});
+
+test("shows the location as coordinates", async () => {
+  await renderRecordDetail(
+    buildRecord({ location: { latitude: 30.267153, longitude: -97.7431, accuracy: 8 } }),
+  );
+
+  expect(screen.getByText("30.26715, -97.74310")).toBeOnTheScreen();
+});
+
+test("lists the assessments newest first, with their results and findings", async () => {
+  const assessments = [
+    buildAssessment({ type: "stroke", answers: { facialDroop: 1 } }),
+    buildAssessment({ type: "trauma", answers: { gcs: 9 } }),
+  ];
+  await renderRecordDetail(buildRecord({ assessments }));
+
+  const [traumaCard, strokeCard] = screen.getAllByTestId("assessment-card");
+  expect(traumaCard).toHaveTextContent(/Trauma assessment.*Positive.*Low GCS.*GCS 9/);
+  expect(strokeCard).toHaveTextContent(/Signs present, onset unknown.*Facial droop/);
 });

@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import ScrollPage from "~/components/ScrollPage";
+import AssessmentCard from "~/containers/AssessmentCard";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
 import Screen from "~/containers/Screen";
 import SyncBanner from "~/containers/SyncBanner";
@@ -12,9 +13,11 @@ import useRecord from "~/hooks/useRecord";
 import useUser from "~/hooks/useUser";
 import { getDisplayTag } from "~/i18n/formatRecord";
 
+import ActionBar from "./ActionBar";
 import Authorship from "./Authorship";
 import DeleteAction from "./DeleteAction";
 import DetailsCard from "./DetailsCard";
+import { getRecordActions } from "./getRecordActions";
 import IdentityCard from "./IdentityCard";
 import RecordNotices from "./RecordNotices";
 import StatusCard from "./StatusCard";
@@ -31,6 +34,8 @@ export default function RecordDetail() {
 
   const isActive = incident.status === "active";
   const editableFields = isActive ? getEditableFields(user, record) : [];
+  const actions = isActive ? getRecordActions(user, record) : [];
+  const assessmentsNewestFirst = [...record.assessments].reverse();
   const editAction = {
     icon: "pencil",
     label: t("common:edit"),
@@ -42,6 +47,7 @@ export default function RecordDetail() {
       title={getDisplayTag(record) ?? t("noTag")}
       subtitle={incident.name}
       headerActions={[editableFields.length > 0 && editAction]}
+      footer={actions.length > 0 && <ActionBar actions={actions} />}
     >
       <SyncBanner />
       <ScrollPage>
@@ -53,6 +59,9 @@ export default function RecordDetail() {
         />
         <StatusCard record={record} incident={incident} canAssign={isActive && canAssignUnit(user)} />
         {getVisibleFields(record).includes("vitals") && <VitalsCard record={record} />}
+        {assessmentsNewestFirst.map((assessment) => (
+          <AssessmentCard key={assessment.id} assessment={assessment} />
+        ))}
         <DetailsCard record={record} />
         <Authorship record={record} />
         {isActive && canDeleteRecord(user, record) && <DeleteAction record={record} />}

@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import Button from "~/components/Button";
+import Notice from "~/components/Notice";
+import ScrollPage from "~/components/ScrollPage";
+import Screen from "~/containers/Screen";
+import useDiscardPrompt from "~/hooks/useDiscardPrompt";
+import { formatRecordTitle } from "~/i18n/formatRecord";
+
+import { assessmentResolver } from "./assessmentResolver";
+import { buildDefaultValues, getDraftsToSave, getEditedTypes, getInputNames, toDraft } from "./formValues";
+import LiveResult from "./LiveResult";
+import SaveAction from "./SaveAction";
+import StemiChecklist from "./StemiChecklist";
+import StrokeChecklist from "./StrokeChecklist";
+import TraumaChecklist from "./TraumaChecklist";
+import TypeField from "./TypeField";
+
+export default function AssessmentForm({ record, initialType, restriction }) {
+  const { t } = useTranslation("assessment");
+  // A later download changes neither the prefilled vitals nor their time.
+  const [defaultValues] = useState(() => buildDefaultValues(record, initialType));
+  const [vitalsTime] = useState(record.vitals && record.vitalsUpdatedAt);
+  const form = useForm({ defaultValues, resolver: assessmentResolver, mode: "onTouched" });
+  const values = useWatch({ control: form.control });
+  const { type } = values;
+  const editedTypes = getEditedTypes(values, defaultValues);
+  const { discardDialog, skipDiscardPrompt } = useDiscardPrompt(editedTypes.length > 0);
+
+  function clearAnswers() {
+    getInputNames(type).forEach((name) => form.resetField(name));
+  }
+
+  const footer = restriction ? (
+    <Notice
+      tone="warning"
+      title={t(`recordEditor:restriction.${restriction}.title`)}
+      message={t(`recordEditor:restriction.${restriction}.message`)}
+    />
+  ) : (
+    <SaveAction
+      recordId={record.id}
+      displayedType={type}
+      drafts={getDraftsToSave(values, defaultValues)}
+      onSaved={skipDiscardPrompt}
+    />
+  );
+
+  return (
+    <FormProvider {...form}>
+      <Screen title={t("title")} subtitle={formatRecordTitle(record)} footer={footer}>
+        <ScrollPage>
+          <TypeField />
+          {type === "stemi" && <StemiChecklist />}
+          {type === "stroke" && <StrokeChecklist />}
+          {type === "trauma" && <TraumaChecklist vitalsTime={vitalsTime} />}
+          <LiveResult draft={toDraft(values, type)} />
+          {editedTypes.includes(type) && (
+            <Button variant="text" isCompact label={t("clear")} onPress={clearAnswers} />
+          )}
+        </ScrollPage>
+        {discardDialog}
+      </Screen>
+    </FormProvider>
+  );
+}

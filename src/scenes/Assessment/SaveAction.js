@@ -1,0 +1,61 @@
+import { useNavigation } from "@react-navigation/native";
+import { useFormContext, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import Button from "~/components/Button";
+import FieldError from "~/components/FieldError";
+import Text from "~/components/Text";
+import SaveErrorNotice from "~/containers/SaveErrorNotice";
+import useAdapters from "~/hooks/useAdapters";
+import useRecordsStore from "~/hooks/useRecordsStore";
+import useSaveAction from "~/hooks/useSaveAction";
+import { formatAssessmentType } from "~/i18n/formatAssessment";
+
+/** Saves each of `drafts` as an assessment and leaves the screen. */
+export default function SaveAction({ recordId, displayedType, drafts, onSaved }) {
+  const { t } = useTranslation("assessment");
+  const navigation = useNavigation();
+  const { handleSubmit, setValue } = useFormContext();
+  const { isSubmitted } = useFormState();
+  const { haptics } = useAdapters();
+  const createAssessments = useRecordsStore((state) => state.createAssessments);
+  const { runSave, isSaving, saveError } = useSaveAction();
+  const hiddenTypes = drafts.map(({ type }) => type).filter((type) => type !== displayedType);
+
+  async function saveDrafts() {
+    // A second tap during the closing transition would save the assessments twice.
+    if (!navigation.isFocused()) return;
+    if (drafts.length === 0) {
+      haptics.signalError();
+      return;
+    }
+    await runSave(async () => {
+      await createAssessments(recordId, drafts);
+      onSaved();
+      navigation.goBack();
+    });
+  }
+
+  function showVitalErrors() {
+    haptics.signalError();
+    setValue("type", "trauma");
+  }
+
+  return (
+    <>
+      <SaveErrorNotice error={saveError} />
+      {isSubmitted && drafts.length === 0 && <FieldError message={t("noAnswers")} />}
+      {hiddenTypes.length > 0 && (
+        <Text variant="secondary" color="muted" align="center">
+          {t("alsoSaved", { types: hiddenTypes.map(formatAssessmentType).join(", ") })}
+        </Text>
+      )}
+      <Button
+        label={t("common:save")}
+        icon="check"
+        isLoading={isSaving}
+        onPress={handleSubmit(saveDrafts, showVitalErrors)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { Controller, useFormContext, useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import FieldError from "~/components/FieldError";
+import Row from "~/components/Row";
+import Text from "~/components/Text";
+import TextField from "~/components/TextField";
+import { TRAUMA_VITALS } from "~/domain/assessments";
+import useCurrentTime from "~/hooks/useCurrentTime";
+import { formatClockTime } from "~/i18n/formatTime";
+
+import QuestionCard from "./QuestionCard";
+
+// Leaves three columns inside a card on a 320 dp screen.
+const MIN_COLUMN_WIDTH = 76;
+
+/** `vitalsTime` is when the prefilled vitals were recorded, or null. */
+export default function VitalsFields({ vitalsTime }) {
+  const { t } = useTranslation("assessment");
+  const currentTime = useCurrentTime();
+  const { setFocus } = useFormContext();
+  const { errors } = useFormState();
+  const hint = vitalsTime && t("hint.vitals", { time: formatClockTime(vitalsTime, currentTime) });
+
+  const getReturnKeyProps = (nextName) =>
+    nextName && {
+      returnKeyType: "next",
+      submitBehavior: "submit",
+      onSubmitEditing: () => setFocus(nextName),
+    };
+
+  return (
+    <QuestionCard title={t("domain:field.vitals")} hint={hint}>
+      <Row minColumnWidth={MIN_COLUMN_WIDTH}>
+        {TRAUMA_VITALS.map((name, index) => (
+          <Controller
+            key={name}
+            name={name}
+            render={({ field: { ref, value, onChange, onBlur } }) => (
+              <TextField
+                ref={ref}
+                label={t(`question.${name}`)}
+                aria-label={t(`domain:vital.${name}`)}
+                keyboardType="number-pad"
+                value={value}
+                isInvalid={name in errors}
+                onChangeText={onChange}
+                onBlur={onBlur}
+                {...getReturnKeyProps(TRAUMA_VITALS[index + 1])}
+              />
+            )}
+          />
+        ))}
+      </Row>
+      {TRAUMA_VITALS.filter((name) => name in errors).map((name) => (
+        <FieldError
+          key={name}
+          message={t("recordEditor:errors.vitalRange", {
+            label: t(`question.${name}`),
+            ...errors[name].params,
+          })}
+        />
+      ))}
+      <Text variant="secondary" color="muted">
+        {t("hint.vitalCriteria")}
+      </Text>
+    </QuestionCard>
+  );
+}
