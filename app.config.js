@@ -5,6 +5,7 @@ const IMAGE_DIRECTORY = "./src/assets/images";
 // The `header` colours of src/theme, which this CommonJS file cannot import.
 const LIGHT_BRAND_COLOR = "#1864ab";
 const DARK_BRAND_COLOR = "#14304d";
+const FACE_ID_PURPOSE = "Tagtrail uses Face ID to unlock patient records.";
 
 module.exports = {
   name: "Tagtrail",
@@ -38,12 +39,36 @@ module.exports = {
     },
     blockedPermissions: [
       "android.permission.READ_EXTERNAL_STORAGE",
+      // expo-screen-capture declares it for screenshot detection, which the app does not use.
+      "android.permission.READ_MEDIA_IMAGES",
       "android.permission.SYSTEM_ALERT_WINDOW",
       "android.permission.WRITE_EXTERNAL_STORAGE",
     ],
   },
   plugins: [
-    ["expo-secure-store", { faceIDPermission: false }],
+    "expo-background-task",
+    [
+      "expo-camera",
+      {
+        cameraPermission:
+          "Tagtrail uses the camera to scan triage tags and licences, and to add photos to records.",
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ["expo-local-authentication", { faceIDPermission: FACE_ID_PURPOSE }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission:
+          "Tagtrail adds your location to new records, to show where each patient was found.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    // It writes the same Info.plist key as expo-local-authentication, so `false` would delete that key.
+    ["expo-secure-store", { faceIDPermission: FACE_ID_PURPOSE }],
     [
       "expo-splash-screen",
       {

@@ -4,9 +4,23 @@ import { exitWithError } from "../dev/launcher/processes.mjs";
 import { runExpo } from "./expo.mjs";
 
 const ALLOWED_PERMISSIONS = {
-  android: ["android.permission.INTERNET", "android.permission.VIBRATE"],
-  // expo-dev-client uses it to discover Metro, and strips it from release builds.
-  ios: ["NSLocalNetworkUsageDescription"],
+  android: [
+    "android.permission.ACCESS_COARSE_LOCATION",
+    "android.permission.ACCESS_FINE_LOCATION",
+    "android.permission.CAMERA",
+    "android.permission.INTERNET",
+    "android.permission.USE_BIOMETRIC",
+    "android.permission.USE_FINGERPRINT",
+    "android.permission.VIBRATE",
+  ],
+  ios: [
+    "NSCameraUsageDescription",
+    "NSFaceIDUsageDescription",
+    // expo-dev-client uses it to discover Metro, and strips it from release builds.
+    "NSLocalNetworkUsageDescription",
+    "NSLocationWhenInUseUsageDescription",
+    "UIBackgroundModes.processing",
+  ],
 };
 
 function getAndroidPermissions({ manifest }) {

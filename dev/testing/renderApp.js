@@ -36,15 +36,19 @@ export async function renderApp({
     await Promise.all(results.map(({ value: session }) => session?.close({ erase: false })));
   }
 
-  async function restartApp() {
+  async function stopApp() {
     await screen.unmountAsync();
     await closeSessions();
+  }
+
+  async function restartApp() {
+    await stopApp();
     await startApp();
   }
 
   registerTeardown(closeSessions);
   await startApp();
-  return { server, adapters, restartApp };
+  return { server, adapters, stopApp, restartApp };
 }
 
 /** Renders the app, signs in and opens the default incident. */

@@ -6,6 +6,7 @@ import SignIn from "~/scenes/SignIn";
 import StorageError from "~/scenes/StorageError";
 
 import LoadingScreen from "./LoadingScreen";
+import LockGate from "./LockGate";
 import SessionProvider from "./SessionProvider";
 
 const COMPONENTS_BY_PHASE = {
@@ -25,9 +26,11 @@ function SignedInApp() {
   const session = useAuthStore((state) => state.session);
   return (
     <SessionProvider session={session}>
-      <RoleGuard>
-        <AppNavigator />
-      </RoleGuard>
+      <LockGate>
+        <RoleGuard>
+          <AppNavigator />
+        </RoleGuard>
+      </LockGate>
     </SessionProvider>
   );
 }

@@ -3,23 +3,32 @@ import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
 import ErrorBoundary from "react-native-error-boundary";
 
-import { AuthStoreContext } from "~/hooks/contexts";
+import { AuthStoreContext, LockStoreContext } from "~/hooks/contexts";
 import { createAuthStore } from "~/stores/createAuthStore";
+import { createLockStore } from "~/stores/createLockStore";
 
 import AppProviders from "./AppProviders";
 import AuthPhaseSwitch from "./AuthPhaseSwitch";
 import { createUserSession } from "./createUserSession";
 import ErrorFallback from "./ErrorFallback";
 import FontLoader from "./FontLoader";
+import { uploadInBackground } from "./uploadInBackground";
 
-/** Returns the root component of an app that uses `adapters` and the server at `serverUrl`. */
+/**
+ * Returns the root component of an app that uses `adapters` and the server at `serverUrl`. It also
+ * defines the background task, so the entry point must call it at module scope.
+ */
 export function createApp({ adapters, serverUrl }) {
   const authStore = createAuthStore({ adapters, serverUrl, createUserSession });
+  const lockStore = createLockStore({ adapters, authStore });
+  adapters.backgroundTask.defineTask(() => uploadInBackground(authStore));
   preventAutoHideAsync();
 
   return function App() {
     useEffect(() => {
       authStore.getState().restoreSession();
+      adapters.screenCapture.hideFromAppSwitcher();
+      adapters.backgroundTask.scheduleTask();
     }, []);
 
     return (
@@ -28,7 +37,9 @@ export function createApp({ adapters, serverUrl }) {
           <StatusBar style="light" />
           <FontLoader>
             <ErrorBoundary FallbackComponent={ErrorFallback}>
-              <AuthPhaseSwitch />
+              <LockStoreContext value={lockStore}>
+                <AuthPhaseSwitch />
+              </LockStoreContext>
             </ErrorBoundary>
           </FontLoader>
         </AppProviders>

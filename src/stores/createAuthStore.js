@@ -20,7 +20,7 @@ const INITIAL_STATE = {
   unsentCount: 0,
 };
 
-/** Opens and closes the user session. Actions report failures through the state and never reject. */
+/** Opens and closes the user session. Transitions report failures through the state and never reject. */
 export function createAuthStore({ adapters, serverUrl, createUserSession }) {
   const { keyStore, signInBrowser } = adapters;
   let credentials = null;
@@ -32,6 +32,7 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     signIn: () => runTransition(["loading", "signedOut"], signIn),
     signOut: () => runTransition(["signedIn"], signOut),
     eraseUnreadableData: () => runTransition(["storageError"], eraseUnreadableData),
+    verifyAccount,
   }));
 
   function setPhase(phase, details) {
@@ -85,6 +86,18 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     const session = await openSession(authentication.profile);
     await closeOnFailure(session, () => saveCredentials(keyStore, credentials));
     startSession(session);
+  }
+
+  /**
+   * Checks that the signed-in user is present, without replacing the session. Rejects if the sign-in fails.
+   * @returns {Promise<"succeeded" | "cancelled" | "otherAccount">}
+   */
+  async function verifyAccount() {
+    const authentication = await authenticateUser({ signInBrowser, serverUrl });
+    if (authentication === null) return "cancelled";
+
+    revokeCredentials({ serverUrl, credentials: authentication.credentials });
+    return authentication.credentials.userId === credentials.userId ? "succeeded" : "otherAccount";
   }
 
   function signOut() {

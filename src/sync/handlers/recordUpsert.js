@@ -63,6 +63,8 @@ function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
     createdByName: user.displayName,
     createdAt,
     vitalsUpdatedAt: null,
+    assessments: [],
+    photos: [],
     version: 0,
     revision: 0,
   };

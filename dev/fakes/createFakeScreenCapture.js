@@ -1,0 +1,10 @@
+export function createFakeScreenCapture() {
+  let isHidden = false;
+
+  return {
+    async hideFromAppSwitcher() {
+      isHidden = true;
+    },
+    isHiddenFromAppSwitcher: () => isHidden,
+  };
+}

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from "react-native";
+import { Portal } from "react-native-paper";
+
+import { IsLockedContext } from "~/hooks/contexts";
+import useLockStore from "~/hooks/useLockStore";
+import Lock from "~/scenes/Lock";
+
+/** Covers `children` without unmounting them. Their own portal host keeps their sheets under the lock. */
+export default function LockGate({ children }) {
+  const isCovered = useLockStore(
+    (state) => state.isLocked || (state.passcodeTrust === "missing" && !state.isPasscodeWarningDismissed),
+  );
+  return (
+    <IsLockedContext value={isCovered}>
+      <View collapsable={false} aria-hidden={isCovered} style={[styles.content, isCovered && styles.covered]}>
+        <Portal.Host>{children}</Portal.Host>
+      </View>
+      {isCovered && <Lock />}
+    </IsLockedContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  covered: { opacity: 0, pointerEvents: "none" },
+});
