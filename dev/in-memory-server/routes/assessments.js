@@ -1,7 +1,6 @@
 import { isAssessmentPositive } from "~/domain/assessments";
 import { canAssess } from "~/domain/permissions";
 
-import { createErrorResponse } from "../http";
 import { saveRecord } from "../state";
 import { withIdempotency } from "../withIdempotency";
 import { checkRecordWrite } from "./records";

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import ScrollPage from "~/components/ScrollPage";
 import AssessmentCard from "~/containers/AssessmentCard";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
+import PhotoStrip from "~/containers/PhotoStrip";
 import Screen from "~/containers/Screen";
 import SyncBanner from "~/containers/SyncBanner";
 import { canAssignUnit, canDeleteRecord, getEditableFields } from "~/domain/permissions";
@@ -62,6 +63,7 @@ export default function RecordDetail() {
         {assessmentsNewestFirst.map((assessment) => (
           <AssessmentCard key={assessment.id} assessment={assessment} />
         ))}
+        <PhotoStrip record={record} />
         <DetailsCard record={record} />
         <Authorship record={record} />
         {isActive && canDeleteRecord(user, record) && <DeleteAction record={record} />}
