@@ -1,5 +1,7 @@
 import accounts from "../accounts.json";
 import { isAirplaneModeOn, setAirplaneMode } from "./airplaneMode";
+import CameraControls from "./CameraControls";
+import LockControls from "./LockControls";
 
 // One account per role: the one that is named after it.
 const roleAccounts = accounts.filter(({ username, roles }) => roles.includes(username));
@@ -26,6 +28,9 @@ export default function ControlPanel() {
           />
         </label>
       </section>
+
+      <CameraControls />
+      <LockControls />
 
       <section>
         <table>

@@ -1,7 +1,10 @@
 import { createNativeAdapters } from "~/adapters/createNativeAdapters";
 
 import { isAirplaneModeOn } from "./airplaneMode";
+import { createDeviceAdapters } from "./createDeviceAdapters";
+import { createPhotoAdapters } from "./createPhotoAdapters";
 import { encodeBlobsAsText } from "./encodeBlobsAsText";
+import { previewCamera } from "./previewCamera";
 
 // A browser has no secure store. localStorage is acceptable because the preview holds only demo data.
 const keyStore = {
@@ -26,5 +29,13 @@ const connectivity = {
 /** Returns the native adapters, with fakes for those that a browser cannot run or the panel controls. */
 export function createPreviewAdapters({ serverUrl }) {
   const adapters = createNativeAdapters({ serverUrl });
-  return { ...adapters, keyStore, connectivity, database: encodeBlobsAsText(adapters.database) };
+  return {
+    ...adapters,
+    ...createDeviceAdapters(),
+    ...createPhotoAdapters(),
+    camera: previewCamera,
+    keyStore,
+    connectivity,
+    database: encodeBlobsAsText(adapters.database),
+  };
 }

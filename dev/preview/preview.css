@@ -126,3 +126,9 @@
     display: none;
   }
 }
+
+.preview-switch select {
+  padding: 8px;
+  border-radius: 8px;
+  font: inherit;
+}

@@ -2,14 +2,12 @@ import { Camera, CameraView } from "expo-camera";
 import { useImperativeHandle, useRef } from "react";
 import { Linking } from "react-native";
 
+import { getPermissionState } from "./getPermissionState";
+
 const BARCODE_TYPES_BY_MODE = {
   tag: ["code128", "code39", "code93", "codabar", "itf14", "ean13", "ean8", "upc_a", "upc_e", "qr"],
   licence: ["pdf417"],
 };
-
-function toPermissionState({ status, canAskAgain }) {
-  return status === "denied" && !canAskAgain ? "blocked" : status;
-}
 
 /** Holds the camera while mounted. `onScan(text)` repeats for as long as a barcode of `mode` is in view. */
 function Viewfinder({ mode, isTorchOn = false, onScan, onError, style, ref }) {
@@ -37,10 +35,9 @@ function Viewfinder({ mode, isTorchOn = false, onScan, onError, style, ref }) {
   );
 }
 
-/** A permission state is "undetermined", "granted", "denied" or "blocked" (the system no longer prompts). */
 const camera = {
-  getPermission: async () => toPermissionState(await Camera.getCameraPermissionsAsync()),
-  requestPermission: async () => toPermissionState(await Camera.requestCameraPermissionsAsync()),
+  getPermission: async () => getPermissionState(await Camera.getCameraPermissionsAsync()),
+  requestPermission: async () => getPermissionState(await Camera.requestCameraPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
   Viewfinder,
 };

@@ -6,14 +6,16 @@ import { View } from "react-native";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import useAdapters from "~/hooks/useAdapters";
+import useIsLocked from "~/hooks/useIsLocked";
 import { useThemedStyles } from "~/theme";
 
-/** The camera adapter's Viewfinder, unmounted while its route is unfocused or the app is in the background. */
+/** The adapter's Viewfinder, unmounted while its route is unfocused or the app is locked or in the background. */
 export default function CameraViewfinder({ style, ...props }) {
   const { t } = useTranslation("scanner");
   const styles = useThemedStyles(getStyles);
   const { appState, camera } = useAdapters();
   const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const [isInBackground, setIsInBackground] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => appState.subscribe((state) => setIsInBackground(state === "background")), [appState]);
@@ -27,7 +29,7 @@ export default function CameraViewfinder({ style, ...props }) {
       </View>
     );
   }
-  if (!isFocused || isInBackground) return <View style={style} />;
+  if (!isFocused || isLocked || isInBackground) return <View style={style} />;
   return <camera.Viewfinder style={style} onError={() => setHasFailed(true)} {...props} />;
 }
 

@@ -1,12 +1,16 @@
 import { createStackNavigator } from "@react-navigation/stack";
 
 import useOpenIncident from "~/hooks/useOpenIncident";
+import Assessment from "~/scenes/Assessment";
 import Conflict from "~/scenes/Conflict";
 import IncidentPicker from "~/scenes/IncidentPicker";
 import NewIncident from "~/scenes/NewIncident";
+import PhotoCapture from "~/scenes/PhotoCapture";
+import PhotoViewer from "~/scenes/PhotoViewer";
 import RecordDetail from "~/scenes/RecordDetail";
 import RecordEditor from "~/scenes/RecordEditor";
 import RecordList from "~/scenes/RecordList";
+import Scanner from "~/scenes/Scanner";
 import SyncQueue from "~/scenes/SyncQueue";
 
 const Stack = createStackNavigator();
@@ -23,6 +27,10 @@ export default function StackNavigator() {
       <Stack.Screen name="Incident" component={RecordList} />
       <Stack.Screen name="RecordDetail" component={RecordDetail} />
       <Stack.Screen name="RecordEditor" component={RecordEditor} />
+      <Stack.Screen name="Scanner" component={Scanner} />
+      <Stack.Screen name="Assessment" component={Assessment} />
+      <Stack.Screen name="PhotoCapture" component={PhotoCapture} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
       <Stack.Screen name="Conflict" component={Conflict} />
       <Stack.Screen name="SyncQueue" component={SyncQueue} />
     </Stack.Navigator>

@@ -2,12 +2,14 @@ import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import Button from "~/components/Button";
 import SectionHeader from "~/components/SectionHeader";
 
 import { FieldAccessContext } from "./FieldAccessContext";
 import FormRow from "./FormRow";
 import FormTextField from "./FormTextField";
 import SexField from "./SexField";
+import useOpenScanner from "./useOpenScanner";
 
 // Fits a full date, and leaves two columns on a 320 dp screen.
 const MIN_COLUMN_WIDTH = 136;
@@ -17,11 +19,22 @@ const DATE_KEYBOARD_TYPE = Platform.select({ ios: "numbers-and-punctuation", def
 
 export default function IdentitySection() {
   const { t } = useTranslation("recordEditor");
-  const { visibleFields } = useContext(FieldAccessContext);
+  const { visibleFields, editableFields } = useContext(FieldAccessContext);
+  const openScanner = useOpenScanner();
   const isVisible = (fieldName) => visibleFields.includes(fieldName);
   return (
     <>
-      <SectionHeader title={t("section.identity")} />
+      <SectionHeader title={t("section.identity")}>
+        {isVisible("dob") && editableFields.includes("dob") && (
+          <Button
+            label={t("scanLicence")}
+            icon="card-account-details-outline"
+            variant="text"
+            isCompact
+            onPress={() => openScanner("licence")}
+          />
+        )}
+      </SectionHeader>
       <FormRow inputNames={["firstName", "lastName"]} minColumnWidth={MIN_COLUMN_WIDTH}>
         <FormTextField name="firstName" autoCapitalize="words" />
         {isVisible("lastName") && <FormTextField name="lastName" autoCapitalize="words" />}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import Notice from "~/components/Notice";
 import ScrollPage from "~/components/ScrollPage";
 import Screen from "~/containers/Screen";
 import { formatDateOfBirth } from "~/domain/dateOfBirth";
@@ -21,10 +22,11 @@ import RestrictionNotice from "./RestrictionNotice";
 import SaveButton from "./SaveButton";
 import TagSection from "./TagSection";
 import TriageSection from "./TriageSection";
+import useScannedFields from "./useScannedFields";
 import VitalsSection from "./VitalsSection";
 
 /** `baseRecord` is the record when editing began and `record` its current view. A new record has neither. */
-export default function RecordForm({ baseRecord, record, initialFields }) {
+export default function RecordForm({ baseRecord, record, initialFields, scan }) {
   const { t } = useTranslation("recordEditor");
   const user = useUser();
   const incident = useOpenIncident();
@@ -41,6 +43,7 @@ export default function RecordForm({ baseRecord, record, initialFields }) {
     // The built-in focus follows mount order, which differs from screen order after a change of kind.
     shouldFocusError: false,
   });
+  useScannedFields(form, scan?.fields);
   const { discardDialog, skipDiscardPrompt } = useDiscardPrompt(form.formState.isDirty);
 
   // Recomputed only when the kind changes, so that an input does not disappear while it is being cleared.
@@ -71,6 +74,13 @@ export default function RecordForm({ baseRecord, record, initialFields }) {
         >
           <ScrollPage>
             {isPartiallyEditable && <RestrictionNotice restriction={restriction} tone="info" />}
+            {scan?.isLicenceUnreadable && (
+              <Notice
+                tone="warning"
+                title={t("scanner:licence.unreadableTitle")}
+                message={t("scanner:licence.unreadableMessage")}
+              />
+            )}
             <KindSection onKindChange={() => setVisibleFields(computeVisibleFields())} />
             {visibleFields.includes("triage") && <TriageSection />}
             <TagSection />

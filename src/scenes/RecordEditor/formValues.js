@@ -1,5 +1,6 @@
 // The form holds each input's text as typed, with one input per vital.
 import { formatDateOfBirth, parseDateOfBirth } from "~/domain/dateOfBirth";
+import { parseVital } from "~/domain/parseVital";
 import { getChangedFields, getVisibleFields, pickEditableFields } from "~/domain/recordFields";
 import { normalizeTagNumber } from "~/domain/tags";
 import { normalizeVitals, VITAL_NAMES } from "~/domain/vitals";
@@ -83,14 +84,7 @@ export function getVisibleFormFields(values, referenceDate) {
 
 /** Text that is not a whole number becomes NaN, which fails validation. */
 export function parseVitals(values) {
-  return normalizeVitals(mapVitals((name) => parseVital(values[name].trim())));
-}
-
-function parseVital(text) {
-  if (text === "") {
-    return null;
-  }
-  return /^\d+$/.test(text) ? Number(text) : NaN;
+  return normalizeVitals(mapVitals((name) => parseVital(values[name])));
 }
 
 function mapVitals(getValue) {

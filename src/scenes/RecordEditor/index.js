@@ -6,7 +6,7 @@ import MissingRecord from "./MissingRecord";
 import RecordForm from "./RecordForm";
 
 export default function RecordEditor({ route }) {
-  const { recordId, initialFields = {} } = route.params ?? {};
+  const { recordId, initialFields = {}, scan } = route.params ?? {};
   const record = useRecord(recordId);
   // An edit carries the version that was displayed when editing began, so a download must not replace it.
   const [baseRecord] = useState(record);
@@ -14,5 +14,5 @@ export default function RecordEditor({ route }) {
   if (recordId && !baseRecord) {
     return <MissingRecord />;
   }
-  return <RecordForm baseRecord={baseRecord} record={record} initialFields={initialFields} />;
+  return <RecordForm baseRecord={baseRecord} record={record} initialFields={initialFields} scan={scan} />;
 }

@@ -1,7 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
 import Screen from "~/containers/Screen";
 import SyncBanner from "~/containers/SyncBanner";
 import { canCreateRecord } from "~/domain/permissions";
@@ -10,12 +8,12 @@ import useRecordsStore from "~/hooks/useRecordsStore";
 import useUser from "~/hooks/useUser";
 import { joinParts } from "~/i18n/joinParts";
 
+import ListActions from "./ListActions";
 import RecordListBody from "./RecordListBody";
 import UnavailableIncident from "./UnavailableIncident";
 
 export default function RecordList() {
   const { t } = useTranslation("recordList");
-  const navigation = useNavigation();
   const user = useUser();
   const incident = useOpenIncident();
   const recordCount = useRecordsStore((state) => state.recordsById.size);
@@ -31,11 +29,7 @@ export default function RecordList() {
         loadState === "loading" && t("loading"),
         loadState === "ready" && t("recordCount", { count: recordCount }),
       )}
-      footer={
-        canCreate && (
-          <Button icon="plus" label={t("newRecord")} onPress={() => navigation.navigate("RecordEditor")} />
-        )
-      }
+      footer={<ListActions canCreate={canCreate} />}
     >
       <SyncBanner />
       <RecordListBody key={incident.id} incident={incident} />
