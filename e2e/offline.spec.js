@@ -1,5 +1,6 @@
 import { SERVER_URL } from "./support/environment.js";
 import { expect, test } from "./support/fixtures.js";
+import { expectImageDecoded, takePhoto } from "./support/photos.js";
 import {
   createRecord,
   editRecord,
@@ -9,7 +10,7 @@ import {
   setAirplaneMode,
 } from "./support/screens.js";
 
-test("acceptance check 2: a record created in airplane mode reaches the supervisor within 30 s of reconnecting", async ({
+test("acceptance check 2: a record and a photo from airplane mode reach the supervisor within 30 s of reconnecting", async ({
   openDevice,
 }) => {
   const responder = await openDevice("responder");
@@ -17,12 +18,17 @@ test("acceptance check 2: a record created in airplane mode reaches the supervis
   await setAirplaneMode(responder, true);
 
   await createRecord(responder, { "Tag number": "T-2001", Triage: "Delayed" });
-  await expect(getVisibleText(responder, "Offline · 1 change waiting")).toBeVisible();
+  await getRecordRow(responder, "T-2001").click();
+  await takePhoto(responder, "ECG");
+  await getButton(responder, "Back").click();
+  await expect(getVisibleText(responder, "Offline · 2 changes waiting")).toBeVisible();
   await expect(getRecordRow(supervisor, "T-2001")).toBeHidden();
   await setAirplaneMode(responder, false);
 
   await expect(getRecordRow(supervisor, "T-2001")).toBeVisible({ timeout: 30_000 });
-  await expect(getVisibleText(responder, "1 change waiting")).toBeHidden();
+  await expect(getVisibleText(responder, /changes? waiting/)).toBeHidden();
+  await getRecordRow(supervisor, "T-2001").click();
+  await expectImageDecoded(getButton(supervisor, "Photo 1 of 1, ECG"), 200);
 });
 
 test("acceptance check 11: the second device to upload an offline edit shows the conflict view", async ({

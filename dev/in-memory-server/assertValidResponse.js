@@ -19,7 +19,7 @@ export function assertValidResponse(route, { status, body }) {
   const statusKey = [status, `${Math.floor(status / 100)}XX`].find((key) => key in responses);
   const description = `Response ${status} to ${route.method} ${route.path}`;
   if (!statusKey) throw new Error(`${description} is not in openapi.yaml.`);
-  if (!responses[statusKey].content) return;
+  if (!responses[statusKey].content?.["application/json"]) return;
 
   const operationPointer = `#/paths/${route.path.replaceAll("/", "~1")}/${method}`;
   const schemaPointer = `${operationPointer}/responses/${statusKey}/content/application~1json/schema`;

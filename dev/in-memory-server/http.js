@@ -31,16 +31,33 @@ export async function readRequest(incomingMessage) {
 }
 
 export function writeResponse(serverResponse, { status, body }) {
-  serverResponse.writeHead(status, { "Cache-Control": "no-store", "Content-Type": "application/json" });
-  serverResponse.end(JSON.stringify(body));
+  const isImage = ArrayBuffer.isView(body);
+  const contentType = isImage ? "image/jpeg" : "application/json";
+  serverResponse.writeHead(status, { "Cache-Control": "no-store", "Content-Type": contentType });
+  serverResponse.end(isImage ? body : JSON.stringify(body));
 }
 
 export function createErrorResponse(status, code, details) {
   return { status, body: { code, message: `The request failed with code ${code}.`, ...details } };
 }
 
+/** Returns each text field as a string and each file as a Buffer. */
+function parseMultipart(bytes, boundary) {
+  // latin1 maps each byte to one character, so splitting the string preserves binary content.
+  const parts = bytes.toString("latin1").split(`--${boundary}`).slice(1, -1);
+  return Object.fromEntries(
+    parts.map((part) => {
+      const [, name, fileHeaders, content] = part.match(/; name="(\w+)"(.*?)\r\n\r\n(.*)\r\n$/s);
+      const value = Buffer.from(content, "latin1");
+      return [name, fileHeaders ? value : value.toString()];
+    }),
+  );
+}
+
 function parseBody(bytes, headers) {
   if (bytes.length === 0) return undefined;
+  const [, boundary] = headers["content-type"].split("multipart/form-data; boundary=");
+  if (boundary) return parseMultipart(bytes, boundary);
   const text = (headers["content-encoding"] === "gzip" ? gunzipSync(bytes) : bytes).toString();
   return headers["content-type"].startsWith("application/json")
     ? JSON.parse(text)

@@ -67,6 +67,7 @@ export async function startInMemoryServer() {
     addUnit: (unit) => addEntity(state.units, unit),
     /** Adds or replaces a record, as another device's write would. */
     addRecord: (record) => saveRecord(state, record),
+    addImage: (photoId, bytes) => state.imagesByPhotoId.set(photoId, bytes),
     removeRecord: (recordId) => removeRecord(state, state.records.get(recordId)),
     /** Keeps only `records` and starts a new epoch. Device sessions stay valid. */
     restoreBackup: (records) => restoreBackup(state, records),

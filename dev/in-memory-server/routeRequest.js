@@ -1,14 +1,24 @@
 import { assertValidResponse } from "./assertValidResponse";
 import { createErrorResponse } from "./http";
+import { assessmentRoutes } from "./routes/assessments";
 import { authRoutes } from "./routes/auth";
 import { directoryRoutes } from "./routes/directory";
 import { incidentRoutes } from "./routes/incidents";
+import { photoRoutes } from "./routes/photos";
 import { recordFeedRoutes } from "./routes/recordFeed";
 import { recordRoutes } from "./routes/records";
 import { findAuthenticatedUser } from "./tokens";
 
 // The first match wins. A route's path has at most one parameter, `{id}`.
-const ROUTES = [...authRoutes, ...directoryRoutes, ...incidentRoutes, ...recordFeedRoutes, ...recordRoutes];
+const ROUTES = [
+  ...assessmentRoutes,
+  ...authRoutes,
+  ...directoryRoutes,
+  ...incidentRoutes,
+  ...photoRoutes,
+  ...recordFeedRoutes,
+  ...recordRoutes,
+];
 
 /** Returns the `{status, body}` response to `request`. */
 export function routeRequest(state, { method, path, query, headers, body }) {

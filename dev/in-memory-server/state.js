@@ -9,6 +9,7 @@ export function createState() {
     incidents: new Map(),
     records: new Map(),
     deletedRecords: new Map(),
+    imagesByPhotoId: new Map(),
     responsesByIdempotencyKey: new Map(),
     userIdsByAuthorizationCode: new Map(),
     userIdsBySessionId: new Map(),

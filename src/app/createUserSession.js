@@ -1,10 +1,13 @@
 import { eraseUserData } from "~/db/eraseUserData";
 import { openUserDatabase } from "~/db/openUserDatabase";
+import { createPhotoFiles } from "~/storage/photoFiles";
 import { createDirectoryStore } from "~/stores/createDirectoryStore";
+import { createLocationStore } from "~/stores/createLocationStore";
 import { createRecordsStore } from "~/stores/createRecordsStore";
 import { createSyncStore } from "~/stores/createSyncStore";
 import { createSyncCoordinator } from "~/sync/createSyncCoordinator";
 import { createLocalStore } from "~/sync/local/createLocalStore";
+import { createPhotoLibrary } from "~/sync/photos/createPhotoLibrary";
 
 /**
  * Builds one user's database, sync and stores without using the network. `profile` replaces the cached
@@ -14,12 +17,17 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
   const { random } = adapters;
   const database = await openUserDatabase({ adapters, userId });
   const localStore = await loadLocalStore({ database, random, profile });
-  const coordinator = createSyncCoordinator({ adapters, localStore, apiOptions });
+  const photoFiles = createPhotoFiles({ files: adapters.files, cipher: database.cipher, userId });
+  const coordinator = createSyncCoordinator({ adapters, localStore, photoFiles, apiOptions });
+  const photoLibrary = createPhotoLibrary({ adapters, localStore, photoFiles, coordinator });
+  const location = createLocationStore({ adapters });
+  const { getRecentLocation } = location.getState();
   let closeResult = null;
 
   async function closeSession({ erase }) {
     coordinator.stop();
     const { unsentCount } = await database.close({ erase });
+    if (erase) await photoLibrary.deleteSyncedImages();
     if (erase && unsentCount === 0) await eraseUserData({ adapters, userId });
     return { unsentCount };
   }
@@ -27,7 +35,8 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
   return {
     stores: {
       directory: createDirectoryStore({ localStore, coordinator, random }),
-      records: createRecordsStore({ localStore, coordinator, random }),
+      location,
+      records: createRecordsStore({ localStore, coordinator, photoLibrary, getRecentLocation, random }),
       sync: createSyncStore({ localStore, coordinator }),
     },
 

@@ -38,6 +38,7 @@ export function createUserDatabase({ connection, cipher }) {
   }
 
   return {
+    cipher,
     encryptRecords: (records) => encryptRecords(cipher, records),
 
     runQuery: (task) => runExclusively(() => task(repositories)),

@@ -1,8 +1,10 @@
 import { createAuthenticatedTransport } from "./createAuthenticatedTransport";
 import { createApiError, createMalformedResponseError } from "./errors";
 import { getClockOffsetMs } from "./getClockOffsetMs";
+import { createAssessmentCalls } from "./resources/assessments";
 import { createDirectoryCalls } from "./resources/directory";
 import { createIncidentCalls } from "./resources/incidents";
+import { createPhotoCalls } from "./resources/photos";
 import { createRecordCalls } from "./resources/records";
 import { isErrorResponse, isSuccessStatus } from "./responses";
 
@@ -47,8 +49,10 @@ export function createApiClient({ signal, onClockOffset, ...transportOptions }) 
   }
 
   return {
+    ...createAssessmentCalls(callApi),
     ...createDirectoryCalls(callApi),
     ...createIncidentCalls(callApi),
+    ...createPhotoCalls(callApi),
     ...createRecordCalls(callApi),
   };
 }

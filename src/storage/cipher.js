@@ -1,6 +1,8 @@
 import { fromByteArray } from "base64-js";
 import nacl from "tweetnacl";
 
+import { concatBytes } from "./concatBytes";
+
 const { nonceLength: NONCE_LENGTH } = nacl.secretbox;
 const DIGEST_LENGTH = 32;
 
@@ -11,15 +13,24 @@ const decoder = new TextDecoder();
 export function createCipher({ key, random }) {
   const lookupKey = computeKeyedDigest(key, "lookup");
 
+  function encryptBytes(plaintext) {
+    const nonce = random.getBytes(NONCE_LENGTH);
+    return concatBytes(nonce, nacl.secretbox(plaintext, nonce, key));
+  }
+
+  /** Returns null if `bytes` fails authentication. */
+  function decryptBytes(bytes) {
+    if (bytes.length < NONCE_LENGTH) return null;
+    return nacl.secretbox.open(bytes.subarray(NONCE_LENGTH), bytes.subarray(0, NONCE_LENGTH), key);
+  }
+
   return {
-    encryptJson(value) {
-      const nonce = random.getBytes(NONCE_LENGTH);
-      return concatBytes(nonce, nacl.secretbox(encoder.encode(JSON.stringify(value)), nonce, key));
-    },
+    encryptBytes,
+    decryptBytes,
+    encryptJson: (value) => encryptBytes(encoder.encode(JSON.stringify(value))),
 
     decryptJson(bytes) {
-      const nonce = bytes.subarray(0, NONCE_LENGTH);
-      const plaintext = nacl.secretbox.open(bytes.subarray(NONCE_LENGTH), nonce, key);
+      const plaintext = decryptBytes(bytes);
       if (plaintext === null) {
         throw new Error(`Ciphertext of ${bytes.length} bytes failed authentication.`);
       }
@@ -36,11 +47,4 @@ export function createCipher({ key, random }) {
 // Truncating SHA-512 prevents length extension, so a fixed-length key prefix is sufficient.
 function computeKeyedDigest(key, text) {
   return nacl.hash(concatBytes(key, encoder.encode(text))).subarray(0, DIGEST_LENGTH);
-}
-
-function concatBytes(prefix, suffix) {
-  const bytes = new Uint8Array(prefix.length + suffix.length);
-  bytes.set(prefix);
-  bytes.set(suffix, prefix.length);
-  return bytes;
 }

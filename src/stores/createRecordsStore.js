@@ -1,10 +1,11 @@
 import { createDerivedStore } from "./createDerivedStore";
+import { createAssessmentActions } from "./records/createAssessmentActions";
 import { createAssignmentActions } from "./records/createAssignmentActions";
 import { createEditActions } from "./records/createEditActions";
 import { createViewCache } from "./records/createViewCache";
 
 /** The record views of the open incident, and the actions that write records. */
-export function createRecordsStore({ localStore, coordinator, random }) {
+export function createRecordsStore({ localStore, coordinator, photoLibrary, getRecentLocation, random }) {
   const viewCache = createViewCache({ localStore, onError: coordinator.status.reportOutcome });
 
   function deriveState() {
@@ -28,7 +29,10 @@ export function createRecordsStore({ localStore, coordinator, random }) {
     deriveState,
     actions: {
       openIncident,
-      ...createEditActions({ localStore, viewCache, random }),
+      addPhoto: photoLibrary.addPhoto,
+      loadImage: photoLibrary.loadImage,
+      ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
+      ...createAssessmentActions({ localStore, random }),
       ...createAssignmentActions({ localStore }),
     },
   });

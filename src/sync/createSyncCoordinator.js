@@ -7,7 +7,7 @@ import { retryItem } from "./outbox/itemActions";
 import { createUploader } from "./upload/createUploader";
 
 /** Decides when uploads and downloads run. `apiOptions` are those of `createApiClient`. */
-export function createSyncCoordinator({ adapters, localStore, apiOptions }) {
+export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOptions }) {
   const controller = new AbortController();
   const { signal } = controller;
   const stop = () => controller.abort();
@@ -16,7 +16,8 @@ export function createSyncCoordinator({ adapters, localStore, apiOptions }) {
   const onClockOffset = (offsetMs) => saveClockOffset(localStore, offsetMs).catch(status.reportOutcome);
   const createApi = (requestSignal) =>
     createApiClient({ ...apiOptions, signal: requestSignal, onClockOffset });
-  const uploader = createUploader({ api: createApi(signal), localStore, status, signal });
+  const api = createApi(signal);
+  const uploader = createUploader({ api, localStore, photoFiles, status, signal });
   const downloader = createDownloader({ createApi, localStore, status, signal, onReconnect: retryUploads });
 
   function retryUploads() {
@@ -59,6 +60,8 @@ export function createSyncCoordinator({ adapters, localStore, apiOptions }) {
   }
 
   return {
+    api,
+    signal,
     status,
     start,
     stop,

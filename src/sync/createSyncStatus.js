@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { ApiError, NetworkError, SessionEndedError } from "~/network/errors";
+import { PhotoMissingError } from "~/storage/photoFiles";
 
 /** Collects the outcomes of the sync steps, which have no caller to reject to. */
 export function createSyncStatus({ signal, onSessionEnded }) {
@@ -18,7 +19,8 @@ export function createSyncStatus({ signal, onSessionEnded }) {
 
     /** @param {Error} [error] Omitted if the step succeeded. */
     reportOutcome(error) {
-      if (signal.aborted) return;
+      // A missing photo is reported on its outbox item, and says nothing about the connection.
+      if (signal.aborted || error instanceof PhotoMissingError) return;
       if (error instanceof SessionEndedError) onSessionEnded();
       else if (error instanceof NetworkError) store.setState({ isOffline: true });
       else if (!error || error instanceof ApiError) store.setState({ isOffline: false });

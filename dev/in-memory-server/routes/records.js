@@ -72,11 +72,8 @@ function deleteRecord({ state, user, id }) {
 }
 
 function assignUnit({ state, user, id, body: { unitId } }) {
-  if (state.deletedRecords.has(id)) return createErrorResponse(403, "record_deleted");
-  const record = state.records.get(id);
-  if (!record) return createErrorResponse(404, "not_found");
-  const errorResponse = checkAccess(state, record, canAssignUnit(user));
-  return errorResponse ?? { status: 200, body: saveRecord(state, { ...record, unitId }) };
+  const errorResponse = checkRecordWrite(state, id, () => canAssignUnit(user));
+  return errorResponse ?? { status: 200, body: saveRecord(state, { ...state.records.get(id), unitId }) };
 }
 
 function buildEmptyRecord({ user, id, body, createdAt }) {
@@ -92,11 +89,19 @@ function buildEmptyRecord({ user, id, body, createdAt }) {
     createdByName: user.displayName,
     createdAt,
     vitalsUpdatedAt: null,
+    assessments: [],
+    photos: [],
     version: 0,
   };
 }
 
 // Each check returns an error response, or null if the write may proceed.
+
+export function checkRecordWrite(state, recordId, isPermitted) {
+  if (state.deletedRecords.has(recordId)) return createErrorResponse(403, "record_deleted");
+  const record = state.records.get(recordId);
+  return record ? checkAccess(state, record, isPermitted(record)) : createErrorResponse(404, "not_found");
+}
 
 function checkAccess(state, record, isPermitted) {
   const incident = state.incidents.get(record.incidentId);

@@ -41,7 +41,7 @@ export default function ItemCard({ item, onRetry, onDiscard }) {
       <ItemSummary item={item} />
       {lastError && (
         <Text variant="secondary" color={lastError === "network" ? "muted" : "error"}>
-          {formatErrorCode(lastError)}
+          {formatErrorCode(lastError, item.entity)}
         </Text>
       )}
       {isConflict && record && (

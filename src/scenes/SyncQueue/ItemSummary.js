@@ -10,7 +10,7 @@ import { formatRecordTitle } from "~/i18n/formatRecord";
 import { formatElapsedTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
 
-export default function ItemSummary({ item: { entity, op, subject, incidentId, createdAt } }) {
+export default function ItemSummary({ item: { entity, op, subject, payload, incidentId, createdAt } }) {
   const { t } = useTranslation("syncQueue");
   const currentTime = useCurrentTime();
   const incidentName = useDirectoryStore(
@@ -31,6 +31,8 @@ export default function ItemSummary({ item: { entity, op, subject, incidentId, c
       title={isIncident ? subject.name : formatRecordTitle(subject)}
       lines={[
         joinParts(t(`change.${entity}`, { context: op }), formatElapsedTime(createdAt, currentTime)),
+        entity === "assessment" && t(`assessment:type.${payload.type}`),
+        entity === "photo" && payload.caption,
         !isIncident && !isIncidentOpen && incidentName,
       ]}
     />

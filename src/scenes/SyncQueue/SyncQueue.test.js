@@ -3,9 +3,10 @@ import { randomUUID } from "node:crypto";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import { buildCapture } from "../../../dev/testing/photoScenarios";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
-import { createConflict, editRecord } from "../../../dev/testing/syncScenarios";
+import { createConflict, editRecord, runSync } from "../../../dev/testing/syncScenarios";
 import SyncQueue from ".";
 
 const record = buildRecord({ tagNumber: "T-1003", firstName: "Tom" });
@@ -98,4 +99,14 @@ test.each([
 
   expect(await screen.findByText(`${expectedChange} · now`)).toBeOnTheScreen();
   expect(screen.getByText(expectedSubject)).toBeOnTheScreen();
+});
+
+test("names a photo by its caption, and words its error for a photo", async () => {
+  const scene = await renderScene(SyncQueue, { records: [record] });
+  scene.server.setInterceptor(() => ({ status: 413, body: { code: "payload_too_large", message: "" } }));
+
+  await act(() => scene.session.stores.records.getState().addPhoto(record.id, buildCapture("ECG")));
+  await runSync(scene);
+
+  expect(screen.getByTestId("outbox-item")).toHaveTextContent(/Photo · now.*ECG.*The photo is too large/);
 });

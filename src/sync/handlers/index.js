@@ -1,6 +1,8 @@
 import { hasItemType } from "../outbox/items";
+import { assessmentHandler } from "./assessment";
 import { assignmentHandler } from "./assignment";
 import { incidentCreationHandler } from "./incidentCreation";
+import { photoHandler } from "./photo";
 import { recordDeletionHandler } from "./recordDeletion";
 import { recordUpsertHandler } from "./recordUpsert";
 
@@ -13,12 +15,14 @@ import { recordUpsertHandler } from "./recordUpsert";
  * @property {string} op
  * @property {string} queue One owner's items of the same queue upload one at a time, in order.
  * @property {boolean} [isVoidWhenFailed] A failed item leaves the local view and blocks nothing.
+ * @property {boolean} [isFileUpload] One such item is in flight at a time, which leaves request slots
+ *   and bandwidth to other writes. After a failure it no longer blocks its queue.
  * @property {(item: Item) => number} getPriority
  * @property {(item: Item) => string[]} [getProvidedKeys] Later items that require one of these keys wait.
  * @property {(item: Item) => string[]} [getRequiredKeys] Besides the item's incident id and record id.
  * @property {(item: Item, other: Item) => boolean} [isDependant] Discarding `item` discards `other`.
  * @property {(view: object | null, item: Item, user: object) => object | null} applyToView
- * @property {(api: object, item: Item) => Promise<object>} sendItem
+ * @property {(api: object, item: Item, photoFiles: object) => Promise<object>} sendItem
  * @property {(api: object, items: Item[]) => Promise<{status: number, body: object}[]>} [sendBatch]
  * @property {(transaction: Transaction, item: Item, body: object) => Promise<void>} storeResponse
  * @property {(transaction: Transaction, item: Item, error: Error) => Promise<void>} [handleRefusal]
@@ -26,10 +30,21 @@ import { recordUpsertHandler } from "./recordUpsert";
  */
 
 /** @type {Handler[]} */
-const HANDLERS = [assignmentHandler, incidentCreationHandler, recordDeletionHandler, recordUpsertHandler];
+const HANDLERS = [
+  assessmentHandler,
+  assignmentHandler,
+  incidentCreationHandler,
+  photoHandler,
+  recordDeletionHandler,
+  recordUpsertHandler,
+];
 
 export function getHandler(item) {
   return HANDLERS.find((handler) => hasItemType(item, handler));
+}
+
+export function isFileUpload(item) {
+  return getHandler(item).isFileUpload === true;
 }
 
 export function isItemVoid(item) {

@@ -1,6 +1,6 @@
 import { generateId } from "~/storage/generateId";
 
-import { getOwnerId, getOwnerItems, isItemRefused } from "../outbox/items";
+import { getOwnerId, getOwnerItems, hasUploadFailed, isItemRefused } from "../outbox/items";
 
 export function createOutboxOperations({ draft, changes, repository, getTimestamp, random }) {
   let lastSequence = draft.items.at(-1)?.sequence ?? 0;
@@ -55,10 +55,7 @@ export function createOutboxOperations({ draft, changes, repository, getTimestam
       const nextItem = { ...item, ...status };
       await repository.saveItemStatus(nextItem);
       setDraftItem(item, nextItem);
-      // A transient failure changes no view, so retrying a backlog offline renders no row.
-      if (nextItem.state !== item.state || isItemRefused(nextItem) !== isItemRefused(item)) {
-        markViewChanged(item);
-      }
+      if (isStatusChangeVisible(item, nextItem)) markViewChanged(item);
     },
 
     async removeItems(items) {
@@ -69,6 +66,15 @@ export function createOutboxOperations({ draft, changes, repository, getTimestam
       }
     },
   };
+}
+
+/** A network failure changes no view, so retrying a backlog offline renders no row. */
+function isStatusChangeVisible(item, nextItem) {
+  return (
+    nextItem.state !== item.state ||
+    isItemRefused(nextItem) !== isItemRefused(item) ||
+    hasUploadFailed(nextItem) !== hasUploadFailed(item)
+  );
 }
 
 function compareSequences(first, second) {

@@ -23,6 +23,16 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
     await saveRecords(await encryptRecords([record]));
   }
 
+  async function getMetadata(recordId) {
+    return (await repository.getMetadataById([recordId])).get(recordId);
+  }
+
+  /** The feed reports a removal only once, so a write's response must not reverse it. */
+  async function overwriteFromResponse(record, metadata) {
+    await overwriteRecord(record);
+    if (metadata?.isRemoved) await removeRecords([record.id]);
+  }
+
   return {
     removeRecords,
     overwriteRecord,
@@ -53,12 +63,19 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
 
     /** Saves the record of a write's response, which may be a replay of an old result. */
     async saveResponseRecord(record) {
-      const stored = (await repository.getMetadataById([record.id])).get(record.id);
+      const stored = await getMetadata(record.id);
       // A lower version at a higher revision comes from a restored server, which needs the stored copy.
       if (stored && (record.revision <= stored.revision || record.version < stored.version)) return;
-      await overwriteRecord(record);
-      // The feed reports a removal only once, so only the feed may reverse it.
-      if (stored?.isRemoved) await removeRecords([record.id]);
+      await overwriteFromResponse(record, stored);
+    },
+
+    /** Adds an acknowledged `child` to the stored copy's `listName`, until the feed delivers it. */
+    async saveResponseChild(recordId, listName, child) {
+      const record = (await repository.getRecordsById([recordId])).get(recordId);
+      if (!record || record[listName].some(({ id }) => id === child.id)) return;
+      const stored = await getMetadata(recordId);
+      const children = [...record[listName], child];
+      await overwriteFromResponse({ ...record, [listName]: children, revision: stored.revision }, stored);
     },
   };
 }

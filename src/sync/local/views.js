@@ -7,6 +7,7 @@ import { getConflict } from "../outbox/upserts";
  * @typedef {ServerRecord & {
  *   syncState: "synced" | "queued" | "conflict" | "local",
  *   conflict: {base: object, local: object, server: ServerRecord} | null,
+ *   photos: {uploadState: "pending" | "failed" | "uploaded"}[],
  * }} RecordView `syncState` is "local" if the server refused a change.
  */
 
@@ -17,7 +18,7 @@ import { getConflict } from "../outbox/upserts";
  */
 export function buildRecordView(state, recordId, serverRecord) {
   const items = getOwnerItems(state, recordId);
-  const record = applyItems(serverRecord ?? null, items, state.values.user);
+  const record = applyItems(serverRecord ? addUploadStates(serverRecord) : null, items, state.values.user);
   return record && { ...record, syncState: getSyncState(items), conflict: getConflict(items, serverRecord) };
 }
 
@@ -29,6 +30,11 @@ export function buildIncidentViews(state) {
   return [...new Set([...pendingIds, ...incidentsById.keys()])]
     .map((id) => applyItems(incidentsById.get(id) ?? null, getOwnerItems(state, id), user))
     .filter(Boolean);
+}
+
+function addUploadStates(serverRecord) {
+  const photos = serverRecord.photos.map((photo) => ({ ...photo, uploadState: "uploaded" }));
+  return { ...serverRecord, photos };
 }
 
 function applyItems(serverCopy, items, user) {

@@ -28,6 +28,11 @@ export function isItemRefused({ lastError }) {
   return lastError !== null && !TRANSIENT_ERROR_CODES.includes(lastError);
 }
 
+/** Tells whether the last upload of `item` failed for a reason other than connectivity. */
+export function hasUploadFailed({ lastError }) {
+  return lastError !== null && lastError !== NETWORK_ERROR_CODE;
+}
+
 /** Returns the item properties that identify `record`. */
 export function getRecordReference({ id, incidentId, tagNumber, firstName, lastName, triage, kind }) {
   return { incidentId, recordId: id, subject: { tagNumber, firstName, lastName, triage, kind } };

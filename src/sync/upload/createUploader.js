@@ -1,3 +1,4 @@
+import { isFileUpload } from "../handlers";
 import { getOwnerId, getOwnerItems } from "../outbox/items";
 import { createBackoff } from "./createBackoff";
 import { groupIntoRequests } from "./groupIntoRequests";
@@ -9,8 +10,8 @@ import { storeUploadResults } from "./storeUploadResults";
 const MAX_CONCURRENT_REQUESTS = 3;
 
 /** Schedules the requests that empty the outbox, until `signal` aborts. */
-export function createUploader({ api, localStore, status, signal }) {
-  const activeRequests = new Set();
+export function createUploader({ api, localStore, photoFiles, status, signal }) {
+  const itemsByRequest = new Map();
   // Keyed by queue, so that the replacement of an item in flight waits for that item's response.
   const busyQueueKeys = new Set();
   const unbatchedIds = new Set();
@@ -20,13 +21,19 @@ export function createUploader({ api, localStore, status, signal }) {
   signal.addEventListener("abort", backoff.resetAllItems);
 
   function startRequests() {
-    const freeSlotCount = MAX_CONCURRENT_REQUESTS - activeRequests.size;
+    const freeSlotCount = MAX_CONCURRENT_REQUESTS - itemsByRequest.size;
     if (signal.aborted || freeSlotCount === 0) return;
 
     const dueItems = selectReadyItems(localStore.getState().items).filter(
       (item) => !backoff.isItemDelayed(item.id) && !busyQueueKeys.has(getQueueKey(item)),
     );
-    groupIntoRequests(dueItems, unbatchedIds).slice(0, freeSlotCount).forEach(startRequest);
+    groupIntoRequests(limitFileUploads(dueItems), unbatchedIds).slice(0, freeSlotCount).forEach(startRequest);
+  }
+
+  function limitFileUploads(items) {
+    const isFileInFlight = [...itemsByRequest.values()].some(([item]) => isFileUpload(item));
+    const nextFileItem = isFileInFlight ? null : items.find(isFileUpload);
+    return items.filter((item) => item === nextFileItem || !isFileUpload(item));
   }
 
   function startRequest(items) {
@@ -34,16 +41,16 @@ export function createUploader({ api, localStore, status, signal }) {
     queueKeys.forEach((key) => busyQueueKeys.add(key));
     const request = uploadItems(items).finally(() => {
       queueKeys.forEach((key) => busyQueueKeys.delete(key));
-      activeRequests.delete(request);
+      itemsByRequest.delete(request);
       startRequests();
     });
-    activeRequests.add(request);
+    itemsByRequest.set(request, items);
   }
 
   async function uploadItems(items) {
     const initialResetCount = resetCount;
     try {
-      const results = await sendItems(api, items);
+      const results = await sendItems(api, items, photoFiles);
       if (signal.aborted) return;
       await localStore.runTransaction((transaction) => storeUploadResults(transaction, results));
       status.reportOutcome(results[0].error);
@@ -67,7 +74,7 @@ export function createUploader({ api, localStore, status, signal }) {
     /** Resolves once every remaining item is blocked, delayed, failed or in conflict. Never rejects. */
     async uploadDueItems() {
       startRequests();
-      while (activeRequests.size > 0) await Promise.all(activeRequests);
+      while (itemsByRequest.size > 0) await Promise.all(itemsByRequest.keys());
     },
 
     startRequests,

@@ -1,5 +1,5 @@
-import { getHandler, isItemVoid } from "../handlers";
-import { getOwnerId } from "../outbox/items";
+import { getHandler, isFileUpload, isItemVoid } from "../handlers";
+import { getOwnerId, hasUploadFailed } from "../outbox/items";
 
 export function getQueueKey(item) {
   return `${getOwnerId(item)}/${getHandler(item).queue}`;
@@ -24,6 +24,7 @@ export function selectReadyItems(items) {
     for (const blocker of blockers) blocker.priority = Math.min(blocker.priority, entry.priority);
     if (blockers.length === 0 && item.state === "queued") readyEntries.push(entry);
 
+    if (isFileUpload(item) && hasUploadFailed(item)) continue;
     for (const key of [queueKey, ...(getProvidedKeys?.(item) ?? [])]) {
       if (!providersByKey.has(key)) providersByKey.set(key, entry);
     }

@@ -1,5 +1,6 @@
 import { ApiError, createApiError, NetworkError } from "~/network/errors";
 import { isSuccessStatus } from "~/network/responses";
+import { PhotoMissingError } from "~/storage/photoFiles";
 
 import { getHandler } from "../handlers";
 
@@ -12,17 +13,17 @@ export class BatchFailedError extends Error {
 }
 
 /** Sends `items` in one request, and resolves with `{item, body}` or `{item, error}` for each. */
-export async function sendItems(api, items) {
+export async function sendItems(api, items, photoFiles) {
   const [firstItem] = items;
   const { sendItem, sendBatch } = getHandler(firstItem);
   try {
-    if (items.length === 1) return [{ item: firstItem, body: await sendItem(api, firstItem) }];
+    if (items.length === 1) return [{ item: firstItem, body: await sendItem(api, firstItem, photoFiles) }];
 
     const responses = await sendBatch(api, items);
     return items.map((item, index) => buildResult(item, responses[index]));
   } catch (error) {
     const isApiError = error instanceof ApiError;
-    if (!isApiError && !(error instanceof NetworkError)) throw error;
+    if (!isApiError && !(error instanceof NetworkError || error instanceof PhotoMissingError)) throw error;
     if (isApiError && items.length > 1 && error.code !== "throttled") throw new BatchFailedError(error);
     return items.map((item) => ({ item, error }));
   }

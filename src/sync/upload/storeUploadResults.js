@@ -1,4 +1,5 @@
 import { NetworkError } from "~/network/errors";
+import { PhotoMissingError } from "~/storage/photoFiles";
 
 import { getHandler } from "../handlers";
 import { getOwnerId, isItemRefused, NETWORK_ERROR_CODE } from "../outbox/items";
@@ -22,8 +23,9 @@ async function storeFailure(transaction, sentItem, error) {
   // The user discarded or replaced the item while it was in flight.
   if (!item) return;
 
+  const isPermanent = error.status === FORBIDDEN_STATUS || error instanceof PhotoMissingError;
   const status = {
-    state: error.status === FORBIDDEN_STATUS ? "failed" : "queued",
+    state: isPermanent ? "failed" : "queued",
     attempts: item.attempts + 1,
     lastError: error instanceof NetworkError ? NETWORK_ERROR_CODE : error.code,
   };

@@ -1,0 +1,77 @@
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
+import { createFakeCamera } from "../../../dev/fakes/createFakeCamera";
+import { buildRecord } from "../../../dev/testing/builders";
+import { pressButton } from "../../../dev/testing/pressButton";
+import { renderScene } from "../../../dev/testing/renderScene";
+import PhotoCapture from ".";
+
+const record = buildRecord();
+
+const renderCapture = (options) =>
+  renderScene(PhotoCapture, { records: [record], params: { recordId: record.id }, ...options });
+const findCaptionField = () => screen.findByLabelText("Caption (optional)");
+
+async function takeCaptionedPhoto() {
+  await pressButton("Take photo");
+  await userEvent.type(await findCaptionField(), "ECG");
+}
+
+test("saves only the retaken photo, with the caption typed before the retake", async () => {
+  const { server, getCurrentRoute } = await renderCapture();
+  await takeCaptionedPhoto();
+
+  await pressButton("Retake");
+  await pressButton("Take photo");
+  await pressButton("Save");
+
+  await waitFor(() => expect(server.getRecord(record.id).photos).toMatchObject([{ caption: "ECG" }]));
+  expect(getCurrentRoute().name).toBe("Incident");
+});
+
+test("keeps the photo and its caption when the save fails", async () => {
+  const { adapters } = await renderCapture();
+  jest.spyOn(adapters.files, "writeFile").mockRejectedValue(new Error("ENOSPC"));
+  await takeCaptionedPhoto();
+
+  await pressButton("Save");
+
+  expect(await screen.findByText("Not saved")).toBeOnTheScreen();
+  expect(await findCaptionField()).toHaveDisplayValue("ECG");
+});
+
+test("asks before discarding an unsaved photo", async () => {
+  await renderCapture();
+  await takeCaptionedPhoto();
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Discard changes?")).toBeOnTheScreen();
+});
+
+test("reports a failed capture", async () => {
+  const { adapters } = await renderCapture();
+  jest.spyOn(adapters.imageCompression, "compressPicture").mockRejectedValue(new Error("ENOSPC"));
+
+  await pressButton("Take photo");
+
+  expect(await screen.findByText("Photo not taken")).toBeOnTheScreen();
+});
+
+test("turns the torch on", async () => {
+  const { adapters } = await renderCapture();
+
+  await pressButton(/torch/i);
+
+  expect(adapters.camera.viewfinderProps).toMatchObject({ mode: "photo", isTorchOn: true });
+});
+
+test("explains a blocked camera permission", async () => {
+  await renderCapture({
+    adapters: { ...createFakeAdapters(), camera: createFakeCamera({ permission: "blocked" }) },
+  });
+
+  expect(await screen.findByText(/uses the camera to add photos/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
+});
