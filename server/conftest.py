@@ -7,6 +7,12 @@ from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.organisations.tests.factories import FacilityFactory, OrganisationFactory, UnitFactory
 
 
+@pytest.fixture(autouse=True)
+def media_root(settings, tmp_path):
+    settings.MEDIA_ROOT = tmp_path / "media"
+    return settings.MEDIA_ROOT
+
+
 @pytest.fixture
 def organisation(db):
     return OrganisationFactory()

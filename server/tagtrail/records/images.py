@@ -1,6 +1,7 @@
 """Validates an uploaded image and re-encodes its pixels, so that no other byte of the upload is stored."""
 
 import io
+import struct
 from threading import BoundedSemaphore
 from typing import IO, NamedTuple
 
@@ -10,11 +11,13 @@ from tagtrail.core.limits import MAX_PHOTO_PIXELS
 from tagtrail.records.exceptions import InvalidImage, PhotoTooLarge
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
-# About 14 pixels per millimetre square of a letter-size ECG that fills the frame.
-MAX_IMAGE_SIZE = (4096, 4096)
+# About 14 pixels per millimetre of a letter-size ECG that fills the frame.
+MAX_IMAGE_SIDE = 4096
 IMAGE_QUALITY = 88
-MAX_THUMBNAIL_SIZE = (320, 320)
+MAX_THUMBNAIL_SIDE = 320
 THUMBNAIL_QUALITY = 75
+# Pillow has no common exception class for malformed pixel data and EXIF blocks.
+DECODING_ERRORS = (EOFError, OSError, SyntaxError, TypeError, ValueError, struct.error)
 
 # A decoded image of MAX_PHOTO_PIXELS takes 200 MB, so the number per process is limited.
 decoding_semaphore = BoundedSemaphore(2)
@@ -34,14 +37,11 @@ def process_image(file: IO[bytes]) -> ProcessedImage:
             image = _decode_image(file)
         except Image.DecompressionBombError as error:
             raise PhotoTooLarge from error
-        # Pillow reports a malformed PNG chunk or EXIF block as SyntaxError.
-        except (OSError, SyntaxError, ValueError) as error:
+        except DECODING_ERRORS as error:
             raise InvalidImage from error
 
-        width, height = image.size
-        content = _encode_jpeg(image, IMAGE_QUALITY)
-        image.thumbnail(MAX_THUMBNAIL_SIZE)
-        return ProcessedImage(content, _encode_jpeg(image, THUMBNAIL_QUALITY), width, height)
+        thumbnail_content = _encode_jpeg(_limit_size(image, MAX_THUMBNAIL_SIDE), THUMBNAIL_QUALITY)
+        return ProcessedImage(_encode_jpeg(image, IMAGE_QUALITY), thumbnail_content, image.width, image.height)
 
 
 def _decode_image(file: IO[bytes]) -> Image.Image:
@@ -51,8 +51,7 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
         raise PhotoTooLarge
 
     ImageOps.exif_transpose(source, in_place=True)
-    image = _convert_to_rgb(source)
-    image.thumbnail(MAX_IMAGE_SIZE, Image.Resampling.LANCZOS)
+    image = _limit_size(_convert_to_rgb(source), MAX_IMAGE_SIDE)
     # The JPEG encoder would copy a comment from `info`.
     image.info.clear()
     return image
@@ -67,6 +66,13 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         image = Image.new("RGB", image.size, "white")
         image.paste(foreground, mask=foreground)
     return image if image.mode == "RGB" else image.convert("RGB")
+
+
+def _limit_size(image: Image.Image, max_side: int) -> Image.Image:
+    """Return a copy whose sides are 1 to `max_side` pixels. Image.thumbnail can round a side to 0."""
+    scale = min(1, max_side / max(image.size))
+    width, height = (max(1, round(side * scale)) for side in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
 
 
 def _encode_jpeg(image: Image.Image, quality: int) -> bytes:

@@ -32,13 +32,14 @@ def get_visible_photos(user: User) -> QuerySet[Photo]:
 
 def preload_relations(records: QuerySet[TrackingRecord]) -> QuerySet[TrackingRecord]:
     """Load everything that a record's API representation reads, in a constant number of queries."""
+    prefetches = [
+        Prefetch("assessments", Assessment.objects.select_related("created_by"), to_attr="preloaded_assessments"),
+        Prefetch("photos", Photo.objects.select_related("taken_by"), to_attr="preloaded_photos"),
+    ]
     return (
         records.select_related("created_by", "updated_by")
         .only(*RECORD_FIELD_NAMES, "created_by__display_name", "updated_by__display_name")
-        .prefetch_related(
-            Prefetch("assessments", Assessment.objects.select_related("created_by"), to_attr="preloaded_assessments"),
-            Prefetch("photos", Photo.objects.select_related("taken_by"), to_attr="preloaded_photos"),
-        )
+        .prefetch_related(*prefetches)
     )
 
 

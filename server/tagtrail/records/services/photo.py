@@ -72,7 +72,8 @@ def open_photo(*, user: User, photo_id: UUID, variant: PhotoVariant) -> FieldFil
     audit_records(
         user=user, action=AuditAction.PHOTO_READ, incident_id=photo.record.incident_id, record_ids=[photo.record_id]
     )
-    return (photo.thumbnail if variant == "thumbnail" else photo.file).open("rb")
+    file: FieldFile = photo.thumbnail if variant == "thumbnail" else photo.file
+    return file.open("rb")
 
 
 @transaction.atomic

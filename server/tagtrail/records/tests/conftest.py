@@ -1,1 +1,1 @@
-from tagtrail.records.tests.fixtures import incident, put_record  # noqa: F401
+from tagtrail.records.tests.fixtures import incident, post_assessment, put_record, record  # noqa: F401

@@ -1,11 +1,23 @@
+import io
 import uuid
 
 import factory
+from django.core.files.uploadedfile import SimpleUploadedFile
+from PIL import Image
 
 from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.incidents.tests.factories import IncidentFactory
-from tagtrail.records.models import TrackingRecord
+from tagtrail.records.models import Assessment, AssessmentType, Photo, TrackingRecord
 from tagtrail.records.services.revision import save_record_revision
+
+
+def encode_image(image, image_format="JPEG", **options):
+    output = io.BytesIO()
+    image.save(output, image_format, **options)
+    return output.getvalue()
+
+
+JPEG_CONTENT = encode_image(Image.new("RGB", (640, 480)))
 
 
 class RecordFactory(factory.django.DjangoModelFactory):
@@ -24,6 +36,28 @@ class RecordFactory(factory.django.DjangoModelFactory):
         return record
 
 
+class AssessmentFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Assessment
+
+    record = factory.SubFactory(RecordFactory)
+    type = AssessmentType.STROKE
+    positive = False
+    created_by = factory.SelfAttribute("record.created_by")
+
+
+class PhotoFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Photo
+
+    record = factory.SubFactory(RecordFactory)
+    file = factory.django.FileField(data=JPEG_CONTENT)
+    thumbnail = factory.django.FileField(data=JPEG_CONTENT)
+    width = 640
+    height = 480
+    taken_by = factory.SelfAttribute("record.created_by")
+
+
 def build_record_payload(incident, **fields):
     """Return the request body that creates a record."""
     return {"id": str(uuid.uuid4()), "incidentId": str(incident.id), "version": 0, **fields}
@@ -31,3 +65,16 @@ def build_record_payload(incident, **fields):
 
 def build_edit_payload(record, **fields):
     return {"id": str(record.id), "incidentId": str(record.incident_id), "version": record.version, **fields}
+
+
+def build_assessment_payload(**fields):
+    return {"id": str(uuid.uuid4()), "type": "stroke", "answers": {"facialDroop": 1}, **fields}
+
+
+def build_photo_payload(record, **fields):
+    return {"id": str(uuid.uuid4()), "recordId": str(record.id), **fields}
+
+
+def build_photo_form(payload, content=JPEG_CONTENT):
+    """Return the multipart fields of one request; sending consumes the file."""
+    return {**payload, "file": SimpleUploadedFile("photo.jpg", content, "image/jpeg")}

@@ -9,7 +9,9 @@ from tagtrail.accounts.models import User
 from tagtrail.incidents.permissions import can_create_incident
 from tagtrail.records import permissions
 from tagtrail.records.api.fields import TagNumberField, VitalsSerializer
-from tagtrail.records.models import TrackingRecord
+from tagtrail.records.assessment_rules import get_assessment_result
+from tagtrail.records.models import Assessment, TrackingRecord
+from tagtrail.records.tests.factories import build_assessment_payload
 
 PREDICATES_BY_ACTION = {
     "view": permissions.can_view_record,
@@ -20,6 +22,8 @@ PREDICATES_BY_ACTION = {
     "editNotes": lambda user, record: "notes" in permissions.get_editable_fields(user, record),
     "delete": permissions.can_delete_record,
     "assignUnit": lambda user, _: permissions.can_assign_unit(user),
+    "assess": permissions.can_assess,
+    "takePhoto": lambda user, _: permissions.can_take_photo(user),
     "createIncident": lambda user, _: can_create_incident(user),
 }
 
@@ -54,3 +58,13 @@ def test_permissions(case):
     )
 
     assert PREDICATES_BY_ACTION[case["action"]](user, record) is case["allowed"]
+
+
+@pytest.mark.parametrize("case", load_cases("assessments.json"))
+def test_assessments(post_assessment, responder, record, case):
+    fields = {name: case[name] for name in ("type", "answers", "onsetTime", "createdAt")}
+
+    response = post_assessment(responder, record, build_assessment_payload(**fields))
+
+    assert response.json()["positive"] is case["positive"]
+    assert get_assessment_result(Assessment.objects.get()) == case["result"]

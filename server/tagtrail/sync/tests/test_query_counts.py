@@ -2,7 +2,13 @@
 
 import pytest
 
-from tagtrail.records.tests.factories import RecordFactory, build_edit_payload, build_record_payload
+from tagtrail.records.tests.factories import (
+    AssessmentFactory,
+    PhotoFactory,
+    RecordFactory,
+    build_edit_payload,
+    build_record_payload,
+)
 from tagtrail.sync.tests.factories import build_batch
 
 pytestmark = pytest.mark.parametrize("record_count", [1, 50])
@@ -15,21 +21,25 @@ def api_client(create_api_client, responder):
 
 @pytest.fixture(autouse=True)
 def records(incident, supervisor, record_count):
-    return RecordFactory.create_batch(record_count, incident=incident, created_by=supervisor)
+    records = RecordFactory.create_batch(record_count, incident=incident, created_by=supervisor)
+    for record in records:
+        AssessmentFactory(record=record)
+        PhotoFactory(record=record)
+    return records
 
 
 def test_batch_of_edits_and_creations(api_client, incident, records, django_assert_num_queries):
     edits = [build_edit_payload(record, notes="Stable") for record in records]
     creations = [build_record_payload(incident, tagNumber=f"T-{index}") for index in range(len(records))]
 
-    with django_assert_num_queries(14):
+    with django_assert_num_queries(16):
         response = api_client.post("/records/batch", build_batch(edits + creations))
 
     assert {result["status"] for result in response.json()} == {200, 201}
 
 
 def test_feed_loads_records_only_on_a_cache_miss(api_client, incident, django_assert_num_queries):
-    with django_assert_num_queries(6):
+    with django_assert_num_queries(8):
         api_client.get(f"/incidents/{incident.id}/records")
     with django_assert_num_queries(5):
         api_client.get(f"/incidents/{incident.id}/records")

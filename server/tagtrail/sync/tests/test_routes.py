@@ -12,7 +12,15 @@ from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.core.tests.concurrency import run_concurrently
 from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.organisations.tests.factories import FacilityFactory, UnitFactory
-from tagtrail.records.tests.factories import RecordFactory, build_edit_payload, build_record_payload
+from tagtrail.records.tests.factories import (
+    PhotoFactory,
+    RecordFactory,
+    build_assessment_payload,
+    build_edit_payload,
+    build_photo_form,
+    build_photo_payload,
+    build_record_payload,
+)
 from tagtrail.sync.tests.factories import build_batch
 
 FIELD_USERS = {"responder", "supervisor"}
@@ -28,6 +36,10 @@ ACCESS_MATRIX = [
     ("edit_vitals", FIELD_USERS | {"transport"}, 200, 403),
     ("delete_record", FIELD_USERS, 204, 403),
     ("assign_unit", FIELD_USERS, 200, 403),
+    ("create_assessment", FIELD_USERS | {"transport"}, 201, 403),
+    ("create_photo", FIELD_USERS, 201, 403),
+    ("read_photo_file", FIELD_USERS | {"transport", "receiver"}, 200, 404),
+    ("read_photo_thumbnail", FIELD_USERS | {"transport", "receiver"}, 200, 404),
 ]
 RECORD_WRITE_ACTIONS = {
     "create_record": AuditAction.RECORD_CREATED,
@@ -35,6 +47,8 @@ RECORD_WRITE_ACTIONS = {
     "change_triage": AuditAction.RECORD_UPDATED,
     "delete_record": AuditAction.RECORD_DELETED,
     "assign_unit": AuditAction.UNIT_ASSIGNED,
+    "create_assessment": AuditAction.ASSESSMENT_CREATED,
+    "create_photo": AuditAction.PHOTO_CREATED,
 }
 WRITE_ACTIONS = RECORD_WRITE_ACTIONS | {"create_incident": AuditAction.INCIDENT_CREATED}
 
@@ -59,6 +73,7 @@ def requests_by_route(incident, responder, transport, receiver):
     record = RecordFactory(
         incident=incident, created_by=responder, unit=transport.unit, destination_facility=receiver.facility
     )
+    photo = PhotoFactory(record=record)
     new_record = build_record_payload(incident)
     return {
         "read_feed": ("GET", f"/incidents/{incident.id}/records", None),
@@ -69,16 +84,24 @@ def requests_by_route(incident, responder, transport, receiver):
         "edit_vitals": ("PUT", f"/records/{record.id}", build_edit_payload(record, vitals={"hr": 80})),
         "delete_record": ("DELETE", f"/records/{record.id}", None),
         "assign_unit": ("POST", f"/records/{record.id}/assignment", {"unitId": None}),
+        "create_assessment": ("POST", f"/records/{record.id}/assessments", build_assessment_payload()),
+        "create_photo": ("POST", "/photos", build_photo_payload(record)),
+        "read_photo_file": ("GET", f"/photos/{photo.id}/file", None),
+        "read_photo_thumbnail": ("GET", f"/photos/{photo.id}/thumbnail", None),
     }
 
 
 def send_request(client, method, path, payload):
     """Return the `{status, body}` of the response, or of a batch's only item."""
-    content = json.dumps(payload) if payload else ""
-    response = client.generic(method, path, content, "application/json", headers={"Idempotency-Key": "a"})
+    headers = {"Idempotency-Key": "a"}
+    if path == "/photos":
+        response = client.post(path, build_photo_form(payload), format="multipart", headers=headers)
+    else:
+        content = json.dumps(payload) if payload else ""
+        response = client.generic(method, path, content, "application/json", headers=headers)
     if path == "/records/batch" and response.status_code == 200:
         return response.json()[0]
-    return {"status": response.status_code, "body": response.data}
+    return {"status": response.status_code, "body": response.getvalue() if response.streaming else response.data}
 
 
 @pytest.mark.parametrize("user_name", sorted(PARTICIPANTS | {"no_role", "external_supervisor"}))
