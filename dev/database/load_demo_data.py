@@ -7,6 +7,7 @@ if __name__ == "__main__":
     # Models can be imported only after django.setup().
     django.setup()
 
+    from demo_assessments import create_assessments
     from demo_directory import create_organisations, create_users
     from demo_incidents import create_incidents
     from tagtrail.organisations.models import Organisation
@@ -16,3 +17,4 @@ if __name__ == "__main__":
             create_organisations()
             create_users()
             create_incidents()
+            create_assessments()

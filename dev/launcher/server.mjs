@@ -1,3 +1,6 @@
+import { rmSync } from "node:fs";
+import path from "node:path";
+
 import { LOOPBACK_ADDRESS } from "./network.mjs";
 import { exitWithError, runServerTool, SERVER_DIRECTORY } from "./processes.mjs";
 
@@ -18,6 +21,7 @@ function getDatabaseUrl(nameSuffix) {
 export function getServerEnvironment({ host = LOOPBACK_ADDRESS, previewUrl, databaseSuffix = "" } = {}) {
   return {
     DATABASE_URL: getDatabaseUrl(databaseSuffix),
+    MEDIA_ROOT: path.join(SERVER_DIRECTORY, "media", `local${encodeURIComponent(databaseSuffix)}`),
     REDIS_URL: process.env.REDIS_URL || DEFAULT_REDIS_URL,
     DJANGO_SETTINGS_MODULE: "config.settings",
     PYTHONPATH: SERVER_DIRECTORY,
@@ -33,9 +37,10 @@ export function getServerEnvironment({ host = LOOPBACK_ADDRESS, previewUrl, data
   };
 }
 
-/** Creates the database of `env` if it is missing. With `reset`, drops it first. */
+/** Creates the database of `env` if it is missing. With `reset`, first drops it and deletes its photos. */
 export function createDatabase(env, { reset = false } = {}) {
   runServerTool("python", ["../dev/database/create_database.py", ...(reset ? ["--reset"] : [])], { env });
+  if (reset) rmSync(env.MEDIA_ROOT, { recursive: true, force: true });
 }
 
 /** Creates and migrates the database of `env`, and loads the demo data if the database is empty. */
