@@ -25,7 +25,7 @@ from tagtrail.accounts.services import exchange_authorization_code, refresh_acce
 
 
 class OAuthView(APIView):
-    """Reads a form-encoded body and gives 400 responses the error format of RFC 6749."""
+    """Reads a form-encoded body and refuses an invalid or oversized one with the 400 error of RFC 6749."""
 
     parser_classes = (FormParser,)
     permission_classes = (AllowAny,)
@@ -35,7 +35,8 @@ class OAuthView(APIView):
 
     def handle_exception(self, exc: Exception) -> Response:
         response = super().handle_exception(exc)
-        if response.status_code == status.HTTP_400_BAD_REQUEST:
+        if response.status_code in {status.HTTP_400_BAD_REQUEST, status.HTTP_413_REQUEST_ENTITY_TOO_LARGE}:
+            response.status_code = status.HTTP_400_BAD_REQUEST
             error_code = exc.default_code if isinstance(exc, OAuthError) else "invalid_request"
             response.data = {"error": error_code, "error_description": response.data["message"]}
         return response
