@@ -106,6 +106,14 @@ test("prefills trauma with the vitals that the record has", async () => {
   expect(answers).toEqual({ gcs: 15, sbp: 120 });
 });
 
+test("shows a vital's range error while its input has focus", async () => {
+  await renderAssessment("trauma");
+
+  await fireEventAsync.changeText(screen.getByLabelText("Respiratory rate"), "99");
+
+  expect(await screen.findByText("RR must be a whole number, 0–80.")).toBeOnTheScreen();
+});
+
 test("returns to an out-of-range vital on save, and excludes it from the result", async () => {
   const { session } = await renderAssessment("trauma");
   await fireEventAsync.changeText(screen.getByLabelText("Glasgow Coma Scale"), "2");

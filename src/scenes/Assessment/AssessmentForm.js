@@ -23,7 +23,8 @@ export default function AssessmentForm({ record, initialType, restriction }) {
   // A later download changes neither the prefilled vitals nor their time.
   const [defaultValues] = useState(() => buildDefaultValues(record, initialType));
   const [vitalsTime] = useState(record.vitals && record.vitalsUpdatedAt);
-  const form = useForm({ defaultValues, resolver: assessmentResolver, mode: "onTouched" });
+  // An error that appeared on blur would move the next question during the tap on it.
+  const form = useForm({ defaultValues, resolver: assessmentResolver, mode: "onChange" });
   const values = useWatch({ control: form.control });
   const { type } = values;
   const editedTypes = getEditedTypes(values, defaultValues);

@@ -19,8 +19,7 @@ export default function ExactTimeSheet({ title, initialTime, onChange, onClose }
   const { t } = useTranslation("assessment", { keyPrefix: "time" });
   const currentTime = useCurrentTime();
   const readClock = useClock();
-  const initialText = initialTime ? moment(initialTime).format("HH:mm") : "";
-  const [text, setText] = useState(initialText);
+  const [text, setText] = useState(initialTime ? moment(initialTime).format("HH:mm") : "");
   const [daysAgo, setDaysAgo] = useState(initialTime ? getDaysAgo(initialTime, currentTime) : 0);
   const [errorCode, setErrorCode] = useState(null);
 
@@ -56,8 +55,7 @@ export default function ExactTimeSheet({ title, initialTime, onChange, onClose }
         placeholder={t("placeholder")}
         keyboardType="numbers-and-punctuation"
         selectTextOnFocus
-        // The sheet's portal renders one commit late, which would move the cursor of a controlled input.
-        defaultValue={initialText}
+        value={text}
         error={errorCode && t(`errors.${errorCode}`)}
         onChangeText={changeText}
         onSubmitEditing={confirmTime}

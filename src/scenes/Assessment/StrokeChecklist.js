@@ -4,7 +4,7 @@ import FindingField from "./FindingField";
 import TimeField from "./TimeField";
 
 const SCORES_BY_OPTION = { normal: 0, abnormal: 1 };
-const ONSET_PRESET_MINUTES = [0, 30, 60, 120, 180, 240, 360];
+const ONSET_PRESET_MINUTES = [0, 30, 60, 120, 240, 360];
 
 export default function StrokeChecklist() {
   return (
