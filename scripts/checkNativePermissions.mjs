@@ -19,6 +19,8 @@ const ALLOWED_PERMISSIONS = {
     // expo-dev-client uses it to discover Metro, and strips it from release builds.
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
+    // Expo always applies the plugin of expo-task-manager, which adds it.
+    "UIBackgroundModes.fetch",
     "UIBackgroundModes.processing",
   ],
 };

@@ -1,5 +1,5 @@
 import "react-native-gesture-handler/jestSetup";
-import { act } from "@testing-library/react-native";
+import { act, configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
@@ -37,6 +37,9 @@ jest.mock("react-native-drawer-layout", () => ({
 }));
 
 setUpTests();
+
+// The first render of a file loads modules lazily, which can exceed the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 // The stack navigator and FlashList set state in animation frames, which run between a test's steps.
 const requestFrame = globalThis.requestAnimationFrame;

@@ -6,6 +6,7 @@ import SignIn from "~/scenes/SignIn";
 import StorageError from "~/scenes/StorageError";
 
 import LoadingScreen from "./LoadingScreen";
+import LocationTracker from "./LocationTracker";
 import LockGate from "./LockGate";
 import SessionProvider from "./SessionProvider";
 
@@ -27,6 +28,7 @@ function SignedInApp() {
   return (
     <SessionProvider session={session}>
       <LockGate>
+        <LocationTracker />
         <RoleGuard>
           <AppNavigator />
         </RoleGuard>

@@ -10,6 +10,7 @@ import { INCIDENT_TYPE_ICONS, useThemedStyles } from "~/theme";
 
 import packageJson from "../../package.json";
 import DrawerLink from "./DrawerLink";
+import DrawerLocationLink from "./DrawerLocationLink";
 import DrawerProfile from "./DrawerProfile";
 
 export default function DrawerMenu({ onNavigate }) {
@@ -47,6 +48,7 @@ export default function DrawerMenu({ onNavigate }) {
             description={t("unsent", { count: unsentCount })}
             onPress={() => onNavigate("SyncQueue")}
           />
+          <DrawerLocationLink />
         </View>
         <View style={styles.footer}>
           <SignOutButton />

@@ -13,6 +13,7 @@ import useSyncStore from "~/hooks/useSyncStore";
 import useUser from "~/hooks/useUser";
 
 import IncidentList from "./IncidentList";
+import LocationNotice from "./LocationNotice";
 
 export default function IncidentPicker() {
   const { t } = useTranslation("incidentPicker");
@@ -43,6 +44,7 @@ export default function IncidentPicker() {
         />
       )}
       <ScrollPage testID="incident-list" refreshControl={refreshControl}>
+        <LocationNotice />
         <IncidentList canCreate={canCreate} />
       </ScrollPage>
     </Screen>

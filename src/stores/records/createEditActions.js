@@ -5,7 +5,7 @@ import { queueConflictResolution, queueRecordCreation, queueRecordEdit } from "~
 
 import { DuplicateTagError } from "../errors";
 
-export function createEditActions({ localStore, viewCache, random }) {
+export function createEditActions({ localStore, viewCache, random, getRecentLocation }) {
   return {
     /** Resolves with the open incident's record that has the tag, or with null. */
     async findRecordByTag(text) {
@@ -18,7 +18,8 @@ export function createEditActions({ localStore, viewCache, random }) {
     /** Creates a record in the open incident and resolves with its id. */
     async createRecord(enteredFields) {
       const record = { id: generateId(random), incidentId: viewCache.getState().incidentId };
-      const fields = normalizeFields(enteredFields);
+      const location = getRecentLocation();
+      const fields = { ...normalizeFields(enteredFields), ...(location && { location }) };
       await localStore.runTransaction(async (transaction) => {
         await assertTagAvailable(transaction, record, fields.tagNumber);
         await queueRecordCreation(transaction, { ...record, fields });
