@@ -73,8 +73,10 @@ test("disables the categories for a property tag", async () => {
   });
 
   scanTag("P-1");
+  // Selecting the target by hand clears the input lock, which would also disable the button.
+  await pressButtons("No tag", "Go back");
 
-  expect(getTarget()).toHaveTextContent(/Property/);
+  expect(getTarget()).toHaveTextContent(/P-1.*Property/);
   expect(getButton("Immediate")).toBeDisabled();
 });
 
@@ -143,6 +145,15 @@ describe("the guide", () => {
     await pressButtons("Confirm Immediate");
 
     expect(await screen.findByText("T-1 saved as Immediate")).toBeOnTheScreen();
+  });
+
+  test("does not pass the second tap of a double tap to the categories under it", async () => {
+    await renderRapidTriage();
+    await pressButtons("No tag", "Guide me");
+
+    fireEvent.press(getButton("Close"));
+
+    expect(getButton("Deceased")).toBeDisabled();
   });
 
   test("steps back one question", async () => {

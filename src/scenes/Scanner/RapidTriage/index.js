@@ -26,6 +26,7 @@ export default function RapidTriage({ renderViewfinder }) {
     isLocked,
     scanTag,
     selectTarget,
+    reportGuideClosed,
     saveTriage,
   } = useRapidTriage();
   const [isGuideOpen, setIsGuideOpen] = useState(false);
@@ -37,8 +38,13 @@ export default function RapidTriage({ renderViewfinder }) {
     if (!(isGuideOpen && canTriage)) scanTag(tagNumber);
   }
 
-  function confirmSuggestion(triage) {
+  function closeGuide() {
     setIsGuideOpen(false);
+    reportGuideClosed();
+  }
+
+  function confirmSuggestion(triage) {
+    closeGuide();
     saveTriage(triage);
   }
 
@@ -90,7 +96,7 @@ export default function RapidTriage({ renderViewfinder }) {
         <GuideSheet
           targetName={canTriage ? targetName : null}
           onConfirm={confirmSuggestion}
-          onClose={() => setIsGuideOpen(false)}
+          onClose={closeGuide}
         />
       )}
     </>
@@ -98,8 +104,8 @@ export default function RapidTriage({ renderViewfinder }) {
 }
 
 const getStyles = ({ radii, spacing }) => ({
-  // On a short screen the camera shrinks, and the buttons keep their minimum height.
-  camera: { flexBasis: 220, flexGrow: 2, flexShrink: 1 },
+  // On a short screen the camera is clipped at its top, so that the overlay and the buttons stay whole.
+  camera: { flexBasis: 220, flexGrow: 2, flexShrink: 1, justifyContent: "flex-end", overflow: "hidden" },
   overlay: { overflow: "hidden", borderRadius: radii.control },
   panel: { flexGrow: 1, paddingHorizontal: spacing.lg },
   actions: { flexDirection: "row", gap: spacing.sm, paddingVertical: spacing.xs },

@@ -6,8 +6,8 @@
 
 /** Longer than the time that a user needs to notice a different tag and abort a tap. */
 export const TARGET_CHANGE_LOCK_MS = 1000;
-/** Longer than the interval of a double tap, whose second tap must not reach the next tag. */
-export const DOUBLE_TAP_LOCK_MS = 400;
+/** Longer than the interval of a double tap, whose second tap must not reach the next tag or screen. */
+export const DOUBLE_TAP_LOCK_MS = 350;
 
 export const INITIAL_TRIAGE_STATE = {
   target: null,
@@ -31,6 +31,8 @@ export function reduceTriageState(state, action) {
       return applySave(state, action);
     case "saveFailed":
       return applySaveFailure(state, action);
+    case "guideClosed":
+      return lockAgainstDoubleTap(state);
     case "lockExpired":
       return { ...state, inputLock: null };
     default:
@@ -39,7 +41,8 @@ export function reduceTriageState(state, action) {
 }
 
 function applyScan(state, tagNumber) {
-  if (state.target === null) return { ...state, target: { tagNumber } };
+  // A typed tag is submitted from a sheet that covers the category buttons.
+  if (state.target === null) return lockAgainstDoubleTap({ ...state, target: { tagNumber } });
   if (state.target.tagNumber === tagNumber) return state;
   return replaceTargetWithLock(state, { tagNumber });
 }
@@ -69,6 +72,10 @@ function replaceTarget(state, target) {
 
 function replaceTargetWithLock(state, target) {
   return { ...replaceTarget(state, target), inputLock: { durationMs: TARGET_CHANGE_LOCK_MS } };
+}
+
+function lockAgainstDoubleTap(state) {
+  return { ...state, inputLock: { durationMs: DOUBLE_TAP_LOCK_MS } };
 }
 
 function isLastEntry(target, lastEntry) {

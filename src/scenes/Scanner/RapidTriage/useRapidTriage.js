@@ -47,6 +47,7 @@ export default function useRapidTriage() {
     isLocked: isSaving || inputLock !== null,
     scanTag: (tagNumber) => dispatch({ type: "tagScanned", tagNumber }),
     selectTarget: (selectedTarget) => dispatch({ type: "targetSelected", target: selectedTarget }),
+    reportGuideClosed: () => dispatch({ type: "guideClosed" }),
     saveTriage,
   };
 }
