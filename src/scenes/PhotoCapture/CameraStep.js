@@ -42,4 +42,4 @@ export default function CameraStep({ subtitle, onCapture }) {
   );
 }
 
-const styles = StyleSheet.create({ viewfinder: { flex: 1 } });
+const styles = StyleSheet.create({ viewfinder: { flex: 1, backgroundColor: "black" } });

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import Button from "~/components/Button";
 import Row from "~/components/Row";
@@ -43,12 +43,12 @@ export default function PhotoViewer({ navigation, route: { params } }) {
 
   const footer = (
     <>
-      <View>
+      <ScrollView style={styles.description}>
         {photo.caption ? <Text weight="bold">{photo.caption}</Text> : null}
         <Text variant="secondary" color="muted">
           {joinParts(photo.takenByName, formatClockTime(photo.takenAt, currentTime))}
         </Text>
-      </View>
+      </ScrollView>
       <UploadNotice photo={photo} />
       {photos.length > 1 && (
         <Row>
@@ -69,3 +69,6 @@ export default function PhotoViewer({ navigation, route: { params } }) {
     </Screen>
   );
 }
+
+// A long caption in large text scrolls instead of displacing the photo.
+const styles = StyleSheet.create({ description: { maxHeight: 108 } });
