@@ -17,6 +17,8 @@ const Stack = createStackNavigator();
 
 // Each scene draws its own header and scrolls its own body.
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+// The back swipe would compete with panning a zoomed photo.
+const PHOTO_SCREEN_OPTIONS = { gestureEnabled: false };
 
 export default function StackNavigator() {
   const initialRouteName = useOpenIncident() ? "Incident" : "IncidentPicker";
@@ -29,8 +31,8 @@ export default function StackNavigator() {
       <Stack.Screen name="RecordEditor" component={RecordEditor} />
       <Stack.Screen name="Scanner" component={Scanner} />
       <Stack.Screen name="Assessment" component={Assessment} />
-      <Stack.Screen name="PhotoCapture" component={PhotoCapture} />
-      <Stack.Screen name="PhotoViewer" component={PhotoViewer} />
+      <Stack.Screen name="PhotoCapture" component={PhotoCapture} options={PHOTO_SCREEN_OPTIONS} />
+      <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={PHOTO_SCREEN_OPTIONS} />
       <Stack.Screen name="Conflict" component={Conflict} />
       <Stack.Screen name="SyncQueue" component={SyncQueue} />
     </Stack.Navigator>

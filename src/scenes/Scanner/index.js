@@ -5,6 +5,7 @@ import Button from "~/components/Button";
 import CameraPermissionGate from "~/containers/CameraPermissionGate";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
 import Screen from "~/containers/Screen";
+import useTorch from "~/hooks/useTorch";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 
 import LicenceScanArea from "./LicenceScanArea";
@@ -23,7 +24,7 @@ export default function Scanner({ route: { params = {} } }) {
   const { incident, record, currentFields, canCreate, modes, openEditor } = target;
   const { submitTag, prompt, closePrompt, isBusy, saveError } = useTagLookup(target);
   const [selectedMode, setSelectedMode] = useState(params.mode);
-  const [isTorchOn, setIsTorchOn] = useState(false);
+  const { isTorchOn, torchAction } = useTorch();
   // The mode that receives the tag being typed, or null while the entry sheet is closed.
   const [entryMode, setEntryMode] = useState(null);
 
@@ -32,11 +33,6 @@ export default function Scanner({ route: { params = {} } }) {
   const titles = { title: t("title"), subtitle: record ? formatRecordTitle(record) : incident?.name };
   const areaProps = { mode, modes, isTorchOn, onModeChange: setSelectedMode };
   const manualAction = { icon: "keyboard-outline", label: t("enterManually") };
-  const torchAction = {
-    icon: isTorchOn ? "flashlight-off" : "flashlight",
-    label: t(isTorchOn ? "torchOff" : "torchOn"),
-    onPress: () => setIsTorchOn(!isTorchOn),
-  };
 
   const openManualEntry = () => (mode === "licence" ? openEditor() : setEntryMode("tag"));
   const closeManualEntry = () => setEntryMode(null);
