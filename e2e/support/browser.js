@@ -3,7 +3,8 @@ import path from "node:path";
 
 import { exitWithError } from "../../dev/launcher/processes.mjs";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell is preferred: it starts no browser UI processes for each simulated device.
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 /** Returns CHROMIUM_PATH or the Chromium on PATH, so that Playwright downloads no browser. */
 export function findChromium() {
