@@ -114,6 +114,16 @@ test("shows a vital's range error while its input has focus", async () => {
   expect(await screen.findByText("RR must be a whole number, 0–80.")).toBeOnTheScreen();
 });
 
+test("defers the range error of a partial vital until Save", async () => {
+  await renderAssessment("trauma");
+
+  await fireEventAsync.changeText(screen.getByLabelText("Glasgow Coma Scale"), "1");
+  expect(screen.queryByText(/^GCS must be/)).toBeNull();
+
+  await pressButton("Save");
+  expect(await screen.findByText(/^GCS must be/)).toBeOnTheScreen();
+});
+
 test("returns to an out-of-range vital on save, and excludes it from the result", async () => {
   const { session } = await renderAssessment("trauma");
   await fireEventAsync.changeText(screen.getByLabelText("Glasgow Coma Scale"), "2");

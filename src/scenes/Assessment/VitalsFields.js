@@ -1,4 +1,4 @@
-import { Controller, useFormContext, useFormState } from "react-hook-form";
+import { Controller, useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import FieldError from "~/components/FieldError";
@@ -9,6 +9,7 @@ import { TRAUMA_VITALS } from "~/domain/assessments";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import { formatClockTime } from "~/i18n/formatTime";
 
+import { isVitalTextPartial, isVitalTextValid } from "./formValues";
 import QuestionCard from "./QuestionCard";
 
 // Leaves three columns inside a card on a 320 dp screen.
@@ -19,7 +20,15 @@ export default function VitalsFields({ vitalsTime }) {
   const { t } = useTranslation("assessment");
   const currentTime = useCurrentTime();
   const { setFocus } = useFormContext();
-  const { errors } = useFormState();
+  const { errors, isSubmitted } = useFormState();
+  const values = useWatch();
+  // The resolver is asynchronous, so `errors` can still describe the previous text.
+  const invalidNames = TRAUMA_VITALS.filter(
+    (name) =>
+      name in errors &&
+      !isVitalTextValid(name, values[name]) &&
+      (isSubmitted || !isVitalTextPartial(name, values[name])),
+  );
   const hint = vitalsTime && t("hint.vitals", { time: formatClockTime(vitalsTime, currentTime) });
 
   const getReturnKeyProps = (nextName) =>
@@ -43,7 +52,7 @@ export default function VitalsFields({ vitalsTime }) {
                 aria-label={t(`domain:vital.${name}`)}
                 keyboardType="number-pad"
                 value={value}
-                isInvalid={name in errors}
+                isInvalid={invalidNames.includes(name)}
                 onChangeText={onChange}
                 onBlur={onBlur}
                 {...getReturnKeyProps(TRAUMA_VITALS[index + 1])}
@@ -52,7 +61,7 @@ export default function VitalsFields({ vitalsTime }) {
           />
         ))}
       </Row>
-      {TRAUMA_VITALS.filter((name) => name in errors).map((name) => (
+      {invalidNames.map((name) => (
         <FieldError
           key={name}
           message={t("recordEditor:errors.vitalRange", {

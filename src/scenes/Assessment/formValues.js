@@ -2,7 +2,7 @@
 // as typed, a time is a TimeValue, and any other unanswered question is null.
 import { ANSWER_NAMES_BY_TYPE, ASSESSMENT_TYPES, TRAUMA_VITALS } from "~/domain/assessments";
 import { parseVital } from "~/domain/parseVital";
-import { getInvalidVitals } from "~/domain/vitals";
+import { getInvalidVitals, VITAL_RANGES } from "~/domain/vitals";
 
 /**
  * @typedef {object} TimeValue
@@ -29,6 +29,13 @@ export function getEditedTypes(values, defaultValues) {
 
 export function isVitalTextValid(name, text) {
   return getInvalidVitals({ [name]: parseVital(text) }).length === 0;
+}
+
+/** Whether `text` is below the vital's range and one more digit would not exceed it, as "1" of "15". */
+export function isVitalTextPartial(name, text) {
+  const value = parseVital(text);
+  const { min, max } = VITAL_RANGES[name];
+  return value > 0 && value < min && value * 10 <= max;
 }
 
 /** Returns the `{type, answers, onsetTime}` of one checklist. An invalid vital is a missing answer. */
