@@ -125,6 +125,12 @@ describe("without a passcode", () => {
     await pressButton("Sign in to unlock");
   }
 
+  test("warns of the offline lockout", async () => {
+    await renderPasscodeWarning();
+
+    expect(screen.getByText(/With no signal you are locked out/)).toBeOnTheScreen();
+  });
+
   test("lets a user who has just signed in continue", async () => {
     await renderPasscodeWarning();
 
