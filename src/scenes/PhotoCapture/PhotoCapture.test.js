@@ -1,3 +1,4 @@
+import { NavigationContext } from "@react-navigation/native";
 import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
@@ -28,6 +29,27 @@ test("saves only the retaken photo, with the caption typed before the retake", a
 
   await waitFor(() => expect(server.getRecord(record.id).photos).toMatchObject([{ caption: "ECG" }]));
   expect(getCurrentRoute().name).toBe("Incident");
+});
+
+test("ignores a second Save during the closing transition", async () => {
+  const goBack = jest.fn();
+  const isFocused = () => goBack.mock.calls.length === 0;
+  const ClosingCapture = ({ navigation, route }) => (
+    <NavigationContext value={{ ...navigation, goBack, isFocused }}>
+      <PhotoCapture route={route} />
+    </NavigationContext>
+  );
+  const { session } = await renderScene(ClosingCapture, {
+    records: [record],
+    params: { recordId: record.id },
+  });
+  await pressButton("Take photo");
+  await pressButton("Save");
+  await waitFor(() => expect(goBack).toHaveBeenCalled());
+
+  await pressButton("Save");
+
+  expect(session.stores.records.getState().recordsById.get(record.id).photos).toHaveLength(1);
 });
 
 test("keeps the photo and its caption when the save fails", async () => {

@@ -25,6 +25,8 @@ export default function ReviewStep({ recordId, subtitle, capture, caption, onCap
   const uri = useMemo(() => toJpegDataUri(bytes), [bytes]);
 
   async function savePhoto() {
+    // A second tap during the closing transition would save the photo twice.
+    if (!navigation.isFocused()) return;
     const isSaved = await runSave(() => addPhoto(recordId, { ...capture, caption }));
     if (!isSaved) return;
     skipDiscardPrompt();
