@@ -113,6 +113,18 @@ describe("tag mode with a recordId", () => {
   });
 });
 
+test("keeps the last rapid triage entry visible beside an invalid barcode's warning", async () => {
+  const { camera } = await renderScanner({ params: { mode: "rapid" } });
+  await pressButton("No tag");
+  await pressButton(/Immediate/);
+  await screen.findByText(/saved as Immediate/);
+
+  await scanBarcode(camera, "https://tags.example/1");
+
+  expect(screen.getByText(/web link/)).toBeOnTheScreen();
+  expect(screen.getByText(/saved as Immediate/)).toBeOnTheScreen();
+});
+
 describe("camera", () => {
   test("turns the torch on", async () => {
     const { camera } = await renderScanner();

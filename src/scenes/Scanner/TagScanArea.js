@@ -44,11 +44,10 @@ export default function TagScanArea({ isPaused, onTag, overlay, ...props }) {
 
   return (
     <ScanArea onScan={handleScan} {...props}>
-      {tagError ? (
+      {tagError && (
         <Notice tone="warning" title={t("title")} message={t(tagError, { limit: MAX_TAG_LENGTH })} />
-      ) : (
-        overlay
       )}
+      {overlay}
     </ScanArea>
   );
 }
