@@ -36,6 +36,23 @@ export async function openApiSession({ serverUrl, username }) {
     createIncident: (fields) =>
       sendRequest("POST", "/incidents", { id: randomUUID(), type: "mci", ...fields }),
     createRecord: (fields) => sendRequest("PUT", `/records/${randomUUID()}`, { version: 0, ...fields }),
+    listFacilities: () => sendRequest("GET", "/facilities"),
+    listUnits: () => sendRequest("GET", "/units"),
+    sendNotification: (fields) =>
+      sendRequest("POST", "/notifications", {
+        id: randomUUID(),
+        etaMinutes: 10,
+        assessmentIds: [],
+        sentAt: new Date(),
+        ...fields,
+      }),
+    replyToNotification: (id, fields) => sendRequest("POST", `/notifications/${id}/reply`, fields),
+    createStatusEvent: (recordId, fields) =>
+      sendRequest("POST", `/records/${recordId}/status-events`, {
+        id: randomUUID(),
+        at: new Date(),
+        ...fields,
+      }),
   };
 }
 
