@@ -17,13 +17,17 @@ const SCENE_ROUTE_NAME = "SceneUnderTest";
 const STUB_ROUTE_NAMES = [
   "Assessment",
   "Conflict",
+  "FacilityReply",
   "Incident",
   "IncidentPicker",
   "NewIncident",
+  "NotifyFacility",
   "PhotoCapture",
   "PhotoViewer",
   "RecordDetail",
   "RecordEditor",
+  "RecordStatus",
+  "ResolveDuplicate",
   "Scanner",
   "SyncQueue",
 ];
