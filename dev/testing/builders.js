@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 
 import { isAssessmentPositive } from "~/domain/assessments";
+import { buildPendingNotification } from "~/domain/notifications";
 import { DEFAULT_RECORD_FIELDS } from "~/domain/recordFields";
 
 // Constant default ids relate the built entities: a default record belongs to the default incident.
 const ORGANISATION_ID = "00000000-0000-4000-8000-000000000001";
 const USER_ID = "00000000-0000-4000-8000-000000000002";
 const INCIDENT_ID = "00000000-0000-4000-8000-000000000003";
+const FACILITY_ID = "00000000-0000-4000-8000-000000000004";
 const USER_NAME = "Dana Whitfield";
 
 export function buildUser(overrides) {
@@ -59,6 +61,8 @@ export function buildRecord(overrides) {
     revision: 1,
     assessments: [],
     photos: [],
+    statusEvents: [],
+    notifications: [],
     ...overrides,
   };
 }
@@ -75,6 +79,39 @@ export function buildAssessment(overrides) {
     ...overrides,
   };
   return { ...assessment, positive: isAssessmentPositive(assessment) };
+}
+
+export function buildStatusEvent(overrides) {
+  return {
+    id: randomUUID(),
+    recordId: randomUUID(),
+    from: "registered",
+    to: "awaiting_transport",
+    at: new Date().toISOString(),
+    by: USER_ID,
+    byName: USER_NAME,
+    unitId: null,
+    facilityId: null,
+    disposition: null,
+    ...overrides,
+  };
+}
+
+/** The default notification is pending, and reached the server at its `sentAt`. */
+export function buildNotification({ sentAt = new Date().toISOString(), ...overrides } = {}) {
+  const fields = {
+    id: randomUUID(),
+    facilityId: FACILITY_ID,
+    etaMinutes: 10,
+    assessmentIds: [],
+    triage: "none",
+    sentAt,
+  };
+  return {
+    ...buildPendingNotification(buildUser(), buildRecord(), fields),
+    deliveredAt: sentAt,
+    ...overrides,
+  };
 }
 
 export function buildFacility(overrides) {

@@ -12,6 +12,11 @@ export const RECORD_STATUSES = [
   "discharged",
 ];
 
+/** The statuses in which a record is expected at a facility. */
+export const TRANSPORT_STATUSES = ["awaiting_transport", "in_transport"];
+
+export const PRE_ARRIVAL_STATUSES = ["registered", ...TRANSPORT_STATUSES];
+
 export const SEXES = ["m", "f", "x", "unknown"];
 
 export const INCIDENT_TYPES = ["mci", "evacuation", "event", "clinic", "other"];

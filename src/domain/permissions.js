@@ -1,5 +1,6 @@
 // A user with several roles has the union of their permissions. These predicates ignore the
 // incident's status: callers check separately that it is not closed.
+import { PRE_ARRIVAL_STATUSES, TRANSPORT_STATUSES } from "./enums";
 import { EDITABLE_FIELDS } from "./recordFields";
 
 const TRANSPORT_EDITABLE_FIELDS = ["vitals", "notes"];
@@ -41,8 +42,29 @@ export function canTakePhoto(user) {
   return hasFieldRole(user);
 }
 
+/** Tells whether the user's roles cover the valid transition that starts at `from`. */
+export function canMakeTransition(user, record, { from }) {
+  if (from === "registered") return hasFieldRole(user);
+  if (TRANSPORT_STATUSES.includes(from)) return hasFieldRole(user) || isAssignedCrew(user, record);
+  return isDestinationReceiver(user, record);
+}
+
+export function canNotify(user, record) {
+  if (hasFieldRole(user)) return PRE_ARRIVAL_STATUSES.includes(record.status);
+  return isAssignedCrew(user, record) && TRANSPORT_STATUSES.includes(record.status);
+}
+
+export function canReply(user, record) {
+  return isDestinationReceiver(user, record);
+}
+
 export function canCreateIncident(user) {
   return hasRole(user, "supervisor");
+}
+
+/** The same permission covers reopening. */
+export function canCloseIncident(user, incident) {
+  return hasRole(user, "supervisor") && incident.organisationId === user.organisationId;
 }
 
 function hasFieldRole(user) {

@@ -2,9 +2,12 @@ import permissionCases from "../../contracts/permissions.json";
 import {
   canAssess,
   canAssignUnit,
+  canCloseIncident,
   canCreateIncident,
   canCreateRecord,
   canDeleteRecord,
+  canNotify,
+  canReply,
   canTakePhoto,
   canViewRecord,
   getEditableFields,
@@ -23,9 +26,12 @@ const PREDICATE_BY_ACTION = {
   assignUnit: canAssignUnit,
   assess: canAssess,
   takePhoto: canTakePhoto,
+  notify: canNotify,
+  reply: canReply,
   createIncident: canCreateIncident,
+  closeIncident: canCloseIncident,
 };
 
-test.each(permissionCases)("$name", ({ user, record, action, allowed }) => {
-  expect(PREDICATE_BY_ACTION[action](user, record)).toBe(allowed);
+test.each(permissionCases)("$name", ({ user, record, incident, action, allowed }) => {
+  expect(PREDICATE_BY_ACTION[action](user, incident ?? record)).toBe(allowed);
 });
