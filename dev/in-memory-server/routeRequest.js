@@ -3,6 +3,7 @@ import { createErrorResponse } from "./http";
 import { assessmentRoutes } from "./routes/assessments";
 import { authRoutes } from "./routes/auth";
 import { directoryRoutes } from "./routes/directory";
+import { handoverRoutes } from "./routes/handover";
 import { incidentRoutes } from "./routes/incidents";
 import { photoRoutes } from "./routes/photos";
 import { recordFeedRoutes } from "./routes/recordFeed";
@@ -14,6 +15,7 @@ const ROUTES = [
   ...assessmentRoutes,
   ...authRoutes,
   ...directoryRoutes,
+  ...handoverRoutes,
   ...incidentRoutes,
   ...photoRoutes,
   ...recordFeedRoutes,

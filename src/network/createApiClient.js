@@ -3,6 +3,7 @@ import { createApiError, createMalformedResponseError } from "./errors";
 import { getClockOffsetMs } from "./getClockOffsetMs";
 import { createAssessmentCalls } from "./resources/assessments";
 import { createDirectoryCalls } from "./resources/directory";
+import { createHandoverCalls } from "./resources/handover";
 import { createIncidentCalls } from "./resources/incidents";
 import { createPhotoCalls } from "./resources/photos";
 import { createRecordCalls } from "./resources/records";
@@ -51,6 +52,7 @@ export function createApiClient({ signal, onClockOffset, ...transportOptions }) 
   return {
     ...createAssessmentCalls(callApi),
     ...createDirectoryCalls(callApi),
+    ...createHandoverCalls(callApi),
     ...createIncidentCalls(callApi),
     ...createPhotoCalls(callApi),
     ...createRecordCalls(callApi),

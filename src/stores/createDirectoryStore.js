@@ -1,5 +1,6 @@
 import { generateId } from "~/storage/generateId";
 import { queueIncidentCreation } from "~/sync/handlers/incidentCreation";
+import { queueIncidentClosure, queueIncidentReopening } from "~/sync/handlers/incidentStatus";
 import { buildIncidentViews } from "~/sync/local/views";
 
 import { createDerivedStore } from "./createDerivedStore";
@@ -28,9 +29,19 @@ export function createDirectoryStore({ localStore, coordinator, random }) {
     return id;
   }
 
+  function queueIncidentItem(queueItem, incidentId) {
+    const incident = incidents.find(({ id }) => id === incidentId);
+    return localStore.runTransaction((transaction) => queueItem(transaction, incident));
+  }
+
   return createDerivedStore({
     sources: [localStore, coordinator.status],
     deriveState,
-    actions: { createIncident, refreshDirectory: coordinator.refreshDirectory },
+    actions: {
+      createIncident,
+      closeIncident: (incidentId) => queueIncidentItem(queueIncidentClosure, incidentId),
+      reopenIncident: (incidentId) => queueIncidentItem(queueIncidentReopening, incidentId),
+      refreshDirectory: coordinator.refreshDirectory,
+    },
   });
 }

@@ -2,6 +2,7 @@ import { createDerivedStore } from "./createDerivedStore";
 import { createAssessmentActions } from "./records/createAssessmentActions";
 import { createAssignmentActions } from "./records/createAssignmentActions";
 import { createEditActions } from "./records/createEditActions";
+import { createHandoverActions } from "./records/createHandoverActions";
 import { createViewCache } from "./records/createViewCache";
 
 /** The record views of the open incident, and the actions that write records. */
@@ -34,6 +35,7 @@ export function createRecordsStore({ localStore, coordinator, photoLibrary, getR
       ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
       ...createAssessmentActions({ localStore, random }),
       ...createAssignmentActions({ localStore }),
+      ...createHandoverActions({ localStore, random }),
     },
   });
 }

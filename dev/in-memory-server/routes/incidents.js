@@ -1,4 +1,4 @@
-import { canCreateIncident } from "~/domain/permissions";
+import { canCloseIncident, canCreateIncident } from "~/domain/permissions";
 
 import { createErrorResponse } from "../http";
 import { withIdempotency } from "../withIdempotency";
@@ -6,6 +6,8 @@ import { withIdempotency } from "../withIdempotency";
 export const incidentRoutes = [
   { method: "GET", path: "/incidents", handle: listIncidents },
   { method: "POST", path: "/incidents", handle: withIdempotency(createIncident) },
+  { method: "POST", path: "/incidents/{id}/close", handle: withIdempotency(closeIncident) },
+  { method: "POST", path: "/incidents/{id}/reopen", handle: withIdempotency(reopenIncident) },
 ];
 
 export function canViewIncident(user, incident) {
@@ -33,4 +35,21 @@ function createIncident({ state, user, body }) {
   };
   state.incidents.set(incident.id, incident);
   return { status: 201, body: incident };
+}
+
+function closeIncident(context) {
+  return updateIncident(context, { status: "closed", closedAt: new Date().toISOString() });
+}
+
+function reopenIncident(context) {
+  return updateIncident(context, { status: "active", closedAt: null });
+}
+
+function updateIncident({ state, user, id }, fields) {
+  const incident = state.incidents.get(id);
+  if (!incident) return createErrorResponse(404, "not_found");
+  if (!canCloseIncident(user, incident)) return createErrorResponse(403, "permission_denied");
+
+  state.incidents.set(id, { ...incident, ...fields });
+  return { status: 200, body: state.incidents.get(id) };
 }

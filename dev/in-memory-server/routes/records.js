@@ -91,6 +91,8 @@ function buildEmptyRecord({ user, id, body, createdAt }) {
     vitalsUpdatedAt: null,
     assessments: [],
     photos: [],
+    statusEvents: [],
+    notifications: [],
     version: 0,
   };
 }

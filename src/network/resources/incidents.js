@@ -3,6 +3,15 @@ import { isEntityList } from "../responses";
 /** @typedef {import("../api").components["schemas"]} Schemas */
 
 export function createIncidentCalls(callApi) {
+  /** @returns {Promise<Schemas["Incident"]>} */
+  const postAction = (action, { incidentId, idempotencyKey }) =>
+    callApi({
+      method: "post",
+      url: `/incidents/${incidentId}/${action}`,
+      idempotencyKey,
+      isExpected: (body) => body?.id === incidentId,
+    });
+
   return {
     /** @returns {Promise<Schemas["Incident"][]>} */
     listIncidents: () => callApi({ url: "/incidents", isExpected: isEntityList }),
@@ -19,5 +28,8 @@ export function createIncidentCalls(callApi) {
         idempotencyKey,
         isExpected: (body) => body?.id === incident.id,
       }),
+
+    closeIncident: (options) => postAction("close", options),
+    reopenIncident: (options) => postAction("reopen", options),
   };
 }

@@ -2,9 +2,13 @@ import { hasItemType } from "../outbox/items";
 import { assessmentHandler } from "./assessment";
 import { assignmentHandler } from "./assignment";
 import { incidentCreationHandler } from "./incidentCreation";
+import { incidentClosureHandler, incidentReopeningHandler } from "./incidentStatus";
+import { notificationHandler } from "./notification";
 import { photoHandler } from "./photo";
 import { recordDeletionHandler } from "./recordDeletion";
 import { recordUpsertHandler } from "./recordUpsert";
+import { replyHandler } from "./reply";
+import { statusEventHandler } from "./statusEvent";
 
 /**
  * @typedef {import("~/db/outboxRepository").OutboxItem} Item
@@ -15,6 +19,9 @@ import { recordUpsertHandler } from "./recordUpsert";
  * @property {string} op
  * @property {string} queue One owner's items of the same queue upload one at a time, in order.
  * @property {boolean} [isVoidWhenFailed] A failed item leaves the local view and blocks nothing.
+ * @property {string[]} [permanentErrorCodes] These errors fail the item as a 403 does.
+ * @property {boolean} [isIncidentBarrier] The item waits for every earlier item of its incident, except
+ *   those that were refused or wait for a refused one.
  * @property {boolean} [isFileUpload] One such item is in flight at a time, which leaves request slots
  *   and bandwidth to other writes. After a failure it no longer blocks its queue.
  * @property {(item: Item) => number} getPriority
@@ -34,9 +41,14 @@ const HANDLERS = [
   assessmentHandler,
   assignmentHandler,
   incidentCreationHandler,
+  incidentClosureHandler,
+  incidentReopeningHandler,
+  notificationHandler,
   photoHandler,
   recordDeletionHandler,
   recordUpsertHandler,
+  replyHandler,
+  statusEventHandler,
 ];
 
 export function getHandler(item) {

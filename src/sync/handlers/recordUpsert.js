@@ -1,5 +1,6 @@
 import { DEFAULT_RECORD_FIELDS, getChangedFields } from "~/domain/recordFields";
 
+import { saveRecordResponse } from "../outbox/acknowledgedWrites";
 import { getTriagePriority } from "../outbox/priorities";
 import { queueRestoration } from "../outbox/restoration";
 import { getReleasedTagKeys, getTagKeys } from "../outbox/tagDependencies";
@@ -34,7 +35,7 @@ export const recordUpsertHandler = {
   async storeResponse(transaction, item, record) {
     const isRecreated = record.version <= item.payload.version;
     if (isRecreated) return completeRecreatedRecord(transaction, item, record);
-    await transaction.saveResponseRecord(record);
+    await saveRecordResponse(transaction, item, record);
     await advanceVersionChain(transaction, item, record.version);
   },
 
@@ -65,6 +66,8 @@ function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
     vitalsUpdatedAt: null,
     assessments: [],
     photos: [],
+    statusEvents: [],
+    notifications: [],
     version: 0,
     revision: 0,
   };
@@ -78,7 +81,7 @@ async function completeRecreatedRecord(transaction, { payload }, serverRecord) {
 }
 
 async function storeConflict(transaction, item, serverRecord) {
-  await transaction.saveResponseRecord(serverRecord);
+  await saveRecordResponse(transaction, item, serverRecord);
 
   const { fields, isRestoration } = item.payload;
   const isRestoredByOtherDevice =

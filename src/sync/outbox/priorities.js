@@ -1,5 +1,5 @@
 /** A lower value uploads first. */
-export const PRIORITY = { urgent: 0, normal: 1, low: 2 };
+export const PRIORITY = { critical: 0, urgent: 1, normal: 2, low: 3 };
 
 export function getTriagePriority(item) {
   return item.subject.triage === "immediate" ? PRIORITY.urgent : PRIORITY.normal;

@@ -23,13 +23,21 @@ async function storeFailure(transaction, sentItem, error) {
   // The user discarded or replaced the item while it was in flight.
   if (!item) return;
 
-  const isPermanent = error.status === FORBIDDEN_STATUS || error instanceof PhotoMissingError;
   const status = {
-    state: isPermanent ? "failed" : "queued",
+    state: isPermanentError(item, error) ? "failed" : "queued",
     attempts: item.attempts + 1,
     lastError: error instanceof NetworkError ? NETWORK_ERROR_CODE : error.code,
   };
   await transaction.updateItemStatus(item, status);
   if (isItemRefused(status))
     await getHandler(item).handleRefusal?.(transaction, { ...item, ...status }, error);
+}
+
+function isPermanentError(item, error) {
+  const { permanentErrorCodes = [] } = getHandler(item);
+  return (
+    error.status === FORBIDDEN_STATUS ||
+    error instanceof PhotoMissingError ||
+    permanentErrorCodes.includes(error.code)
+  );
 }

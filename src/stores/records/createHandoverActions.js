@@ -1,0 +1,27 @@
+import { generateId } from "~/storage/generateId";
+import { queueNotification } from "~/sync/handlers/notification";
+import { queueReply } from "~/sync/handlers/reply";
+import { queueStatusEvent } from "~/sync/handlers/statusEvent";
+
+/** Each action accepts a record of any incident on the device. */
+export function createHandoverActions({ localStore, random }) {
+  const queueRecordItem = (queueItem, recordId, fields) =>
+    localStore.runTransaction(async (transaction) =>
+      queueItem(transaction, await transaction.getView(recordId), fields),
+    );
+
+  return {
+    /** `change` is `{to, facilityId?, unitId?, disposition?}`. */
+    changeStatus: (recordId, change) => queueRecordItem(queueStatusEvent, recordId, change),
+
+    /** `fields` is `{facilityId, etaMinutes, unitId, assessmentIds}`. Resolves with the notification's id. */
+    async notifyFacility(recordId, fields) {
+      const id = generateId(random);
+      await queueRecordItem(queueNotification, recordId, { ...fields, id });
+      return id;
+    },
+
+    replyToNotification: (recordId, notificationId, { status, reply }) =>
+      queueRecordItem(queueReply, recordId, { notificationId, status, reply }),
+  };
+}

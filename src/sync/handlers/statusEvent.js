@@ -1,0 +1,42 @@
+import { applyStatusEvent } from "~/domain/handover";
+
+import { getRecordReference } from "../outbox/items";
+import { getTriagePriority } from "../outbox/priorities";
+
+const STATUS_EVENT = { entity: "statusEvent", op: "upsert" };
+
+/** `facilityId` defaults to the destination that the user sees. Without `unitId`, the record keeps its unit. */
+export async function queueStatusEvent(transaction, record, { to, facilityId, unitId, disposition }) {
+  // A second tap, or another user, has already made the transition.
+  if (record.status === to) return;
+  const payload = {
+    from: record.status,
+    to,
+    at: transaction.getTimestamp(),
+    facilityId: facilityId ?? record.destinationFacilityId,
+    unitId: unitId ?? null,
+    disposition: disposition ?? null,
+  };
+  await transaction.addItem({ ...STATUS_EVENT, ...getRecordReference(record), payload });
+}
+
+/**
+ * The event has the id of its outbox item, which is never replaced.
+ *
+ * @type {import(".").Handler}
+ */
+export const statusEventHandler = {
+  ...STATUS_EVENT,
+  queue: "events",
+  isVoidWhenFailed: true,
+  permanentErrorCodes: ["stale_status", "invalid_transition", "validation_error"],
+  getPriority: getTriagePriority,
+
+  applyToView: (record, { id, payload }, user) =>
+    record && applyStatusEvent(record, { ...payload, id, by: user.id, byName: user.displayName }),
+
+  sendItem: (api, { id, recordId, payload }) =>
+    api.createStatusEvent({ recordId, event: { ...payload, id }, idempotencyKey: id }),
+
+  storeResponse: (transaction, _item, record) => transaction.saveResponseRecord(record),
+};
