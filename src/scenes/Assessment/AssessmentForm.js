@@ -18,7 +18,7 @@ import StrokeChecklist from "./StrokeChecklist";
 import TraumaChecklist from "./TraumaChecklist";
 import TypeField from "./TypeField";
 
-export default function AssessmentForm({ record, initialType, restriction }) {
+export default function AssessmentForm({ record, initialType, isNotifiable, restriction }) {
   const { t } = useTranslation("assessment");
   // A later download changes neither the prefilled vitals nor their time.
   const [defaultValues] = useState(() => buildDefaultValues(record, initialType));
@@ -45,6 +45,7 @@ export default function AssessmentForm({ record, initialType, restriction }) {
       recordId={record.id}
       displayedType={type}
       drafts={getDraftsToSave(values, defaultValues)}
+      isNotifiable={isNotifiable}
       onSaved={skipDiscardPrompt}
     />
   );

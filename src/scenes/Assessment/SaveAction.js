@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useFormContext, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Button from "~/components/Button";
 import FieldError from "~/components/FieldError";
@@ -10,10 +11,12 @@ import useAdapters from "~/hooks/useAdapters";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
 import { formatAssessmentType } from "~/i18n/formatAssessment";
+import { useThemedStyles } from "~/theme";
 
-/** Saves each of `drafts` as an assessment and leaves the screen. */
-export default function SaveAction({ recordId, displayedType, drafts, onSaved }) {
+/** Saves each of `drafts` as an assessment and leaves the screen, for NotifyFacility if the user chooses so. */
+export default function SaveAction({ recordId, displayedType, drafts, isNotifiable, onSaved }) {
   const { t } = useTranslation("assessment");
+  const styles = useThemedStyles(getStyles);
   const navigation = useNavigation();
   const { handleSubmit, setValue } = useFormContext();
   const { isSubmitted } = useFormState();
@@ -22,7 +25,7 @@ export default function SaveAction({ recordId, displayedType, drafts, onSaved })
   const { runSave, isSaving, saveError } = useSaveAction();
   const hiddenTypes = drafts.map(({ type }) => type).filter((type) => type !== displayedType);
 
-  async function saveDrafts() {
+  async function saveDrafts(leaveScreen) {
     // A second tap during the closing transition would save the assessments twice.
     if (!navigation.isFocused()) return;
     if (drafts.length === 0) {
@@ -32,7 +35,7 @@ export default function SaveAction({ recordId, displayedType, drafts, onSaved })
     await runSave(async () => {
       await createAssessments(recordId, drafts);
       onSaved();
-      navigation.goBack();
+      leaveScreen();
     });
   }
 
@@ -40,6 +43,12 @@ export default function SaveAction({ recordId, displayedType, drafts, onSaved })
     haptics.signalError();
     setValue("type", "trauma");
   }
+
+  const saveAndClose = handleSubmit(() => saveDrafts(() => navigation.goBack()), showVitalErrors);
+  const saveAndNotify = handleSubmit(
+    () => saveDrafts(() => navigation.replace("NotifyFacility", { recordId })),
+    showVitalErrors,
+  );
 
   return (
     <>
@@ -50,12 +59,32 @@ export default function SaveAction({ recordId, displayedType, drafts, onSaved })
           {t("alsoSaved", { types: hiddenTypes.map(formatAssessmentType).join(", ") })}
         </Text>
       )}
-      <Button
-        label={t("common:save")}
-        icon="check"
-        isLoading={isSaving}
-        onPress={handleSubmit(saveDrafts, showVitalErrors)}
-      />
+      {isNotifiable ? (
+        <View style={styles.actions}>
+          <Button
+            label={t("common:save")}
+            variant="tonal"
+            disabled={isSaving}
+            style={styles.secondary}
+            onPress={saveAndClose}
+          />
+          <Button
+            label={t("saveAndNotify")}
+            icon="send"
+            isLoading={isSaving}
+            style={styles.primary}
+            onPress={saveAndNotify}
+          />
+        </View>
+      ) : (
+        <Button label={t("common:save")} icon="check" isLoading={isSaving} onPress={saveAndClose} />
+      )}
     </>
   );
 }
+
+const getStyles = ({ spacing }) => ({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  secondary: { flexGrow: 1 },
+  primary: { flexGrow: 4 },
+});

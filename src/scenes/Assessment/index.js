@@ -1,7 +1,8 @@
 import { useState } from "react";
 
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
-import { canAssess } from "~/domain/permissions";
+import { canAssess, canNotify } from "~/domain/permissions";
+import { isBeforeArrival } from "~/domain/status";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useRecord from "~/hooks/useRecord";
 import useUser from "~/hooks/useUser";
@@ -22,6 +23,7 @@ export default function Assessment({ route }) {
     <AssessmentForm
       record={displayedRecord}
       initialType={type}
+      isNotifiable={isBeforeArrival(displayedRecord) && canNotify(user, displayedRecord)}
       restriction={getRestriction({ user, incident, record })}
     />
   );

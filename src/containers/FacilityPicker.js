@@ -1,0 +1,58 @@
+import { Fragment } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Badge from "~/components/Badge";
+import ChoiceCard from "~/components/ChoiceCard";
+import Notice from "~/components/Notice";
+import { getFacilityChoices } from "~/domain/facilityChoice";
+import useDirectoryStore from "~/hooks/useDirectoryStore";
+import { joinParts } from "~/i18n/joinParts";
+import { useThemedStyles } from "~/theme";
+
+import FacilityWarnings from "./FacilityWarnings";
+
+/** Lists the facilities that `record` can go to. `value` is the id of the one that shows its warnings. */
+export default function FacilityPicker({ record, incident, value, onChange }) {
+  const { t } = useTranslation("notifyFacility");
+  const styles = useThemedStyles(getStyles);
+  const facilities = useDirectoryStore((state) => state.facilities);
+  const choices = getFacilityChoices({ facilities, incident, records: [record] });
+  if (choices.length === 0) {
+    return <Notice tone="warning" title={t("noFacilities.title")} message={t("noFacilities.message")} />;
+  }
+
+  return (
+    <View role="radiogroup" aria-label={t("destination")} style={styles.list}>
+      {choices.map((facility) => {
+        const capabilities = facility.capabilities.map((capability) => t(`domain:capability.${capability}`));
+        const availability = t(facility.diversion ? "availability.onDiversion" : "availability.open");
+        const isSelected = facility.id === value;
+        return (
+          <Fragment key={facility.id}>
+            <ChoiceCard
+              title={facility.name}
+              lines={[joinParts(...capabilities)]}
+              label={[facility.name, ...capabilities, availability].join(", ")}
+              trailing={
+                <Badge
+                  label={availability}
+                  tone={facility.diversion ? "warning" : "success"}
+                  style={styles.badge}
+                />
+              }
+              isSelected={isSelected}
+              onPress={() => onChange(facility.id)}
+            />
+            {isSelected && <FacilityWarnings facility={facility} records={[record]} />}
+          </Fragment>
+        );
+      })}
+    </View>
+  );
+}
+
+const getStyles = ({ spacing }) => ({
+  list: { gap: spacing.sm },
+  badge: { maxWidth: "45%" },
+});

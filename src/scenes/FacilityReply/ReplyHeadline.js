@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import Icon from "~/components/Icon";
+import Text from "~/components/Text";
+import { REPLY_TONES } from "~/containers/ReplyBadge";
+import { useTheme, useThemedStyles } from "~/theme";
+
+import useFacilityName from "./useFacilityName";
+
+const REPLY_ICONS = {
+  notSent: "radio-handheld",
+  pending: "timer-sand",
+  noResponse: "clock-alert",
+  confirmed: "check-circle",
+  diverted: "call-split",
+  cancelled: "cancel",
+};
+
+export default function ReplyHeadline({ notification, replyState }) {
+  const { t } = useTranslation("facilityReply");
+  const styles = useThemedStyles(getStyles);
+  const { fill, text } = useTheme().tones[REPLY_TONES[replyState]];
+  const facility = useFacilityName(notification.facilityId);
+  // A cancelled notification keeps the text of its confirmation, which no longer applies.
+  const reply = replyState === "cancelled" ? null : notification.reply;
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      testID="reply-headline"
+      style={[styles.headline, { backgroundColor: fill }]}
+    >
+      <Icon name={REPLY_ICONS[replyState]} size={44} color={text} />
+      <Text variant="headline" color={text} align="center">
+        {t(`headline.${replyState}`)}
+      </Text>
+      <Text color={text} align="center">
+        {t(reply ? "quotedReply" : `explanation.${replyState}`, { facility, reply })}
+      </Text>
+    </View>
+  );
+}
+
+const getStyles = ({ radii, spacing }) => ({
+  headline: { alignItems: "center", gap: spacing.xs, padding: spacing.lg, borderRadius: radii.card },
+});

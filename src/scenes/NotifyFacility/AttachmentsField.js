@@ -1,0 +1,50 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import ChoiceCard from "~/components/ChoiceCard";
+import SectionHeader from "~/components/SectionHeader";
+import AssessmentBadge from "~/containers/AssessmentBadge";
+import { getAssessmentResult } from "~/domain/assessments";
+import useCurrentTime from "~/hooks/useCurrentTime";
+import { formatAssessmentType } from "~/i18n/formatAssessment";
+import { formatClockTime } from "~/i18n/formatTime";
+
+/** Tracks the excluded ids, so an assessment that downloads while the form is open is attached too. */
+export default function AttachmentsField({ assessments, excludedIds, onChange }) {
+  const { t } = useTranslation("notifyFacility");
+  const currentTime = useCurrentTime();
+  if (assessments.length === 0) return null;
+
+  function toggleAssessment(id) {
+    onChange(
+      excludedIds.includes(id) ? excludedIds.filter((otherId) => otherId !== id) : [...excludedIds, id],
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader title={t("attach")} />
+      {assessments.map((assessment) => {
+        const title = t("attachment", {
+          type: formatAssessmentType(assessment.type),
+          time: formatClockTime(assessment.createdAt, currentTime),
+        });
+        return (
+          <ChoiceCard
+            key={assessment.id}
+            role="checkbox"
+            title={title}
+            label={[title, t(`assessment:result.${getAssessmentResult(assessment)}`)].join(", ")}
+            trailing={<AssessmentBadge assessment={assessment} style={styles.badge} />}
+            isSelected={!excludedIds.includes(assessment.id)}
+            onPress={() => toggleAssessment(assessment.id)}
+          />
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { maxWidth: "45%" },
+});
