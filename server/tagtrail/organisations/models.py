@@ -34,6 +34,7 @@ class Facility(models.Model):
     name = models.CharField(max_length=200)
     capabilities = ArrayField(models.CharField(max_length=16, choices=Capability.choices), default=list, blank=True)
     diversion = models.BooleanField(default=False)
+    contact_email = models.EmailField(blank=True, help_text="Is emailed when a notification gets no reply.")
 
     class Meta:
         verbose_name_plural = "facilities"
