@@ -145,6 +145,48 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /changes:
+    get:
+      operationId: getChanges
+      description: List the incidents in which a notification, destination or unit
+        that concerns the user has changed.
+      parameters:
+      - in: query
+        name: since
+        schema:
+          type: string
+        description: The previous response's `cursor`. Omit it in the first request.
+      - in: query
+        name: wait
+        schema:
+          type: boolean
+        description: With `since`, holds a request that has nothing new for at most
+          25 seconds.
+      tags:
+      - changes
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Changes'
+          description: ''
+        '204':
+          description: '`wait` is true and nothing is new. `since` remains valid.'
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /facilities:
     get:
       operationId: listFacilities
@@ -270,6 +312,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /incidents/{id}/close:
+    post:
+      operationId: closeIncident
+      description: Set the status of an incident of the supervisor's organisation.
+        A closed incident is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /incidents/{id}/records:
     get:
       operationId: getRecordFeed
@@ -286,7 +371,13 @@ paths:
         name: since
         schema:
           type: string
-        description: The previous page's `cursor`. Omit it for the first page.
+        description: The previous response's `cursor`. Omit it in the first request.
+      - in: query
+        name: wait
+        schema:
+          type: boolean
+        description: With `since`, holds a request that has nothing new for at most
+          25 seconds.
       tags:
       - incidents
       security:
@@ -297,6 +388,51 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RecordFeed'
+          description: ''
+        '204':
+          description: '`wait` is true and nothing is new. `since` remains valid.'
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /incidents/{id}/reopen:
+    post:
+      operationId: reopenIncident
+      description: Set the status of an incident of the supervisor's organisation.
+        A closed incident is read-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
           description: ''
         4XX:
           description: Refused request
@@ -324,6 +460,138 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Profile'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      description: List the notifications of one record, or of one facility across
+        recent incidents, newest first.
+      parameters:
+      - in: query
+        name: facilityId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: recordId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - notifications
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/NotificationWithTag'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: sendNotification
+      description: Notify a facility and make it the record's destination. After arrival
+        this is 409 `stale_status`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationWithTag'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /notifications/{id}/reply:
+    post:
+      operationId: replyToNotification
+      description: Confirm or divert. A closed notification, or a diversion after
+        arrival, is 409 `stale_status`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NotificationReplyRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationWithTag'
           description: ''
         4XX:
           description: Refused request
@@ -639,6 +907,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /records/{id}/status-events:
+    post:
+      operationId: createStatusEvent
+      description: Change a record's status, not its `version`. See 400 `invalid_transition`
+        and 409 `stale_status`.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - records
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StatusEventRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Record'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /records/batch:
     post:
       operationId: upsertRecords
@@ -909,6 +1226,20 @@ components:
       required:
       - body
       - status
+    Changes:
+      type: object
+      properties:
+        cursor:
+          type: string
+          description: The `since` value of the next request.
+        incidentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - cursor
+      - incidentIds
     Error:
       type: object
       properties:
@@ -1087,6 +1418,295 @@ components:
       required:
       - latitude
       - longitude
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        incidentId:
+          type: string
+          format: uuid
+        facilityId:
+          type: string
+          format: uuid
+        etaMinutes:
+          type: integer
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+        assessmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+          description: The triage that the sender saw.
+        sentBy:
+          type: string
+          format: uuid
+        sentByName:
+          type: string
+        sentAt:
+          type: string
+          format: date-time
+          description: The device's time.
+        deliveredAt:
+          type: string
+          format: date-time
+          description: The server's time.
+        status:
+          enum:
+          - pending
+          - confirmed
+          - diverted
+          - cancelled
+          type: string
+          x-spec-enum-id: a3b58220f41b7cd2
+        reply:
+          type: string
+          nullable: true
+        repliedBy:
+          type: string
+          format: uuid
+          nullable: true
+        repliedByName:
+          type: string
+          nullable: true
+        repliedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancellationReason:
+          enum:
+          - resent
+          - redirected
+          - arrived_elsewhere
+          - superseded
+          - null
+          type: string
+          x-spec-enum-id: 5fc3f4589fd8d926
+          nullable: true
+      required:
+      - assessmentIds
+      - cancellationReason
+      - cancelledAt
+      - deliveredAt
+      - etaMinutes
+      - facilityId
+      - id
+      - incidentId
+      - recordId
+      - repliedAt
+      - repliedBy
+      - repliedByName
+      - reply
+      - sentAt
+      - sentBy
+      - sentByName
+      - status
+      - triage
+      - unitId
+    NotificationReplyRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - confirmed
+          - diverted
+          type: string
+          x-spec-enum-id: 81a2aa9debada52b
+        reply:
+          type: string
+          nullable: true
+          description: 'Required for `diverted`: the reason.'
+          maxLength: 200
+        repliedAt:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+      required:
+      - status
+    NotificationRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        facilityId:
+          type: string
+          format: uuid
+        etaMinutes:
+          type: integer
+          maximum: 1440
+          minimum: 0
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null or omitted keeps the record's unit.
+        assessmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 100
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+          description: 'Default: the record''s triage.'
+        sentAt:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+      required:
+      - etaMinutes
+      - facilityId
+      - id
+      - recordId
+    NotificationWithTag:
+      type: object
+      description: For a former destination, the ETA, unit, assessments, sender and
+        replier are null or empty.
+      properties:
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        incidentId:
+          type: string
+          format: uuid
+        facilityId:
+          type: string
+          format: uuid
+        etaMinutes:
+          type: integer
+          nullable: true
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+        assessmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+          description: The triage that the sender saw.
+        sentBy:
+          type: string
+          format: uuid
+          nullable: true
+        sentByName:
+          type: string
+          nullable: true
+        sentAt:
+          type: string
+          format: date-time
+          description: The device's time.
+        deliveredAt:
+          type: string
+          format: date-time
+          description: The server's time.
+        status:
+          enum:
+          - pending
+          - confirmed
+          - diverted
+          - cancelled
+          type: string
+          x-spec-enum-id: a3b58220f41b7cd2
+        reply:
+          type: string
+          nullable: true
+        repliedBy:
+          type: string
+          format: uuid
+          nullable: true
+        repliedByName:
+          type: string
+          nullable: true
+        repliedAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancelledAt:
+          type: string
+          format: date-time
+          nullable: true
+        cancellationReason:
+          enum:
+          - resent
+          - redirected
+          - arrived_elsewhere
+          - superseded
+          - null
+          type: string
+          x-spec-enum-id: 5fc3f4589fd8d926
+          nullable: true
+        tagNumber:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - assessmentIds
+      - cancellationReason
+      - cancelledAt
+      - deliveredAt
+      - etaMinutes
+      - facilityId
+      - id
+      - incidentId
+      - recordId
+      - repliedAt
+      - repliedBy
+      - repliedByName
+      - reply
+      - sentAt
+      - sentBy
+      - sentByName
+      - status
+      - tagNumber
+      - triage
+      - unitId
     OAuthError:
       type: object
       properties:
@@ -1315,6 +1935,16 @@ components:
           items:
             $ref: '#/components/schemas/Photo'
           description: Oldest first.
+        statusEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/StatusEvent'
+          description: Oldest first.
+        notifications:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+          description: Oldest first.
       required:
       - address
       - assessments
@@ -1332,10 +1962,12 @@ components:
       - lastName
       - location
       - notes
+      - notifications
       - photos
       - revision
       - sex
       - status
+      - statusEvents
       - tagNumber
       - triage
       - unitId
@@ -1566,6 +2198,115 @@ components:
           type: string
           minLength: 1
           description: The refresh token.
+    StatusEvent:
+      type: object
+      properties:
+        from:
+          enum:
+          - registered
+          - awaiting_transport
+          - in_transport
+          - arrived
+          - received
+          - discharged
+          type: string
+          x-spec-enum-id: 128fd04a55df9917
+        to:
+          enum:
+          - registered
+          - awaiting_transport
+          - in_transport
+          - arrived
+          - received
+          - discharged
+          type: string
+          x-spec-enum-id: 128fd04a55df9917
+        id:
+          type: string
+          format: uuid
+        recordId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        by:
+          type: string
+          format: uuid
+        byName:
+          type: string
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+        facilityId:
+          type: string
+          format: uuid
+          nullable: true
+        disposition:
+          type: string
+          nullable: true
+      required:
+      - at
+      - by
+      - byName
+      - disposition
+      - facilityId
+      - from
+      - id
+      - recordId
+      - to
+      - unitId
+    StatusEventRequest:
+      type: object
+      properties:
+        from:
+          enum:
+          - registered
+          - awaiting_transport
+          - in_transport
+          - arrived
+          - received
+          - discharged
+          type: string
+          x-spec-enum-id: 128fd04a55df9917
+        to:
+          enum:
+          - registered
+          - awaiting_transport
+          - in_transport
+          - arrived
+          - received
+          - discharged
+          type: string
+          x-spec-enum-id: 128fd04a55df9917
+        id:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+        facilityId:
+          type: string
+          format: uuid
+          nullable: true
+          description: 'Becomes the destination for `awaiting_transport` and `arrived`.
+            Default: the destination.'
+        unitId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null or omitted keeps the record's unit.
+        disposition:
+          type: string
+          nullable: true
+          description: A code or free text. Required for `discharged`.
+          maxLength: 200
+      required:
+      - from
+      - id
+      - to
     Tokens:
       type: object
       properties:

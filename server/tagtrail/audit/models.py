@@ -11,11 +11,19 @@ class AuditAction(models.TextChoices):
     RECORD_CREATED = "record_created"
     RECORD_UPDATED = "record_updated"
     RECORD_DELETED = "record_deleted"
+    RECORD_RESTORED = "record_restored"
     UNIT_ASSIGNED = "unit_assigned"
+    STATUS_CHANGED = "status_changed"
+    NOTIFICATION_SENT = "notification_sent"
+    NOTIFICATION_CONFIRMED = "notification_confirmed"
+    NOTIFICATION_DIVERTED = "notification_diverted"
+    NOTIFICATION_READ = "notification_read"
     ASSESSMENT_CREATED = "assessment_created"
     PHOTO_CREATED = "photo_created"
     PHOTO_READ = "photo_read"
     INCIDENT_CREATED = "incident_created"
+    INCIDENT_CLOSED = "incident_closed"
+    INCIDENT_REOPENED = "incident_reopened"
 
 
 class AuditEvent(models.Model):

@@ -40,6 +40,10 @@ def get_visible_units(user: User) -> QuerySet[Unit]:
     return Unit.objects.filter(organisation__in=_get_related_organisations(user)).order_by("name")
 
 
+def get_participant_facilities(incident: Incident) -> QuerySet[Facility]:
+    return Facility.objects.filter(organisation__incidents=incident)
+
+
 def get_participant_units(incident: Incident) -> QuerySet[Unit]:
     return Unit.objects.filter(organisation__incidents=incident)
 

@@ -2,15 +2,17 @@ from datetime import datetime
 from uuid import UUID
 
 from django.db import transaction
+from django.utils import timezone
 from rest_framework.exceptions import NotFound, PermissionDenied
 
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
+from tagtrail.core.change_events import publish_incident_change
 from tagtrail.core.timestamps import clamp_device_time
 from tagtrail.incidents.exceptions import IncidentClosed
 from tagtrail.incidents.models import Incident, IncidentStatus
-from tagtrail.incidents.permissions import can_create_incident
+from tagtrail.incidents.permissions import can_close_incident, can_create_incident
 from tagtrail.incidents.selectors import get_visible_incidents
 
 
@@ -43,13 +45,26 @@ def create_incident(
         raise PermissionDenied(f"Incident {incident_id} belongs to another organisation.")
     if is_created:
         incident.participants.add(organisation, *organisation.partners.all())
-        create_audit_event(
-            user_id=user.id,
-            organisation_id=organisation.id,
-            action=AuditAction.INCIDENT_CREATED,
-            incident_id=incident.id,
-        )
+        _audit_incident(user, incident, AuditAction.INCIDENT_CREATED)
     return incident
+
+
+@transaction.atomic
+def set_incident_status(*, user: User, incident_id: UUID, status: IncidentStatus) -> None:
+    """Close or reopen an incident. Repeating its current status changes nothing."""
+    incident = lock_incident(user=user, incident_id=incident_id)
+    if not can_close_incident(user, incident):
+        raise PermissionDenied(f"Only a supervisor of its organisation can close or reopen incident {incident_id}.")
+    if incident.status == status:
+        return
+
+    is_closed = status == IncidentStatus.CLOSED
+    incident.status = status
+    incident.closed_at = timezone.now() if is_closed else None
+    incident.save(update_fields=["status", "closed_at"])
+    # The new revision makes a waiting feed request return the changed incident.
+    allocate_revisions(incident, 1)
+    _audit_incident(user, incident, AuditAction.INCIDENT_CLOSED if is_closed else AuditAction.INCIDENT_REOPENED)
 
 
 def lock_incident(*, user: User, incident_id: UUID) -> Incident:
@@ -72,4 +87,9 @@ def allocate_revisions(incident: Incident, count: int) -> range:
     first_revision = incident.revision + 1
     incident.revision += count
     incident.save(update_fields=["revision"])
+    publish_incident_change(incident.id)
     return range(first_revision, first_revision + count)
+
+
+def _audit_incident(user: User, incident: Incident, action: AuditAction) -> None:
+    create_audit_event(user_id=user.id, organisation_id=user.organisation_id, action=action, incident_id=incident.id)

@@ -1,4 +1,6 @@
-from drf_spectacular.utils import extend_schema
+from uuid import UUID
+
+from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import status
 from rest_framework.response import Response
 from rest_framework.serializers import ListSerializer
@@ -7,8 +9,9 @@ from rest_framework.views import APIView
 from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, run_idempotent_request
 from tagtrail.incidents import selectors
+from tagtrail.incidents.models import IncidentStatus
 from tagtrail.incidents.serializers import IncidentCreationSerializer, IncidentSerializer
-from tagtrail.incidents.services import create_incident
+from tagtrail.incidents.services import create_incident, set_incident_status
 from tagtrail.organisations.serializers import FacilitySerializer, UnitSerializer
 
 
@@ -33,6 +36,32 @@ class IncidentListView(APIView):
         return run_idempotent_request(
             request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)
         )
+
+
+class IncidentStatusView(APIView):
+    incident_status: IncidentStatus
+
+    @extend_schema(request=None, responses=IncidentSerializer)
+    def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
+        """Set the status of an incident of the supervisor's organisation. A closed incident is read-only."""
+
+        def execute() -> WriteResult:
+            set_incident_status(user=request.user, incident_id=id, status=self.incident_status)
+            return WriteResult(status.HTTP_200_OK, IncidentSerializer(selectors.get_incident(request.user, id)).data)
+
+        return run_idempotent_request(
+            request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)
+        )
+
+
+@extend_schema_view(post=extend_schema(operation_id="closeIncident"))
+class IncidentCloseView(IncidentStatusView):
+    incident_status = IncidentStatus.CLOSED
+
+
+@extend_schema_view(post=extend_schema(operation_id="reopenIncident"))
+class IncidentReopenView(IncidentStatusView):
+    incident_status = IncidentStatus.ACTIVE
 
 
 class FacilityListView(APIView):

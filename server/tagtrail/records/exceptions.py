@@ -28,6 +28,16 @@ class DuplicateTag(RecordConflict):
     default_code = "duplicate_tag"
 
 
+class InvalidTransition(APIException):
+    status_code = status.HTTP_400_BAD_REQUEST
+    default_code = "invalid_transition"
+
+
+class StaleStatus(APIException):
+    status_code = status.HTTP_409_CONFLICT
+    default_code = "stale_status"
+
+
 class InvalidImage(APIException):
     status_code = status.HTTP_400_BAD_REQUEST
     default_code = "invalid_image"

@@ -1,11 +1,12 @@
 """Role rules for the records of an incident in which the user's organisation participates."""
 
+from collections.abc import Callable
 from uuid import UUID
 
 from django.db.models import Q
 
 from tagtrail.accounts.models import Role, User
-from tagtrail.records.models import RecordStatus, TrackingRecord
+from tagtrail.records.models import PRE_ARRIVAL_STATUSES, RecordStatus, TrackingRecord
 
 TRANSPORT_EDITABLE_FIELDS = frozenset({"vitals", "notes"})
 EDITABLE_FIELDS = TRANSPORT_EDITABLE_FIELDS | {
@@ -68,9 +69,42 @@ def can_assign_unit(user: User) -> bool:
     return has_field_role(user)
 
 
-def can_assess(user: User, record: TrackingRecord) -> bool:
+def can_transport(user: User, record: TrackingRecord) -> bool:
     return has_field_role(user) or record.unit_id in get_assignment_ids(user)
+
+
+def can_assess(user: User, record: TrackingRecord) -> bool:
+    return can_transport(user, record)
 
 
 def can_take_photo(user: User) -> bool:
     return has_field_role(user)
+
+
+def can_notify(user: User, record: TrackingRecord) -> bool:
+    if record.status == RecordStatus.REGISTERED:
+        return has_field_role(user)
+    return record.status in PRE_ARRIVAL_STATUSES and can_transport(user, record)
+
+
+def is_facility_receiver(user: User, facility_id: UUID | None) -> bool:
+    return Role.RECEIVER in user.roles and facility_id is not None and facility_id == user.facility_id
+
+
+def can_receive(user: User, record: TrackingRecord) -> bool:
+    return is_facility_receiver(user, record.destination_facility_id)
+
+
+def can_list_facility_notifications(user: User, facility_id: UUID) -> bool:
+    return has_field_role(user) or is_facility_receiver(user, facility_id)
+
+
+# Every valid (from, to) pair, with the predicate of the users who may apply it.
+PREDICATES_BY_TRANSITION: dict[tuple[str, str], Callable[[User, TrackingRecord], bool]] = {
+    (RecordStatus.REGISTERED, RecordStatus.AWAITING_TRANSPORT): lambda user, _: has_field_role(user),
+    (RecordStatus.REGISTERED, RecordStatus.DISCHARGED): lambda user, _: has_field_role(user),
+    (RecordStatus.AWAITING_TRANSPORT, RecordStatus.IN_TRANSPORT): can_transport,
+    (RecordStatus.IN_TRANSPORT, RecordStatus.ARRIVED): can_transport,
+    (RecordStatus.ARRIVED, RecordStatus.RECEIVED): can_receive,
+    (RecordStatus.RECEIVED, RecordStatus.DISCHARGED): can_receive,
+}

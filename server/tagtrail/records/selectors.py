@@ -1,12 +1,12 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import BooleanField, ExpressionWrapper, Prefetch, QuerySet
+from django.db.models import BooleanField, ExpressionWrapper, Prefetch, Q, QuerySet
 
 from tagtrail.accounts.models import User
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.selectors import get_visible_incidents
-from tagtrail.records.models import Assessment, Photo, TrackingRecord
+from tagtrail.records.models import Assessment, Notification, Photo, StatusEvent, TrackingRecord
 from tagtrail.records.permissions import build_visibility_filter, get_assignment_ids, has_field_role
 
 RECORD_FIELD_NAMES = [field.name for field in TrackingRecord._meta.fields if not field.primary_key]
@@ -30,11 +30,27 @@ def get_visible_photos(user: User) -> QuerySet[Photo]:
     return Photo.objects.filter(record__in=get_visible_records(user))
 
 
+def get_unredacted_notifications(user: User) -> QuerySet[Notification]:
+    return Notification.objects.filter(record__in=get_visible_records(user))
+
+
+def get_visible_notifications(user: User) -> QuerySet[Notification]:
+    """Also include those to a receiver's facility whose record is invisible. The caller must redact these."""
+    is_addressee = Q(facility__in=get_assignment_ids(user), record__incident__in=get_visible_incidents(user))
+    return Notification.objects.filter(is_addressee | Q(record__in=get_visible_records(user)))
+
+
 def preload_relations(records: QuerySet[TrackingRecord]) -> QuerySet[TrackingRecord]:
     """Load everything that a record's API representation reads, in a constant number of queries."""
     prefetches = [
         Prefetch("assessments", Assessment.objects.select_related("created_by"), to_attr="preloaded_assessments"),
         Prefetch("photos", Photo.objects.select_related("taken_by"), to_attr="preloaded_photos"),
+        Prefetch("status_events", StatusEvent.objects.select_related("created_by"), to_attr="preloaded_status_events"),
+        Prefetch(
+            "notifications",
+            Notification.objects.select_related("sent_by", "replied_by"),
+            to_attr="preloaded_notifications",
+        ),
     ]
     return (
         records.select_related("created_by", "updated_by")

@@ -5,7 +5,9 @@ from rest_framework import serializers
 from tagtrail.core.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_LENGTH
 from tagtrail.records.api.assessment_serializers import AssessmentSerializer
 from tagtrail.records.api.fields import LocationSerializer, NullableTextField, TagNumberField, VitalsSerializer
+from tagtrail.records.api.notification_serializers import NotificationSerializer
 from tagtrail.records.api.photo_serializers import PhotoSerializer
+from tagtrail.records.api.status_event_serializers import StatusEventSerializer
 from tagtrail.records.models import RecordKind, RecordStatus, Sex, TrackingRecord, Triage
 
 
@@ -39,6 +41,8 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     revision = serializers.IntegerField()
     assessments = AssessmentSerializer(source="preloaded_assessments", many=True, help_text="Oldest first.")
     photos = PhotoSerializer(source="preloaded_photos", many=True, help_text="Oldest first.")
+    statusEvents = StatusEventSerializer(source="preloaded_status_events", many=True, help_text="Oldest first.")
+    notifications = NotificationSerializer(source="preloaded_notifications", many=True, help_text="Oldest first.")
 
 
 class RecordUpsertSerializer(serializers.Serializer[None]):

@@ -14,7 +14,7 @@ from tagtrail.incidents.models import Incident
 from tagtrail.organisations.models import Facility, Unit
 
 if TYPE_CHECKING:
-    from tagtrail.records.models import Assessment, Photo
+    from tagtrail.records.models import Assessment, Notification, Photo, StatusEvent
 
 
 class RecordKind(models.TextChoices):
@@ -47,6 +47,9 @@ class RecordStatus(models.TextChoices):
     ARRIVED = "arrived"
     RECEIVED = "received"
     DISCHARGED = "discharged"
+
+
+PRE_ARRIVAL_STATUSES = (RecordStatus.REGISTERED, RecordStatus.AWAITING_TRANSPORT, RecordStatus.IN_TRANSPORT)
 
 
 class TrackingRecord(models.Model):
@@ -84,10 +87,14 @@ class TrackingRecord(models.Model):
     deleted_at = models.DateTimeField(null=True, blank=True)
     version = models.PositiveIntegerField(default=1)
     revision = models.PositiveBigIntegerField()
+    # The revision of the last change to the status, destination, unit or notifications.
+    handover_revision = models.PositiveBigIntegerField(default=0)
 
     # Set by `preload_relations`. Plain lists avoid building two related managers and querysets per record.
     preloaded_assessments: Sequence["Assessment"]
     preloaded_photos: Sequence["Photo"]
+    preloaded_status_events: Sequence["StatusEvent"]
+    preloaded_notifications: Sequence["Notification"]
 
     class Meta:
         constraints = [

@@ -18,6 +18,12 @@ from tagtrail.records.selectors import RECORD_FIELD_NAMES, preload_relations
 
 
 def lock_writable_record(*, user: User, record_id: UUID) -> TrackingRecord:
+    record = lock_record(user=user, record_id=record_id)
+    check_record_writable(user, record)
+    return record
+
+
+def lock_record(*, user: User, record_id: UUID) -> TrackingRecord:
     """Lock the record's incident until the transaction ends, and return the record as read under that lock."""
     records = TrackingRecord.objects.filter(id=record_id)
     incident_id = records.values_list("incident_id", flat=True).first()
@@ -27,7 +33,6 @@ def lock_writable_record(*, user: User, record_id: UUID) -> TrackingRecord:
     incident = lock_incident(user=user, incident_id=incident_id)
     record = preload_relations(records).get()
     record.incident = incident
-    check_record_writable(user, record)
     return record
 
 
@@ -54,12 +59,14 @@ def save_record_revision(record: TrackingRecord) -> None:
     save_record_revisions(record.incident, [record])
 
 
-def save_record_revisions(incident: Incident, records: Sequence[TrackingRecord]) -> None:
+def save_record_revisions(incident: Incident, records: Sequence[TrackingRecord], *, is_handover: bool = False) -> None:
     """Insert or update `records` of the locked `incident` in order, each under its own revision."""
     if not records:
         return
     for record, revision in zip(records, allocate_revisions(incident, len(records)), strict=True):
         record.revision = revision
+        if is_handover:
+            record.handover_revision = revision
         for assignment_id in (record.unit_id, record.destination_facility_id):
             if assignment_id and assignment_id not in record.assignment_history:
                 record.assignment_history.append(assignment_id)

@@ -92,6 +92,7 @@ def _resolve_record(
             id=upsert.record_id, incident=incident, created_by=user, location=upsert.location, version=0
         )
         record.preloaded_assessments = record.preloaded_photos = ()
+        record.preloaded_status_events = record.preloaded_notifications = ()
         return record
 
     if record.incident_id != incident.id:
