@@ -67,15 +67,15 @@ export function canCloseIncident(user, incident) {
   return hasRole(user, "supervisor") && incident.organisationId === user.organisationId;
 }
 
-function hasFieldRole(user) {
+export function hasFieldRole(user) {
   return hasRole(user, "responder") || hasRole(user, "supervisor");
 }
 
-function isAssignedCrew(user, record) {
+export function isAssignedCrew(user, record) {
   return hasRole(user, "transport") && Boolean(user.unitId) && record.unitId === user.unitId;
 }
 
-function isDestinationReceiver(user, record) {
+export function isDestinationReceiver(user, record) {
   return (
     hasRole(user, "receiver") && Boolean(user.facilityId) && record.destinationFacilityId === user.facilityId
   );
