@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { test as base, expect } from "@playwright/test";
 
+import { getDemoAccount } from "../../dev/launcher/accounts.mjs";
 import { openApiSession } from "../../dev/launcher/apiSession.mjs";
 import { SERVER_URL } from "./environment.js";
 import { openIncident } from "./screens.js";
@@ -34,7 +35,7 @@ export const test = base.extend({
       const page = await context.newPage();
       await page.goto("/");
       await signIn(page, username);
-      await openIncident(page, incident.name);
+      await openIncident(page, incident.name, getDemoAccount(username).facility);
       return page;
     });
 

@@ -17,13 +17,22 @@ export function getRecordRow(page, text) {
   return page.getByTestId("record-row").filter({ hasText: text, visible: true });
 }
 
+export function getTab(page, name) {
+  return page.getByRole("tab", { name });
+}
+
+export function getInboxCard(page, text) {
+  return page.getByTestId("inbox-card").filter({ hasText: text, visible: true });
+}
+
 export function setAirplaneMode(page, isOn) {
   return page.context().setOffline(isOn);
 }
 
-export async function openIncident(page, name) {
+/** `expectedHeading` is the facility's name for a user who is only a receiver. */
+export async function openIncident(page, name, expectedHeading = name) {
   await page.getByRole("button", { name }).click();
-  await expect(page.getByRole("heading", { name })).toBeVisible();
+  await expect(page.getByRole("heading", { name: expectedHeading })).toBeVisible();
 }
 
 /** Fills the open editor. `values` maps text field labels to values; `Triage` names a category. */

@@ -20,6 +20,7 @@ export default function Badge({ label, tone = "neutral", colors, style }) {
 
 const getStyles = ({ radii, spacing }) => ({
   badge: {
+    maxWidth: "100%",
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderWidth: 1,

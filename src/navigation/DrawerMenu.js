@@ -4,8 +4,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Text from "~/components/Text";
 import SignOutButton from "~/containers/SignOutButton";
+import { isOnlyReceiver } from "~/domain/incidentTabs";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useSyncStore from "~/hooks/useSyncStore";
+import useUser from "~/hooks/useUser";
 import { INCIDENT_TYPE_ICONS, useThemedStyles } from "~/theme";
 
 import packageJson from "../../package.json";
@@ -18,6 +20,7 @@ export default function DrawerMenu({ onNavigate }) {
   const styles = useThemedStyles(getStyles);
   const insets = useSafeAreaInsets();
   const incident = useOpenIncident();
+  const hasOnlyInbox = isOnlyReceiver(useUser());
   const unsentCount = useSyncStore((state) => state.items.length);
 
   return (
@@ -28,7 +31,14 @@ export default function DrawerMenu({ onNavigate }) {
       >
         <DrawerProfile />
         <View style={styles.links}>
-          {incident && (
+          {hasOnlyInbox && (
+            <DrawerLink
+              icon="hospital-building"
+              title={t("facilityInbox:title")}
+              onPress={() => onNavigate("Incident")}
+            />
+          )}
+          {incident && !hasOnlyInbox && (
             <DrawerLink
               icon={INCIDENT_TYPE_ICONS[incident.type]}
               title={t("currentIncident")}

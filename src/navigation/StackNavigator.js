@@ -3,13 +3,17 @@ import { createStackNavigator } from "@react-navigation/stack";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import Assessment from "~/scenes/Assessment";
 import Conflict from "~/scenes/Conflict";
+import FacilityReply from "~/scenes/FacilityReply";
+import Incident from "~/scenes/Incident";
 import IncidentPicker from "~/scenes/IncidentPicker";
 import NewIncident from "~/scenes/NewIncident";
+import NotifyFacility from "~/scenes/NotifyFacility";
 import PhotoCapture from "~/scenes/PhotoCapture";
 import PhotoViewer from "~/scenes/PhotoViewer";
 import RecordDetail from "~/scenes/RecordDetail";
 import RecordEditor from "~/scenes/RecordEditor";
-import RecordList from "~/scenes/RecordList";
+import RecordStatus from "~/scenes/RecordStatus";
+import ResolveDuplicate from "~/scenes/ResolveDuplicate";
 import Scanner from "~/scenes/Scanner";
 import SyncQueue from "~/scenes/SyncQueue";
 
@@ -26,13 +30,17 @@ export default function StackNavigator() {
     <Stack.Navigator initialRouteName={initialRouteName} screenOptions={SCREEN_OPTIONS}>
       <Stack.Screen name="IncidentPicker" component={IncidentPicker} />
       <Stack.Screen name="NewIncident" component={NewIncident} />
-      <Stack.Screen name="Incident" component={RecordList} />
+      <Stack.Screen name="Incident" component={Incident} />
       <Stack.Screen name="RecordDetail" component={RecordDetail} />
       <Stack.Screen name="RecordEditor" component={RecordEditor} />
       <Stack.Screen name="Scanner" component={Scanner} />
       <Stack.Screen name="Assessment" component={Assessment} />
       <Stack.Screen name="PhotoCapture" component={PhotoCapture} options={PHOTO_SCREEN_OPTIONS} />
       <Stack.Screen name="PhotoViewer" component={PhotoViewer} options={PHOTO_SCREEN_OPTIONS} />
+      <Stack.Screen name="NotifyFacility" component={NotifyFacility} />
+      <Stack.Screen name="FacilityReply" component={FacilityReply} />
+      <Stack.Screen name="RecordStatus" component={RecordStatus} />
+      <Stack.Screen name="ResolveDuplicate" component={ResolveDuplicate} />
       <Stack.Screen name="Conflict" component={Conflict} />
       <Stack.Screen name="SyncQueue" component={SyncQueue} />
     </Stack.Navigator>

@@ -1,0 +1,17 @@
+import { isOnlyReceiver } from "~/domain/incidentTabs";
+import useOpenIncident from "~/hooks/useOpenIncident";
+import useUser from "~/hooks/useUser";
+
+import FacilityScreen from "./FacilityScreen";
+import IncidentScreen from "./IncidentScreen";
+import UnavailableIncident from "./UnavailableIncident";
+
+export default function Incident() {
+  const user = useUser();
+  const incident = useOpenIncident();
+
+  // A receiver's inbox spans incidents, so it does not depend on the open one.
+  if (isOnlyReceiver(user))
+    return <FacilityScreen facilityId={user.facilityId} canScan={Boolean(incident)} />;
+  return incident ? <IncidentScreen incident={incident} /> : <UnavailableIncident />;
+}
