@@ -201,3 +201,28 @@ test.each([
   expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
   expect(getOption("ST elevation", "Yes")).toBeChecked();
 });
+
+test("Save and notify saves the assessment and opens NotifyFacility", async () => {
+  const scene = await renderAssessment("stroke");
+  await selectOption("Facial droop", "Abnormal");
+
+  await pressButton("Save and notify");
+  await waitFor(() =>
+    expect(scene.getCurrentRoute()).toMatchObject({
+      name: "NotifyFacility",
+      params: { recordId: record.id },
+    }),
+  );
+  await runSync(scene);
+
+  expect(scene.server.getRecord(record.id).assessments).toHaveLength(1);
+});
+
+test("offers only Save after arrival", async () => {
+  await renderScene(Assessment, {
+    records: [{ ...record, status: "arrived" }],
+    params: { recordId: record.id },
+  });
+
+  expect(screen.getByRole("button", { name: /^Save/ })).toHaveAccessibleName("Save");
+});

@@ -2,7 +2,6 @@ import { useState } from "react";
 
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
 import { canAssess, canNotify } from "~/domain/permissions";
-import { isBeforeArrival } from "~/domain/status";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useRecord from "~/hooks/useRecord";
 import useUser from "~/hooks/useUser";
@@ -23,7 +22,7 @@ export default function Assessment({ route }) {
     <AssessmentForm
       record={displayedRecord}
       initialType={type}
-      isNotifiable={isBeforeArrival(displayedRecord) && canNotify(user, displayedRecord)}
+      isNotifiable={canNotify(user, displayedRecord)}
       restriction={getRestriction({ user, incident, record })}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
 import { getResendEta } from "~/domain/eta";
+import { isNotificationOpen } from "~/domain/notifications";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
@@ -15,7 +16,7 @@ export default function ReplyActions({ record, notification, replyState }) {
   const currentTime = useCurrentTime();
   const notifyFacility = useRecordsStore((state) => state.notifyFacility);
   const { runSave, isSaving, saveError } = useSaveAction();
-  const isOpen = ["pending", "confirmed"].includes(notification?.status);
+  const isOpen = notification !== null && isNotificationOpen(notification);
 
   function resendNotification() {
     return notifyFacility(record.id, {

@@ -4,9 +4,8 @@ import { View } from "react-native";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import { REPLY_TONES } from "~/containers/ReplyBadge";
+import useDirectoryNames from "~/hooks/useDirectoryNames";
 import { useTheme, useThemedStyles } from "~/theme";
-
-import useFacilityName from "./useFacilityName";
 
 const REPLY_ICONS = {
   notSent: "radio-handheld",
@@ -21,7 +20,7 @@ export default function ReplyHeadline({ notification, replyState }) {
   const { t } = useTranslation("facilityReply");
   const styles = useThemedStyles(getStyles);
   const { fill, text } = useTheme().tones[REPLY_TONES[replyState]];
-  const facility = useFacilityName(notification.facilityId);
+  const facility = useDirectoryNames().getFacilityName(notification.facilityId);
   // A cancelled notification keeps the text of its confirmation, which no longer applies.
   const reply = replyState === "cancelled" ? null : notification.reply;
   return (

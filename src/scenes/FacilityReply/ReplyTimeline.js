@@ -1,20 +1,22 @@
 import Card from "~/components/Card";
 import Timeline from "~/components/Timeline";
 import useCurrentTime from "~/hooks/useCurrentTime";
-import useDirectoryStore from "~/hooks/useDirectoryStore";
+import useDirectoryNames from "~/hooks/useDirectoryNames";
 
 import { buildReplySteps } from "./buildReplySteps";
-import useFacilityName from "./useFacilityName";
 
 export default function ReplyTimeline({ notification }) {
   const currentTime = useCurrentTime();
-  const facilityName = useFacilityName(notification.facilityId);
-  const unitName = useDirectoryStore(
-    (state) => state.units.find(({ id }) => id === notification.unitId)?.name,
-  );
+  const { getFacilityName, getUnitName } = useDirectoryNames();
+  const steps = buildReplySteps({
+    notification,
+    facilityName: getFacilityName(notification.facilityId),
+    unitName: getUnitName(notification.unitId),
+    currentTime,
+  });
   return (
     <Card testID="reply-timeline">
-      <Timeline steps={buildReplySteps({ notification, facilityName, unitName, currentTime })} />
+      <Timeline steps={steps} />
     </Card>
   );
 }

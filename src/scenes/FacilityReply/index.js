@@ -8,9 +8,9 @@ import Text from "~/components/Text";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
 import Screen from "~/containers/Screen";
 import SyncBanner from "~/containers/SyncBanner";
+import { PRE_ARRIVAL_STATUSES } from "~/domain/enums";
 import { getLatestNotification, getReplyState, needsDestination } from "~/domain/notifications";
 import { canNotify } from "~/domain/permissions";
-import { isBeforeArrival } from "~/domain/status";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useFocusPolling from "~/hooks/useFocusPolling";
 import useInboxStore from "~/hooks/useInboxStore";
@@ -37,12 +37,12 @@ export default function FacilityReply({ route }) {
   const refreshControl = usePullToRefresh(refreshReplies);
   const notification = record && getLatestNotification(record);
   useFocusPolling(refreshReplies);
-  useKeepAwake(notification?.status === "pending" && isBeforeArrival(record));
+  useKeepAwake(notification?.status === "pending" && PRE_ARRIVAL_STATUSES.includes(record.status));
   if (!record) return <MissingRecordScreen />;
 
   const replyState = notification && getReplyState(notification, currentTime);
   const earlierNotifications = record.notifications.filter(({ id }) => id !== notification?.id).reverse();
-  const canSend = incident?.status === "active" && isBeforeArrival(record) && canNotify(user, record);
+  const canSend = incident?.status === "active" && canNotify(user, record);
 
   return (
     <Screen

@@ -67,7 +67,13 @@ export default function NotificationForm({ record, incident }) {
         <FacilityPicker record={record} incident={incident} value={facilityId} onChange={setFacilityId} />
         <Row minColumnWidth={140}>
           <EtaField ref={etaInputRef} value={etaText} onChange={setEtaText} />
-          <UnitField incident={incident} value={unitId} onChange={setUnitId} />
+          {/* A notification can replace the assigned unit, but cannot clear it. */}
+          <UnitField
+            isRequired={record.unitId !== null}
+            incident={incident}
+            value={unitId}
+            onChange={setUnitId}
+          />
         </Row>
         <AttachmentsField
           assessments={record.assessments}

@@ -5,8 +5,8 @@ import EmptyState from "~/components/EmptyState";
 import ScrollPage from "~/components/ScrollPage";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
 import Screen from "~/containers/Screen";
+import { PRE_ARRIVAL_STATUSES } from "~/domain/enums";
 import { canNotify } from "~/domain/permissions";
-import { isBeforeArrival } from "~/domain/status";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useRecord from "~/hooks/useRecord";
 import useUser from "~/hooks/useUser";
@@ -44,6 +44,6 @@ export default function NotifyFacility({ navigation, route }) {
 /** Returns the translation key of the reason why `user` cannot notify a facility, or null. */
 function getRestrictionKey({ user, incident, record }) {
   if (incident.status === "closed") return "recordEditor:restriction.incidentClosed";
-  if (!isBeforeArrival(record)) return "arrived";
-  return canNotify(user, record) ? null : "recordEditor:restriction.readOnly";
+  if (!PRE_ARRIVAL_STATUSES.includes(record.status)) return "arrived";
+  return canNotify(user, record) ? null : "forbidden";
 }
