@@ -2,6 +2,7 @@ import { assertValidResponse } from "./assertValidResponse";
 import { createErrorResponse } from "./http";
 import { assessmentRoutes } from "./routes/assessments";
 import { authRoutes } from "./routes/auth";
+import { changeRoutes } from "./routes/changes";
 import { directoryRoutes } from "./routes/directory";
 import { handoverRoutes } from "./routes/handover";
 import { incidentRoutes } from "./routes/incidents";
@@ -14,6 +15,7 @@ import { findAuthenticatedUser } from "./tokens";
 const ROUTES = [
   ...assessmentRoutes,
   ...authRoutes,
+  ...changeRoutes,
   ...directoryRoutes,
   ...handoverRoutes,
   ...incidentRoutes,

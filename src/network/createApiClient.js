@@ -2,6 +2,7 @@ import { createAuthenticatedTransport } from "./createAuthenticatedTransport";
 import { createApiError, createMalformedResponseError } from "./errors";
 import { getClockOffsetMs } from "./getClockOffsetMs";
 import { createAssessmentCalls } from "./resources/assessments";
+import { createChangeCalls } from "./resources/changes";
 import { createDirectoryCalls } from "./resources/directory";
 import { createHandoverCalls } from "./resources/handover";
 import { createIncidentCalls } from "./resources/incidents";
@@ -51,6 +52,7 @@ export function createApiClient({ signal, onClockOffset, ...transportOptions }) 
 
   return {
     ...createAssessmentCalls(callApi),
+    ...createChangeCalls(callApi),
     ...createDirectoryCalls(callApi),
     ...createHandoverCalls(callApi),
     ...createIncidentCalls(callApi),

@@ -1,6 +1,7 @@
 import { createDerivedStore } from "./createDerivedStore";
 import { createAssessmentActions } from "./records/createAssessmentActions";
 import { createAssignmentActions } from "./records/createAssignmentActions";
+import { createDuplicateActions } from "./records/createDuplicateActions";
 import { createEditActions } from "./records/createEditActions";
 import { createHandoverActions } from "./records/createHandoverActions";
 import { createViewCache } from "./records/createViewCache";
@@ -35,6 +36,7 @@ export function createRecordsStore({ localStore, coordinator, photoLibrary, getR
       ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
       ...createAssessmentActions({ localStore, random }),
       ...createAssignmentActions({ localStore }),
+      ...createDuplicateActions({ localStore, random }),
       ...createHandoverActions({ localStore, random }),
     },
   });
