@@ -46,6 +46,10 @@ module.exports = {
     ],
   },
   plugins: [
+    [
+      "expo-audio",
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     "expo-background-task",
     [
       "expo-camera",

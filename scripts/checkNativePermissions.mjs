@@ -9,6 +9,8 @@ const ALLOWED_PERMISSIONS = {
     "android.permission.ACCESS_FINE_LOCATION",
     "android.permission.CAMERA",
     "android.permission.INTERNET",
+    // expo-audio always declares it. Android grants it without a prompt.
+    "android.permission.MODIFY_AUDIO_SETTINGS",
     "android.permission.USE_BIOMETRIC",
     "android.permission.USE_FINGERPRINT",
     "android.permission.VIBRATE",

@@ -5,6 +5,7 @@ export function createFakeHaptics() {
   };
 
   return {
+    signalAlert: createRecorder("alert"),
     signalSuccess: createRecorder("success"),
     signalError: createRecorder("error"),
     signalSelection: createRecorder("selection"),

@@ -1,5 +1,7 @@
 import { createNativeAdapters } from "~/adapters/createNativeAdapters";
+import { createLongPollGateway } from "~/sync/push/createLongPollGateway";
 
+import { createFakeKeepAwake } from "../fakes/createFakeKeepAwake";
 import { isAirplaneModeOn } from "./airplaneMode";
 import { createDeviceAdapters } from "./createDeviceAdapters";
 import { createPhotoAdapters } from "./createPhotoAdapters";
@@ -34,8 +36,16 @@ export function createPreviewAdapters({ serverUrl }) {
     ...createDeviceAdapters(),
     ...createPhotoAdapters(),
     camera: previewCamera,
+    createPushGateway: createLongPollGateway,
+    keepAwake: createFakeKeepAwake(),
     keyStore,
     connectivity,
     database: encodeBlobsAsText(adapters.database),
+    sound: {
+      async playAlert() {
+        // A browser rejects playback until the user has interacted with the page.
+        if (navigator.userActivation.hasBeenActive) await adapters.sound.playAlert();
+      },
+    },
   };
 }

@@ -41,15 +41,19 @@ export async function openDevice(
     ...options,
   });
   openResources.push(session);
-  const { directory, records, sync } = session.stores;
+  const { alerts, directory, inbox, records, sync } = session.stores;
 
   return {
+    ...pickActions(alerts),
     ...pickActions(directory),
+    ...pickActions(inbox),
     ...pickActions(records),
     ...pickActions(sync),
     adapters,
     session,
     getDirectory: directory.getState,
+    getAlerts: () => alerts.getState().alerts,
+    getInbox: inbox.getState,
     getRecordsState: records.getState,
     getSyncState: sync.getState,
     getItems: () => sync.getState().items,
@@ -77,9 +81,13 @@ export async function startServerAndDevice({ records, ...deviceOptions } = {}) {
 }
 
 /** Closes `device` and opens its stored data again without using the network. */
-export async function restartDevice(server, device) {
+export async function restartDevice(server, device, options) {
   await device.session.close();
-  const restartedDevice = await openDevice(server, { adapters: device.adapters, profile: undefined });
+  const restartedDevice = await openDevice(server, {
+    adapters: device.adapters,
+    profile: undefined,
+    ...options,
+  });
   await waitUntilLoaded(restartedDevice);
   return restartedDevice;
 }

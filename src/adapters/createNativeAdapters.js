@@ -2,11 +2,13 @@ import appState from "./appState";
 import backgroundTask from "./backgroundTask";
 import camera from "./camera";
 import { createConnectivity } from "./createConnectivity";
+import { createSound } from "./createSound";
 import database from "./database";
 import deviceAuthentication from "./deviceAuthentication";
 import files from "./files";
 import haptics from "./haptics";
 import imageCompression from "./imageCompression";
+import keepAwake from "./keepAwake";
 import keyStore from "./keyStore";
 import location from "./location";
 import random from "./random";
@@ -24,10 +26,12 @@ export function createNativeAdapters({ serverUrl }) {
     files,
     haptics,
     imageCompression,
+    keepAwake,
     keyStore,
     location,
     random,
     screenCapture,
     signInBrowser,
+    sound: createSound(),
   };
 }

@@ -5,6 +5,7 @@ import NoAccess from "~/scenes/NoAccess";
 import SignIn from "~/scenes/SignIn";
 import StorageError from "~/scenes/StorageError";
 
+import AlertMonitor from "./AlertMonitor";
 import LoadingScreen from "./LoadingScreen";
 import LocationTracker from "./LocationTracker";
 import LockGate from "./LockGate";
@@ -28,6 +29,7 @@ function SignedInApp() {
   return (
     <SessionProvider session={session}>
       <LockGate>
+        <AlertMonitor />
         <LocationTracker />
         <RoleGuard>
           <AppNavigator />

@@ -1,10 +1,13 @@
 import { eraseUserData } from "~/db/eraseUserData";
 import { openUserDatabase } from "~/db/openUserDatabase";
 import { createPhotoFiles } from "~/storage/photoFiles";
+import { createAlertsStore } from "~/stores/createAlertsStore";
 import { createDirectoryStore } from "~/stores/createDirectoryStore";
+import { createInboxStore } from "~/stores/createInboxStore";
 import { createLocationStore } from "~/stores/createLocationStore";
 import { createRecordsStore } from "~/stores/createRecordsStore";
 import { createSyncStore } from "~/stores/createSyncStore";
+import { createHandoverCache } from "~/stores/handover/createHandoverCache";
 import { createSyncCoordinator } from "~/sync/createSyncCoordinator";
 import { createLocalStore } from "~/sync/local/createLocalStore";
 import { createPhotoLibrary } from "~/sync/photos/createPhotoLibrary";
@@ -22,6 +25,9 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
   const photoLibrary = createPhotoLibrary({ adapters, localStore, photoFiles, coordinator });
   const location = createLocationStore({ adapters });
   const { getRecentLocation } = location.getState();
+  const onError = coordinator.status.reportOutcome;
+  const handoverCache = createHandoverCache({ localStore, onError });
+  const inbox = createInboxStore({ localStore, handoverCache, coordinator });
   let closeResult = null;
 
   async function closeSession({ erase }) {
@@ -34,7 +40,9 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
 
   return {
     stores: {
+      alerts: createAlertsStore({ localStore, handoverCache, inbox, onError }),
       directory: createDirectoryStore({ localStore, coordinator, random }),
+      inbox,
       location,
       records: createRecordsStore({ localStore, coordinator, photoLibrary, getRecentLocation, random }),
       sync: createSyncStore({ localStore, coordinator }),

@@ -38,6 +38,10 @@ const MIGRATIONS = [
       );
     `,
   },
+  {
+    version: 2,
+    sql: "ALTER TABLE records ADD COLUMN audience_digests TEXT NOT NULL DEFAULT '[]';",
+  },
 ];
 
 /** Runs the migrations above the database's `user_version`. The caller provides the transaction. */

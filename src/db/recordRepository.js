@@ -1,3 +1,5 @@
+import { getRecordAudienceIds } from "~/domain/audience";
+
 import { mapInBatches, splitIntoBatches } from "./batches";
 
 /** The revision of a row that the server has not confirmed since the feed was reset. */
@@ -12,6 +14,7 @@ export function encryptRecords(cipher, records) {
   return mapInBatches(records, (record) => ({
     record,
     tagDigest: record.tagNumber === null ? null : hashTag(cipher, record),
+    audienceDigests: hashAudience(cipher, getRecordAudienceIds(record)),
     ciphertext: cipher.encryptJson(record),
   }));
 }
@@ -52,20 +55,28 @@ export function createRecordRepository({ connection, cipher }) {
     findIdsByTag: ({ incidentId, tagNumber }) =>
       selectIds("tag_digest = ?", [hashTag(cipher, { incidentId, tagNumber })]),
 
+    findIdsByAudience: (audienceIds) =>
+      selectIds(`EXISTS (SELECT 1 FROM json_each(audience_digests) WHERE value IN ${ID_LIST})`, [
+        hashAudience(cipher, audienceIds),
+      ]),
+
+    getRemovedIds: () => selectIds("is_removed = 1", []),
+
     getStaleIds: (incidentId) =>
       selectIds("incident_id = ? AND revision = ? AND is_removed = 0", [incidentId, STALE_REVISION]),
 
     async saveRecords(encryptedRecords) {
       for (const batch of splitIntoBatches(encryptedRecords, ROWS_PER_STATEMENT)) {
         await connection.runAsync(
-          `REPLACE INTO records (id, incident_id, revision, version, tag_digest, ciphertext)
-           VALUES ${batch.map(() => "(?, ?, ?, ?, ?, ?)").join(", ")}`,
-          batch.flatMap(({ record, tagDigest, ciphertext }) => [
+          `REPLACE INTO records (id, incident_id, revision, version, tag_digest, audience_digests, ciphertext)
+           VALUES ${batch.map(() => "(?, ?, ?, ?, ?, ?, ?)").join(", ")}`,
+          batch.flatMap(({ record, tagDigest, audienceDigests, ciphertext }) => [
             record.id,
             record.incidentId,
             record.revision,
             record.version,
             tagDigest,
+            audienceDigests,
             ciphertext,
           ]),
         );
@@ -92,6 +103,10 @@ export function createRecordRepository({ connection, cipher }) {
          WHERE is_removed = 1 AND NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id)`,
       ),
   };
+}
+
+function hashAudience(cipher, audienceIds) {
+  return JSON.stringify(audienceIds.map((id) => cipher.hashText(id)));
 }
 
 function hashTag(cipher, { incidentId, tagNumber }) {

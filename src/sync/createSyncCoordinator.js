@@ -2,6 +2,8 @@ import { createApiClient } from "~/network/createApiClient";
 
 import { createSyncStatus } from "./createSyncStatus";
 import { createDownloader, getFollowedIncidentId } from "./download/createDownloader";
+import { createHandoverDownloader } from "./download/createHandoverDownloader";
+import { runPollLoop } from "./download/runPollLoop";
 import { saveClockOffset } from "./local/clock";
 import { retryItem } from "./outbox/itemActions";
 import { createUploader } from "./upload/createUploader";
@@ -14,11 +16,33 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
 
   const status = createSyncStatus({ signal, onSessionEnded: stop });
   const onClockOffset = (offsetMs) => saveClockOffset(localStore, offsetMs).catch(status.reportOutcome);
-  const createApi = (requestSignal) =>
-    createApiClient({ ...apiOptions, signal: requestSignal, onClockOffset });
+  // The duration of a held request would hide a clock offset of up to 25 s.
+  const createApi = (requestSignal, { wait = false } = {}) =>
+    createApiClient({
+      ...apiOptions,
+      signal: requestSignal,
+      onClockOffset: wait ? undefined : onClockOffset,
+    });
   const api = createApi(signal);
   const uploader = createUploader({ api, localStore, photoFiles, status, signal });
   const downloader = createDownloader({ createApi, localStore, status, signal, onReconnect: retryUploads });
+  const { refreshDirectory } = downloader;
+  const handovers = createHandoverDownloader({
+    api,
+    localStore,
+    status,
+    signal,
+    onFeedReset: refreshDirectory,
+  });
+  const pushGateway = adapters.createPushGateway({ createApi, signal, onOutcome: status.reportOutcome });
+  let isStarted = false;
+
+  /** A request that is held on a lost connection fails only at its timeout. */
+  function restartLongPolls() {
+    if (!isStarted) return;
+    downloader.followFeed();
+    pushGateway.register();
+  }
 
   function retryUploads() {
     uploader.resetBackoff();
@@ -28,14 +52,22 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
   async function syncNow() {
     status.setState({ localError: null });
     retryUploads();
-    await Promise.all([downloader.refreshFeed(), downloader.refreshDirectory()]);
+    restartLongPolls();
+    await Promise.all([downloader.refreshFeed(), refreshDirectory().then(handovers.refreshInbox)]);
     // A download can queue items, after a server restore or when an incident was reopened.
     await uploader.uploadDueItems();
   }
 
   function handleCommit(state, previousState) {
     if (state.items !== previousState.items) uploader.startRequests();
-    if (getFollowedIncidentId(state) !== getFollowedIncidentId(previousState)) downloader.refreshFeed();
+    if (getFollowedIncidentId(state) !== getFollowedIncidentId(previousState)) {
+      downloader.refreshFeed();
+      downloader.followFeed();
+    }
+  }
+
+  function handleStatus({ isOffline }, previousStatus) {
+    if (isOffline && !previousStatus.isOffline) restartLongPolls();
   }
 
   // Connectivity is only a hint: polls and timed retries continue, and their outcome overrides it.
@@ -51,11 +83,15 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
   function start() {
     const unsubscribers = [
       localStore.subscribe(handleCommit),
+      status.subscribe(handleStatus),
+      pushGateway.onMessage(({ incidentIds }) => handovers.downloadIncidents(incidentIds)),
       adapters.connectivity.subscribe(handleConnectivity),
       adapters.appState.subscribe(handleAppState),
     ];
     signal.addEventListener("abort", () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
-    downloader.enablePolling();
+    isStarted = true;
+    runPollLoop(downloader.retryDirectory, { signal });
+    runPollLoop(handovers.downloadOutdated, { signal });
     syncNow();
   }
 
@@ -67,7 +103,8 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
     stop,
     /** Resets every backoff and resolves after one round, also without `start`. Never rejects. */
     syncNow,
-    refreshDirectory: downloader.refreshDirectory,
+    refreshDirectory,
+    refreshNotifications: handovers.refreshNotifications,
 
     async retryItem(itemId) {
       await localStore.runTransaction((transaction) => retryItem(transaction, itemId));

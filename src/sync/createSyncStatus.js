@@ -8,6 +8,8 @@ export function createSyncStatus({ signal, onSessionEnded }) {
   const store = createStore(() => ({
     isOffline: false,
     hasDirectoryFailed: false,
+    /** Whether a download of the inbox has ended, with any outcome. */
+    hasRequestedInbox: false,
     /** The incident whose last download failed. */
     failedIncidentId: null,
     /** The last exception since `syncNow` that neither the network nor the API caused, such as a full disk. */

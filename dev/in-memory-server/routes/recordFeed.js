@@ -8,7 +8,7 @@ const PAGE_SIZE = 1000;
 
 export const recordFeedRoutes = [{ method: "GET", path: "/incidents/{id}/records", handle: getRecordFeed }];
 
-function getRecordFeed({ state, user, id, query: { since } }) {
+function getRecordFeed({ state, user, id, query: { since, wait } }) {
   const incident = state.incidents.get(id);
   if (!incident || !canViewIncident(user, incident)) return createErrorResponse(404, "not_found");
 
@@ -27,8 +27,9 @@ function getRecordFeed({ state, user, id, query: { since } }) {
     incident,
     records: page.filter(isVisible),
     removedIds: page.filter((record) => !isVisible(record)).map((record) => record.id),
-    cursor: `${page.at(-1)?.revision ?? sinceRevision}.${scope}.${state.epoch}`,
+    cursor: `${page.at(-1)?.revision ?? sinceRevision}.${scope}.${state.epoch}.${incident.status}`,
     hasMore: changes.length > page.length,
   };
-  return { status: 200, body };
+  // Like the real server without Redis, this one holds no request.
+  return wait && body.cursor === since ? { status: 204 } : { status: 200, body };
 }

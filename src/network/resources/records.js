@@ -1,17 +1,19 @@
 import { gzipSync, strToU8 } from "fflate";
 
 import { BULK_TIMEOUT_MS } from "../createTransport";
+import { callLongPoll } from "../longPoll";
 import { isEntityList, isErrorResponse, isNoContentResponse, isSuccessStatus } from "../responses";
 
 /** @typedef {import("../api").components["schemas"]} Schemas */
 
 export function createRecordCalls(callApi) {
   return {
-    /** @returns {Promise<Schemas["RecordFeed"]>} */
-    getRecordFeed: ({ incidentId, cursor, signal }) =>
-      callApi({
+    /** @returns {Promise<Schemas["RecordFeed"] | null>} Null if a `wait` found no change. */
+    getRecordFeed: ({ incidentId, cursor, wait, signal }) =>
+      callLongPoll(callApi, {
         url: `/incidents/${incidentId}/records`,
-        params: { since: cursor },
+        cursor,
+        wait,
         signal,
         timeout: BULK_TIMEOUT_MS,
         isExpected: (body) => isRecordFeed(body, incidentId),

@@ -1,6 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
-import { loadIncidentViews } from "~/sync/local/loadIncidentViews";
+import { loadIncidentViews } from "~/sync/local/loadViews";
 
 /** Decrypts the open incident's records once, then applies the views that each commit changes. */
 export function createViewCache({ localStore, onError }) {

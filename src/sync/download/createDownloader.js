@@ -5,15 +5,16 @@ import { getOwnerItems } from "../outbox/items";
 import { createRestartableTask } from "./createRestartableTask";
 import { downloadDirectory } from "./downloadDirectory";
 import { downloadRecords } from "./downloadRecords";
-
-const POLL_INTERVAL_MS = 2_000;
-const POLL_JITTER_MS = 500;
+import { runPollLoop } from "./runPollLoop";
 
 /** Refreshes the directory and follows the open incident's feed, until `signal` aborts. Never rejects. */
 export function createDownloader({ createApi, localStore, status, signal, onReconnect }) {
   const refreshDirectory = createRestartableTask(runDirectoryDownload, signal);
-  const refreshFeed = createRestartableTask(runFeedRound, signal);
-  let isPolling = false;
+  const refreshFeed = createRestartableTask(runFeedDownload, signal);
+  const followFeed = createRestartableTask(
+    (runSignal) => runPollLoop(() => pollFeed(runSignal), { signal: runSignal }),
+    signal,
+  );
   let isFeedUnreachable = false;
   let isDirectoryOutdated = false;
 
@@ -30,26 +31,22 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
     }
   }
 
-  async function runFeedRound(runSignal) {
-    // The interval runs during the request, so a request that the server held is repeated at once.
-    const interval = isPolling ? waitForPollInterval(runSignal) : null;
-    const incidentId = getFollowedIncidentId(localStore.getState());
-    if (incidentId !== null) await runFeedDownload(incidentId, runSignal);
-
-    interval?.then(() => {
-      if (runSignal.aborted) return;
-      if (isDirectoryOutdated && !(incidentId !== null && isFeedUnreachable)) refreshDirectory();
-      refreshFeed();
-    });
+  function pollFeed(runSignal) {
+    const { isOffline, failedIncidentId } = status.getState();
+    // A held request would delay the report that the server is reachable again.
+    return runFeedDownload(runSignal, { wait: !isOffline && failedIncidentId === null });
   }
 
-  async function runFeedDownload(incidentId, runSignal) {
+  async function runFeedDownload(runSignal, { wait = false } = {}) {
+    const incidentId = getFollowedIncidentId(localStore.getState());
+    if (incidentId === null) return;
     try {
       await downloadRecords({
-        api: createApi(runSignal),
+        api: createApi(runSignal, { wait }),
         localStore,
         incidentId,
         signal: runSignal,
+        wait,
         onFeedReset: refreshDirectory,
       });
       if (runSignal.aborted) return;
@@ -72,10 +69,12 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
   return {
     refreshDirectory,
     refreshFeed,
+    /** Long-polls the open incident's feed. Another call abandons the held request. */
+    followFeed,
 
-    /** From now on, each round of `refreshFeed` schedules the next. */
-    enablePolling() {
-      isPolling = true;
+    async retryDirectory() {
+      const isUnreachable = isFeedUnreachable && getFollowedIncidentId(localStore.getState()) !== null;
+      if (isDirectoryOutdated && !isUnreachable) await refreshDirectory();
     },
   };
 }
@@ -88,12 +87,4 @@ export function getFollowedIncidentId(state) {
 
 function isIncidentListed({ values }, incidentId) {
   return values.incidents?.some(({ id }) => id === incidentId);
-}
-
-/** Stays pending if `signal` aborts. The jitter spreads out phones that reconnect together. */
-function waitForPollInterval(signal) {
-  return new Promise((resolve) => {
-    const timer = setTimeout(resolve, POLL_INTERVAL_MS + (Math.random() - 0.5) * POLL_JITTER_MS);
-    signal.addEventListener("abort", () => clearTimeout(timer));
-  });
 }

@@ -1,11 +1,15 @@
+import { saveSyncTime } from "../local/clock";
 import { isFeedResetError, resetFeed } from "./feedReset";
 import { storeDownload } from "./storeDownload";
 import { storeFeedPage } from "./storeFeedPage";
 
-/** Reads the feed of `incidentId` from its stored cursor to its end, or until `signal` aborts. */
-export async function downloadRecords({ api, localStore, incidentId, signal, onFeedReset }) {
+/**
+ * Reads the feed of `incidentId` from its stored cursor to its end, or until `signal` aborts.
+ * With `wait`, the server holds the first request until the feed has a change.
+ */
+export async function downloadRecords({ api, localStore, incidentId, signal, wait, onFeedReset }) {
   try {
-    await downloadPages({ api, localStore, incidentId, signal });
+    await downloadPages({ api, localStore, incidentId, signal, wait });
   } catch (error) {
     if (!isFeedResetError(error) || signal.aborted) throw error;
     await localStore.runTransaction((transaction) => resetFeed(transaction, incidentId, error.code));
@@ -13,27 +17,31 @@ export async function downloadRecords({ api, localStore, incidentId, signal, onF
   }
 }
 
-async function downloadPages({ api, localStore, incidentId, signal }) {
+async function downloadPages({ api, localStore, incidentId, signal, wait }) {
   // Never rejects, because a prefetched page can fail before it is awaited.
-  function requestPage(cursor) {
+  function requestPage(cursor, options) {
     const { invalidationCount } = localStore.getState();
-    return api.getRecordFeed({ incidentId, cursor }).then(
-      (page) => ({ page, invalidationCount }),
+    return api.getRecordFeed({ incidentId, cursor, ...options }).then(
+      (page) => ({ page, cursor, invalidationCount }),
       (error) => ({ error }),
     );
   }
 
-  const getStoredCursor = () => localStore.getState().values.feeds[incidentId]?.cursor;
+  const getStoredCursor = () => localStore.getState().values.feeds[incidentId]?.cursor ?? null;
 
-  let request = requestPage(getStoredCursor());
+  let request = requestPage(getStoredCursor(), { wait: wait && getStoredCursor() !== null });
   while (request !== null && !signal.aborted) {
-    const { page, invalidationCount, error } = await request;
+    const { page, cursor, invalidationCount, error } = await request;
     if (error) throw error;
+    if (page === null) return localStore.runTransaction(saveSyncTime);
     const nextRequest = page.hasMore ? requestPage(page.cursor) : null;
 
     const encryptedRecords = await localStore.encryptRecords(page.records);
-    const isStored = await storeDownload({ localStore, signal, invalidationCount }, (transaction) =>
-      storeFeedPage(transaction, page, encryptedRecords),
+    // A push can start a second download of this feed, and pages must be stored in order.
+    const isInOrder = () => getStoredCursor() === cursor;
+    const isStored = await storeDownload(
+      { localStore, signal, invalidationCount, isInOrder },
+      (transaction) => storeFeedPage(transaction, page, encryptedRecords),
     );
     request = isStored ? nextRequest : requestPage(getStoredCursor());
   }

@@ -9,10 +9,11 @@ export async function saveClockOffset(localStore, clockOffsetMs) {
 }
 
 export async function saveSyncTime(transaction) {
-  const { lastSyncedAt } = transaction.getValues();
+  const { firstSyncedAt, lastSyncedAt } = transaction.getValues();
   const timestamp = transaction.getTimestamp();
   const isRecent =
     lastSyncedAt !== null &&
     Math.abs(Date.parse(timestamp) - Date.parse(lastSyncedAt)) < SYNC_TIME_RESOLUTION_MS;
+  if (firstSyncedAt === null) await transaction.saveValues({ firstSyncedAt: timestamp });
   if (!isRecent) await transaction.saveValues({ lastSyncedAt: timestamp });
 }

@@ -14,22 +14,30 @@ const DEFAULT_VALUES = {
   feeds: {},
   openIncidentId: null,
   clockOffsetMs: 0,
+  firstSyncedAt: null,
   lastSyncedAt: null,
+  /** The notifications to the user's facility, newest first. Null until they have been downloaded. */
+  facilityNotifications: null,
+  /** The raised alerts that are still true, newest first, each with `isAcknowledged`. */
+  raisedAlerts: [],
 };
 
 /**
  * The device's copy of the user's data, through which every write passes. Its state mirrors the
  * committed values and outbox; `changedViews` holds the record views that the last commit changed,
- * with null for a record that left the local view.
+ * with null for a record that left the local view. `removedRecordIds` are the records that the user
+ * can no longer see on the server, which remain only for their outbox items.
  */
 export async function createLocalStore({ database, random }) {
   const storedValues = await database.runQuery(({ values }) => values.getValues());
   const items = await database.runQuery(({ outbox }) => outbox.getItems());
+  const removedRecordIds = await database.runQuery(({ records }) => records.getRemovedIds());
   const { getState, setState, subscribe } = createStore(() => ({
     values: { ...DEFAULT_VALUES, ...storedValues },
     items,
     itemsByOwnerId: groupItemsByOwnerId(items),
     changedViews: new Map(),
+    removedRecordIds,
     invalidationCount: 0,
   }));
   const ownVersionRanges = new Map();
@@ -55,6 +63,8 @@ export async function createLocalStore({ database, random }) {
 
     getRecordIds: (incidentId) =>
       database.runQuery(({ records }) => getRecordIds(getState(), records, incidentId)),
+    findIdsByAudience: (audienceIds) =>
+      database.runQuery(({ records }) => records.findIdsByAudience(audienceIds)),
     getViewsById: (recordIds) =>
       database.runQuery(({ records }) => getViewsById(getState(), records, recordIds)),
     findViewByTag: (tag) => database.runQuery(({ records }) => findViewByTag(getState(), records, tag)),

@@ -39,6 +39,7 @@ export function createTransaction({ state, repositories, encryptRecords, ownVers
   async function buildChangedViews() {
     if (changes.recordIds.size === 0) return new Map();
     await repositories.records.deleteRemovedRecords();
+    draft.removedRecordIds = await repositories.records.getRemovedIds();
     // The records that this transaction saved need no decryption.
     const unsavedIds = [...changes.recordIds].filter((id) => !changes.savedRecordsById.has(id));
     const viewsById = await getViewsById(draft, repositories.records, unsavedIds);

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import Button from "~/components/Button";
 import { getFieldsForKind } from "~/domain/recordFields";
+import useKeepAwake from "~/hooks/useKeepAwake";
 import { useThemedStyles } from "~/theme";
 
 import CategoryButtons from "./CategoryButtons";
@@ -29,6 +30,7 @@ export default function RapidTriage({ renderViewfinder }) {
     reportGuideClosed,
     saveTriage,
   } = useRapidTriage();
+  useKeepAwake(true);
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const targetName = target && formatTargetName(target);
   const canTriage = target !== null && (!record || getFieldsForKind(record.kind).includes("triage"));
