@@ -16,10 +16,13 @@ const WAITING_DELAY_MS = 5_000;
 
 const MAX_CLOCK_OFFSET_MS = 5 * 60_000;
 
-/** Shows one banner each for the upload state, a storage error, a closed incident and a wrong device clock. */
-export default function SyncBanner() {
+/**
+ * Shows one banner each for the upload state, a storage error, a closed incident and a wrong device clock.
+ * `isIncidentScoped` is false above content that spans incidents.
+ */
+export default function SyncBanner({ isIncidentScoped = true }) {
   const { t } = useTranslation("syncQueue", { keyPrefix: "banner" });
-  const isClosed = useOpenIncident()?.status === "closed";
+  const isClosed = useOpenIncident()?.status === "closed" && isIncidentScoped;
   const clockErrorText = useSyncStore(({ clockOffsetMs }) =>
     Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS ? formatElapsedTime(0, Math.abs(clockOffsetMs)) : null,
   );

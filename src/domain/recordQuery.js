@@ -1,12 +1,10 @@
 // Hermes has no JIT, so the per-record keys are derived once and cached by object identity.
 // The store replaces a record's object whenever that record changes.
 import { RECORD_KINDS, RECORD_STATUSES, TRIAGE_CATEGORIES } from "./enums";
-
-/** The values that each filter can select. */
-export const FILTER_OPTIONS = { status: RECORD_STATUSES, triage: TRIAGE_CATEGORIES, kind: RECORD_KINDS };
+import { memoizeByIdentity } from "./memoizeByIdentity";
 
 /** A filter with no selected value matches every record. */
-export const EMPTY_FILTERS = { status: [], triage: [], kind: [] };
+export const EMPTY_FILTERS = { status: [], triage: [], kind: [], destinationFacilityId: [] };
 
 // ASCII punctuation, combining accents, and typographic dashes and quotes.
 const IGNORED_CHARACTER_PATTERN = /[!-/:-@[-`{-~\u0300-\u036f\u2010-\u2027]/g;
@@ -15,13 +13,13 @@ const IGNORED_CHARACTER_PATTERN = /[!-/:-@[-`{-~\u0300-\u036f\u2010-\u2027]/g;
 const BASE_LETTERS = { æ: "ae", đ: "d", ı: "i", ł: "l", ø: "o", œ: "oe", ß: "ss" };
 const UNDECOMPOSED_LETTER_PATTERN = new RegExp(`[${Object.keys(BASE_LETTERS).join("")}]`, "g");
 
-const getSortEntry = memoizeByRecord((record) => ({
+const getSortEntry = memoizeByIdentity((record) => ({
   record,
   priority: TRIAGE_CATEGORIES.indexOf(record.triage),
   updatedAtMs: Date.parse(record.updatedAt),
 }));
 
-const getSearchKey = memoizeByRecord(({ tagNumber, duplicateTagNumber, firstName, lastName }) =>
+const getSearchKey = memoizeByIdentity(({ tagNumber, duplicateTagNumber, firstName, lastName }) =>
   normalizeSearchText([tagNumber ?? duplicateTagNumber, firstName, lastName].join(" ")),
 );
 
@@ -49,6 +47,18 @@ export function filterRecords(records, filters) {
       (matches, [field, values]) => matches.filter((record) => values.includes(record[field])),
       records,
     );
+}
+
+/** Returns the values that each filter can select. The facilities are the destinations of `records`. */
+export function getFilterOptions(records) {
+  const facilityIds = new Set(records.map((record) => record.destinationFacilityId));
+  facilityIds.delete(null);
+  return {
+    status: RECORD_STATUSES,
+    triage: TRIAGE_CATEGORIES,
+    kind: RECORD_KINDS,
+    destinationFacilityId: [...facilityIds],
+  };
 }
 
 export function toggleFilterValue(filters, field, value) {
@@ -82,14 +92,4 @@ function normalizeSearchText(text) {
     .normalize("NFD")
     .replace(IGNORED_CHARACTER_PATTERN, "")
     .replace(UNDECOMPOSED_LETTER_PATTERN, (letter) => BASE_LETTERS[letter]);
-}
-
-function memoizeByRecord(deriveValue) {
-  const cache = new WeakMap();
-  return (record) => {
-    if (!cache.has(record)) {
-      cache.set(record, deriveValue(record));
-    }
-    return cache.get(record);
-  };
 }

@@ -1,10 +1,9 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { buildRecord } from "../../../dev/testing/builders";
+import { buildIncident, buildRecord } from "../../../dev/testing/builders";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { createConflict, runSync } from "../../../dev/testing/syncScenarios";
 import Conflict from ".";
-import { formatFieldValue } from "./formatFieldValue";
 
 const record = buildRecord({ tagNumber: "T-1003" });
 
@@ -66,12 +65,12 @@ test("explains that a record without a conflict needs no choice", async () => {
   expect(screen.getByRole("heading", { name: "Nothing left to choose" })).toBeOnTheScreen();
 });
 
-test.each([
-  ["sex", "f", "Female"],
-  ["kind", "pet", "Pet"],
-  ["dob", "1981-03-14", "03/14/1981"],
-  ["vitals", { hr: 0, sbp: 120, dbp: 80, rr: null }, "HR 0\nBP 120/80"],
-  ["vitals", null, ""],
-])("formats %s %j", (field, value, expectedText) => {
-  expect(formatFieldValue(field, value)).toBe(expectedText);
+test("offers no choice while the incident is closed", async () => {
+  const scene = await renderConflict();
+
+  scene.server.addIncident(buildIncident({ status: "closed" }));
+  await act(() => scene.session.stores.directory.getState().refreshDirectory());
+
+  expect(screen.getByRole("heading", { name: "This incident is closed" })).toBeOnTheScreen();
+  expect(screen.queryByRole("radio")).toBeNull();
 });

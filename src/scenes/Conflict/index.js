@@ -1,34 +1,33 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
+import { useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
-import EmptyState from "~/components/EmptyState";
-import ScrollPage from "~/components/ScrollPage";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
-import Screen from "~/containers/Screen";
+import RecordMessageScreen from "~/containers/RecordMessageScreen";
+import useOpenIncident from "~/hooks/useOpenIncident";
 import useRecord from "~/hooks/useRecord";
-import { formatRecordTitle } from "~/i18n/formatRecord";
 
 import ConflictForm from "./ConflictForm";
 
+const VARIANT_ICONS = { closed: "lock-outline", resolved: "check" };
+
 export default function Conflict() {
   const { t } = useTranslation("conflict");
-  const navigation = useNavigation();
   const record = useRecord(useRoute().params.recordId);
+  const isClosed = useOpenIncident()?.status === "closed";
   if (!record) return <MissingRecordScreen />;
 
   // The key clears the choices when the server copy changes, so that no value is overwritten unseen.
-  if (record.conflict) return <ConflictForm key={record.conflict.server.version} record={record} />;
+  if (record.conflict && !isClosed)
+    return <ConflictForm key={record.conflict.server.version} record={record} />;
 
+  const variant = record.conflict ? "closed" : "resolved";
   return (
-    <Screen
-      title={t("title")}
-      subtitle={formatRecordTitle(record)}
-      footer={<Button label={t("common:done")} onPress={() => navigation.goBack()} />}
-    >
-      <ScrollPage>
-        <EmptyState icon="check" title={t("resolved.title")} message={t("resolved.message")} />
-      </ScrollPage>
-    </Screen>
+    <RecordMessageScreen
+      record={record}
+      screenTitle={t("title")}
+      icon={VARIANT_ICONS[variant]}
+      title={t(`${variant}.title`)}
+      message={t(`${variant}.message`)}
+    />
   );
 }

@@ -15,15 +15,24 @@ export default function IncidentCard({ incident, onPress }) {
   const currentTime = useCurrentTime();
   const isOpen = useRecordsStore((state) => state.incidentId === incident.id);
   const typeText = t(`domain:incidentType.${incident.type}`);
-  const startText = t("started", { time: formatClockTime(incident.startedAt, currentTime) });
-  const labelParts = [incident.name, typeText, startText, incident.locationText, isOpen && t("current")];
+  const isClosed = incident.status === "closed";
+  const timeText = isClosed
+    ? t("closed", { time: formatClockTime(incident.closedAt, currentTime) })
+    : t("started", { time: formatClockTime(incident.startedAt, currentTime) });
+  const labelParts = [incident.name, typeText, timeText, incident.locationText, isOpen && t("current")];
 
   return (
     <Card label={labelParts.filter(Boolean).join(", ")} isSelected={isOpen} onPress={onPress}>
       <SummaryRow
-        leading={<IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />}
+        leading={
+          isClosed ? (
+            <IconTile icon="lock-outline" tone="neutral" />
+          ) : (
+            <IconTile icon={INCIDENT_TYPE_ICONS[incident.type]} />
+          )
+        }
         title={incident.name}
-        lines={[joinParts(typeText, startText), incident.locationText]}
+        lines={[joinParts(typeText, timeText), incident.locationText]}
         trailing={
           isOpen ? <Icon name="check-circle" color="primary" /> : <Icon name="chevron-right" color="muted" />
         }

@@ -16,25 +16,7 @@ export default function IncidentList({ canCreate }) {
   const { incidents, loadState, refreshDirectory } = useDirectoryStore();
   const selectIncident = useSelectIncident();
   const { runSave, saveError } = useSaveAction();
-  const activeIncidents = incidents
-    .filter((incident) => incident.status === "active")
-    .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
 
-  if (activeIncidents.length > 0) {
-    return (
-      <>
-        <SaveErrorNotice error={saveError} />
-        <SectionHeader title={t("active")} />
-        {activeIncidents.map((incident) => (
-          <IncidentCard
-            key={incident.id}
-            incident={incident}
-            onPress={() => runSave(() => selectIncident(incident.id))}
-          />
-        ))}
-      </>
-    );
-  }
   if (loadState === "loading") return <LoadingState label={t("loading")} />;
   if (loadState === "error") {
     return (
@@ -48,11 +30,37 @@ export default function IncidentList({ canCreate }) {
       </EmptyState>
     );
   }
+
+  function renderSection(status) {
+    const sectionIncidents = incidents
+      .filter((incident) => incident.status === status)
+      .sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
+    if (sectionIncidents.length === 0) return null;
+    return (
+      <>
+        <SectionHeader title={t(`section.${status}`)} />
+        {sectionIncidents.map((incident) => (
+          <IncidentCard
+            key={incident.id}
+            incident={incident}
+            onPress={() => runSave(() => selectIncident(incident.id))}
+          />
+        ))}
+      </>
+    );
+  }
+
   return (
-    <EmptyState
-      icon="map-marker-check-outline"
-      title={t("empty.title")}
-      message={t(canCreate ? "empty.supervisorMessage" : "empty.message")}
-    />
+    <>
+      <SaveErrorNotice error={saveError} />
+      {renderSection("active") ?? (
+        <EmptyState
+          icon="map-marker-check-outline"
+          title={t("empty.title")}
+          message={t(canCreate ? "empty.supervisorMessage" : "empty.message")}
+        />
+      )}
+      {renderSection("closed")}
+    </>
   );
 }

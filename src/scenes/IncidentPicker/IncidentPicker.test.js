@@ -20,17 +20,19 @@ test("describes an incident by name, type, start time and location", async () =>
   );
 });
 
-test("lists only active incidents, newest first", async () => {
+test("lists active incidents newest first, and closed ones in their own section", async () => {
   await renderPicker({
     incidents: [
       buildIncident({ id: randomUUID(), name: "Older", startedAt: "2020-03-14T10:00:00Z" }),
       buildIncident({ id: randomUUID(), name: "Newer", startedAt: "2020-03-14T11:00:00Z" }),
-      buildIncident({ id: randomUUID(), name: "Closed", status: "closed" }),
+      buildIncident({ id: randomUUID(), name: "Closed", status: "closed", closedAt: "2020-03-14T12:00:00Z" }),
     ],
   });
 
-  const names = screen.getAllByText(/^(Older|Newer|Closed)$/).map((text) => text.props.children);
-  expect(names).toEqual(["Newer", "Older"]);
+  const names = screen
+    .getAllByText(/^(Older|Newer|Recently closed.*|Closed)$/)
+    .map((text) => text.props.children);
+  expect(names).toEqual(["Newer", "Older", "Recently closed · read-only", "Closed"]);
 });
 
 test("opens the pressed incident", async () => {

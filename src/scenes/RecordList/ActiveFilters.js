@@ -2,16 +2,18 @@ import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 
 import Chip from "~/components/Chip";
+import useFilterLabel from "~/hooks/useFilterLabel";
 import { useThemedStyles } from "~/theme";
 
 // TriageTiles already shows the triage filter.
-const CHIP_FIELDS = ["status", "kind"];
+const CHIP_FIELDS = ["destinationFacilityId", "status", "kind"];
 
 export default function ActiveFilters({ filters, onRemove }) {
   const { t } = useTranslation("recordList");
   const styles = useThemedStyles(getStyles);
+  const getFilterLabel = useFilterLabel();
   const chips = CHIP_FIELDS.flatMap((field) =>
-    filters[field].map((value) => ({ field, value, label: t(`domain:${field}.${value}`) })),
+    filters[field].map((value) => ({ field, value, label: getFilterLabel(field, value) })),
   );
   if (chips.length === 0) return null;
 

@@ -6,14 +6,17 @@ import Chip from "~/components/Chip";
 import ChipGroup from "~/components/ChipGroup";
 import SectionHeader from "~/components/SectionHeader";
 import Sheet from "~/components/Sheet";
-import { FILTER_OPTIONS } from "~/domain/recordQuery";
+import { getFilterOptions } from "~/domain/recordQuery";
+import useFilterLabel from "~/hooks/useFilterLabel";
 
 /** Each choice applies at once, so the main button shows the resulting count. */
-export default function FilterSheet({ isVisible, query, onClose }) {
+export default function FilterSheet({ query, onClose }) {
   const { t } = useTranslation("recordList");
+  const getFilterLabel = useFilterLabel();
+  const groups = Object.entries(getFilterOptions(query.allRecords)).filter(([, values]) => values.length > 0);
   return (
     <Sheet
-      isVisible={isVisible}
+      isVisible
       title={t("filters.title")}
       onClose={onClose}
       footer={
@@ -23,15 +26,15 @@ export default function FilterSheet({ isVisible, query, onClose }) {
         </>
       }
     >
-      {Object.entries(FILTER_OPTIONS).map(([field, values]) => (
+      {groups.map(([field, values]) => (
         <Fragment key={field}>
-          <SectionHeader title={t(`domain:field.${field}`)} />
-          <ChipGroup role="group" aria-label={t(`domain:field.${field}`)}>
+          <SectionHeader title={t(`filters.field.${field}`)} />
+          <ChipGroup role="group" aria-label={t(`filters.field.${field}`)}>
             {values.map((value) => (
               <Chip
                 key={value}
                 role="checkbox"
-                label={t(`domain:${field}.${value}`)}
+                label={getFilterLabel(field, value)}
                 isSelected={query.filters[field].includes(value)}
                 onPress={() => query.toggleFilter(field, value)}
               />

@@ -48,7 +48,7 @@ export default function QueryControls({ query }) {
         onToggle={(triage) => query.toggleFilter("triage", triage)}
       />
       <ActiveFilters filters={query.filters} onRemove={query.toggleFilter} />
-      <FilterSheet isVisible={isSheetOpen} query={query} onClose={() => setIsSheetOpen(false)} />
+      {isSheetOpen && <FilterSheet query={query} onClose={() => setIsSheetOpen(false)} />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import usePullToRefresh from "~/hooks/usePullToRefresh";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSyncStore from "~/hooks/useSyncStore";
 
+import DischargedDuplicates from "./DischargedDuplicates";
 import NoRecords from "./NoRecords";
 import QueryControls from "./QueryControls";
 import useRecordQuery from "./useRecordQuery";
@@ -22,10 +23,10 @@ const SCROLL_ANCHORING = { disabled: true };
 
 const getRecordKey = (record) => record.id;
 
-export default function RecordListBody({ incident }) {
+export default function RecordListBody({ incident, requestedFilters }) {
   const { t } = useTranslation("recordList");
   const navigation = useNavigation();
-  const query = useRecordQuery();
+  const query = useRecordQuery(requestedFilters);
   const refreshControl = usePullToRefresh(useSyncStore((state) => state.syncNow));
   const isIncomplete = useRecordsStore((state) => state.loadState === "notDownloaded");
   const listRef = useRef(null);
@@ -45,10 +46,11 @@ export default function RecordListBody({ incident }) {
     query.clearFilters();
   }
 
-  if (query.totalCount === 0) {
+  if (query.allRecords.length === 0) {
     return (
       <ScrollPage refreshControl={refreshControl}>
         <NoRecords incident={incident} />
+        <DischargedDuplicates onOpen={openRecord} />
       </ScrollPage>
     );
   }
@@ -74,6 +76,11 @@ export default function RecordListBody({ incident }) {
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        ListFooterComponent={
+          query.records.length === query.allRecords.length ? (
+            <DischargedDuplicates onOpen={openRecord} />
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState icon="magnify" title={t("noMatch.title")} message={t("noMatch.message")}>
             <Button variant="tonal" isCompact label={t("noMatch.action")} onPress={clearQuery} />

@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 
+import { getCountedRecords } from "~/domain/duplicates";
 import {
   countRecordsByTriage,
   EMPTY_FILTERS,
@@ -11,12 +12,19 @@ import {
 import useRecordsStore from "~/hooks/useRecordsStore";
 
 /** Holds the search text and the filters, and returns the open incident's records that match them. */
-export default function useRecordQuery() {
-  const recordsById = useRecordsStore((state) => state.recordsById);
+export default function useRecordQuery(requestedFilters) {
+  const allRecords = useRecordsStore((state) => getCountedRecords(state.recordsById));
   const [searchText, setSearchText] = useState("");
   const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const [appliedRequest, setAppliedRequest] = useState(null);
 
-  const sortedRecords = useMemo(() => sortRecords(recordsById.values()), [recordsById]);
+  if (requestedFilters && requestedFilters !== appliedRequest) {
+    setAppliedRequest(requestedFilters);
+    setFilters({ ...EMPTY_FILTERS, ...requestedFilters });
+    setSearchText("");
+  }
+
+  const sortedRecords = useMemo(() => sortRecords(allRecords), [allRecords]);
   const { records, countByTriage } = useMemo(() => {
     // The counts ignore the triage filter: each tile shows how many rows it would select.
     const { triage, ...otherFilters } = filters;
@@ -30,7 +38,7 @@ export default function useRecordQuery() {
   return {
     records,
     countByTriage,
-    totalCount: recordsById.size,
+    allRecords,
     searchText,
     filters,
     setSearchText,

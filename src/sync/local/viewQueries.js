@@ -1,3 +1,5 @@
+import { isDischargedDuplicate } from "~/domain/status";
+
 import { buildRecordView } from "./views";
 
 /** Returns the ids of the incident's records, those with outbox items first. */
@@ -22,5 +24,6 @@ export async function findViewByTag(state, recordRepository, { incidentId, tagNu
     .filter((item) => item.incidentId === incidentId && item.subject.tagNumber === tagNumber)
     .map((item) => item.recordId);
   const candidatesById = await getViewsById(state, recordRepository, [...storedIds, ...pendingIds]);
-  return [...candidatesById.values()].find((view) => view?.tagNumber === tagNumber) ?? null;
+  const isTagHolder = (view) => view?.tagNumber === tagNumber && !isDischargedDuplicate(view);
+  return [...candidatesById.values()].find(isTagHolder) ?? null;
 }

@@ -15,7 +15,7 @@ import { formatFieldValue } from "./formatFieldValue";
 const MAX_COLUMN_TEXT_LENGTH = 60;
 
 /** Shows the local and the server value of one field as a radio group. */
-export default function FieldChoice({ choice, onSelect }) {
+export default function FieldChoice({ choice, labels, onSelect }) {
   const { t } = useTranslation("conflict");
   const styles = useThemedStyles(getStyles);
   const { fontScale } = useWindowDimensions();
@@ -33,14 +33,14 @@ export default function FieldChoice({ choice, onSelect }) {
   return (
     <View style={styles.section}>
       <SectionHeader title={label}>
-        {!preselected && <Badge tone="warning" label={t("bothChanged")} />}
+        {!preselected && <Badge tone="warning" label={labels.undecided} />}
       </SectionHeader>
       <View role="radiogroup" aria-label={label} style={[styles.options, hasColumns && styles.columns]}>
         {options.map(({ side, value, text, isSelected }) => (
           <Card
             key={side}
             role="radio"
-            label={`${label}, ${t(`side.${side}`)}: ${text || t("empty")}`}
+            label={`${label}, ${labels[side]}: ${text || t("empty")}`}
             aria-checked={isSelected}
             isSelected={isSelected}
             onPress={() => onSelect(side)}
@@ -52,7 +52,7 @@ export default function FieldChoice({ choice, onSelect }) {
                 color={isSelected ? "primary" : "muted"}
               />
               <Text variant="secondary" weight="semibold" color="muted">
-                {t(`side.${side}`)}
+                {labels[side]}
               </Text>
             </View>
             {field === "triage" ? (

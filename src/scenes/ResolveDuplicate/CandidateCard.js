@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+
+import Badge from "~/components/Badge";
+import Card from "~/components/Card";
+import Icon from "~/components/Icon";
+import SectionHeader from "~/components/SectionHeader";
+import SummaryRow from "~/components/SummaryRow";
+import TriageChip from "~/containers/TriageChip";
+import { formatDateOfBirth } from "~/domain/dateOfBirth";
+import { formatAttachmentCounts } from "~/i18n/formatAttachmentCounts";
+import { formatRecordName } from "~/i18n/formatRecord";
+import { formatClockTime } from "~/i18n/formatTime";
+import { joinParts } from "~/i18n/joinParts";
+
+/** The details that distinguish `record` from another one with the same tag. */
+export default function CandidateCard({ label, record, currentTime, onPress }) {
+  const { t } = useTranslation("resolveDuplicate");
+  const name = formatRecordName(record);
+  const statusText = t(`domain:status.${record.status}`);
+  const lines = [
+    joinParts(
+      t(`domain:kind.${record.kind}`),
+      record.sex !== "unknown" && t(`domain:sex.${record.sex}`),
+      formatDateOfBirth(record.dob),
+    ),
+    record.chiefComplaint,
+    formatAttachmentCounts(record),
+    t("created", { name: record.createdByName, time: formatClockTime(record.createdAt, currentTime) }),
+  ];
+  const spokenParts = [label, t(`domain:triage.${record.triage}`), name, statusText, ...lines];
+
+  return (
+    <Card label={spokenParts.filter(Boolean).join(", ")} onPress={onPress}>
+      <SectionHeader title={label}>
+        <Badge label={statusText} />
+      </SectionHeader>
+      <SummaryRow
+        leading={<TriageChip triage={record.triage} kind={record.kind} />}
+        title={name}
+        lines={lines}
+        trailing={<Icon name="chevron-right" color="muted" />}
+      />
+    </Card>
+  );
+}
