@@ -26,6 +26,7 @@ const STUB_ROUTE_NAMES = [
   "PhotoViewer",
   "RecordDetail",
   "RecordEditor",
+  "Records",
   "RecordStatus",
   "ResolveDuplicate",
   "Scanner",
