@@ -7,7 +7,7 @@ import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import RecordDetail from ".";
 
-const ACTION_LABELS = ["Scan", "Photo", "Assess"];
+const ACTION_LABELS = ["Scan", "Photo", "Assess", "Notify", "Status"];
 const unitId = randomUUID();
 const facilityId = randomUUID();
 const recordId = randomUUID();
@@ -22,11 +22,13 @@ function renderActionBar({ role = "responder", incidentStatus = "active", ...fie
 }
 
 test.each([
-  [{ role: "responder" }, ["Scan", "Photo", "Assess"]],
+  [{ role: "responder" }, ["Scan", "Photo", "Assess", "Notify", "Status"]],
   [{ role: "transport" }, ["Assess"]],
-  [{ role: "receiver" }, []],
-  [{ kind: "property" }, ["Scan", "Photo"]],
-  [{ incidentStatus: "closed" }, []],
+  [{ role: "transport", status: "in_transport" }, ["Assess", "Notify"]],
+  [{ role: "receiver" }, ["Status"]],
+  [{ status: "arrived" }, ["Scan", "Photo", "Assess", "Status"]],
+  [{ kind: "property" }, ["Scan", "Photo", "Notify", "Status"]],
+  [{ incidentStatus: "closed" }, ["Status"]],
 ])("with %j, offers %j", async (options, expectedLabels) => {
   await renderActionBar(options);
 
@@ -39,6 +41,8 @@ test.each([
   ["Scan", "T-1001", "Scanner", { mode: "licence" }],
   ["Photo", "T-1001", "PhotoCapture", {}],
   ["Assess", "T-1001", "Assessment", {}],
+  ["Notify", "T-1001", "NotifyFacility", {}],
+  ["Status", "T-1001", "RecordStatus", {}],
 ])("%s on a record with tag %s opens %s with %j", async (label, tagNumber, routeName, params) => {
   const { getCurrentRoute } = await renderActionBar({ tagNumber });
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
+import DuplicateNotice from "~/containers/DuplicateNotice";
 import useSyncStore from "~/hooks/useSyncStore";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
 import { isItemRefused } from "~/sync/outbox/items";
@@ -37,13 +38,7 @@ export default function RecordNotices({ record }) {
           <Button isCompact label={t("refused.action")} onPress={() => navigation.navigate("SyncQueue")} />
         </Notice>
       )}
-      {record.duplicateTagNumber && (
-        <Notice
-          tone="warning"
-          title={t("recordList:possibleDuplicate")}
-          message={t("duplicate.message", { tag: record.duplicateTagNumber })}
-        />
-      )}
+      <DuplicateNotice record={record} />
     </>
   );
 }

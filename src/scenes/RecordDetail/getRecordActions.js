@@ -1,9 +1,12 @@
-import { canAssess, canTakePhoto, getEditableFields } from "~/domain/permissions";
+import { canAssess, canNotify, canTakePhoto, getEditableFields, hasRole } from "~/domain/permissions";
 
 const HUMAN_KINDS = ["person", "patient"];
 
+// A transport crew has NextStepButton instead.
+const STATUS_SCREEN_ROLES = ["responder", "receiver", "supervisor"];
+
 /** Returns the entries of the action bar that `user` may use on `record`. */
-export function getRecordActions(user, record) {
+export function getRecordActions(user, record, incident) {
   const isHuman = HUMAN_KINDS.includes(record.kind);
   const params = { recordId: record.id };
   return [
@@ -28,5 +31,22 @@ export function getRecordActions(user, record) {
       params,
       isAvailable: isHuman && canAssess(user, record),
     },
-  ].filter(({ isAvailable }) => isAvailable);
+    {
+      name: "notify",
+      icon: "hospital-building",
+      routeName: "NotifyFacility",
+      params,
+      isAvailable: canNotify(user, record),
+    },
+    {
+      name: "status",
+      icon: "ambulance",
+      routeName: "RecordStatus",
+      params,
+      isAvailable: STATUS_SCREEN_ROLES.some((role) => hasRole(user, role)),
+      hasReadOnlyView: true,
+    },
+  ].filter(
+    ({ isAvailable, hasReadOnlyView }) => isAvailable && (incident.status === "active" || hasReadOnlyView),
+  );
 }

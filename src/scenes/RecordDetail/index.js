@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import ScrollPage from "~/components/ScrollPage";
 import AssessmentCard from "~/containers/AssessmentCard";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
+import NextStepButton from "~/containers/NextStepButton";
 import PhotoStrip from "~/containers/PhotoStrip";
 import Screen from "~/containers/Screen";
 import SyncBanner from "~/containers/SyncBanner";
@@ -35,7 +36,7 @@ export default function RecordDetail() {
 
   const isActive = incident.status === "active";
   const editableFields = isActive ? getEditableFields(user, record) : [];
-  const actions = isActive ? getRecordActions(user, record) : [];
+  const actions = getRecordActions(user, record, incident);
   const assessmentsNewestFirst = [...record.assessments].reverse();
   const editAction = {
     icon: "pencil",
@@ -48,7 +49,14 @@ export default function RecordDetail() {
       title={getDisplayTag(record) ?? t("noTag")}
       subtitle={incident.name}
       headerActions={[editableFields.length > 0 && editAction]}
-      footer={actions.length > 0 && <ActionBar actions={actions} />}
+      footer={
+        actions.length > 0 && (
+          <>
+            <NextStepButton record={record} />
+            <ActionBar actions={actions} />
+          </>
+        )
+      }
     >
       <SyncBanner />
       <ScrollPage>
@@ -58,7 +66,11 @@ export default function RecordDetail() {
           canChangeTriage={editableFields.includes("triage")}
           isIncidentActive={isActive}
         />
-        <StatusCard record={record} incident={incident} canAssign={isActive && canAssignUnit(user)} />
+        <StatusCard
+          record={record}
+          incident={incident}
+          canAssign={isActive && record.status !== "discharged" && canAssignUnit(user)}
+        />
         {getVisibleFields(record).includes("vitals") && <VitalsCard record={record} />}
         {assessmentsNewestFirst.map((assessment) => (
           <AssessmentCard key={assessment.id} assessment={assessment} />
