@@ -20,7 +20,7 @@ export default function ReplyHeadline({ notification, replyState }) {
   const { t } = useTranslation("facilityReply");
   const styles = useThemedStyles(getStyles);
   const { fill, text } = useTheme().tones[REPLY_TONES[replyState]];
-  const facility = useDirectoryNames().getFacilityName(notification.facilityId);
+  const facility = useDirectoryNames().getFacilityName(notification.facilityId) ?? t("unknownFacility");
   // A cancelled notification keeps the text of its confirmation, which no longer applies.
   const reply = replyState === "cancelled" ? null : notification.reply;
   return (

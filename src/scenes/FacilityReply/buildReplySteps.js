@@ -6,7 +6,12 @@ import { joinParts } from "~/i18n/joinParts";
 const t = i18n.getFixedT(null, "facilityReply");
 
 /** Returns the Timeline steps of `notification`, from its sending to its outcome. */
-export function buildReplySteps({ notification, facilityName, unitName, currentTime }) {
+export function buildReplySteps({
+  notification,
+  facilityName = t("unknownFacility"),
+  unitName,
+  currentTime,
+}) {
   const { sentAt, sentByName, etaMinutes, deliveredAt } = notification;
   const sendingStep = {
     key: "sent",
