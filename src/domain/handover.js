@@ -1,7 +1,7 @@
 // The effects of a status event, a notification and a reply on a record. Each apply function returns
 // `record` itself for a write that is stale or already applied, so an echoed outbox item changes nothing.
 import { PRE_ARRIVAL_STATUSES } from "./enums";
-import { getLatestNotification, getOpenNotification, isNotificationOpen } from "./notifications";
+import { getOpenNotification, isNotificationOpen } from "./notifications";
 import { isValidTransition } from "./status";
 
 export function isStatusEventStale(record, event) {
@@ -25,12 +25,11 @@ export function applyNotification(record, notification) {
   if (findNotification(record, notification.id) || isNotificationStale(record)) return record;
 
   const { id, facilityId, sentAt, sentBy, sentByName } = notification;
-  const latest = getLatestNotification(record);
-  if (latest && Date.parse(latest.sentAt) > Date.parse(sentAt)) {
-    return addNotification(record, { ...notification, ...buildCancellation("superseded", latest.sentAt) });
+  if (isNotificationSuperseded(record, notification)) {
+    return addNotification(record, { ...notification, ...buildCancellation("superseded", sentAt) });
   }
 
-  const reason = latest?.facilityId === facilityId ? "resent" : "redirected";
+  const reason = record.destinationFacilityId === facilityId ? "resent" : "redirected";
   const notifiedRecord = {
     ...addNotification(cancelOpenNotification(record, reason, sentAt), notification),
     destinationFacilityId: facilityId,
@@ -64,7 +63,7 @@ export function applyReply(record, notificationId, { status, reply, repliedBy, r
     at: repliedAt,
     by: repliedBy,
     byName: repliedByName,
-    facilityId: notification.facilityId,
+    facilityId: null,
   });
 }
 
@@ -83,13 +82,24 @@ export function findNotification({ notifications }, notificationId) {
   return notifications.find(({ id }) => id === notificationId);
 }
 
+/** Tells whether someone sent a notification, or chose another destination, after `sentAt`. */
+function isNotificationSuperseded({ notifications, statusEvents }, { sentAt, facilityId }) {
+  const isLater = (timestamp) => Date.parse(timestamp) > Date.parse(sentAt);
+  return (
+    notifications.some((other) => isLater(other.sentAt)) ||
+    statusEvents.some(
+      (event) => event.from === "registered" && event.facilityId !== facilityId && isLater(event.at),
+    )
+  );
+}
+
 /** Tells whether the record has `event` itself, or the same transition since the last diversion. */
 function isEventLogged({ statusEvents }, { id, from, to, facilityId }) {
   const recentEvents = statusEvents.slice(statusEvents.findLastIndex(isDiversionEvent) + 1);
   return (
     statusEvents.some((logged) => logged.id === id) ||
     recentEvents.some(
-      (logged) => logged.from === from && logged.to === to && logged.facilityId === facilityId,
+      (logged) => logged.from === from && logged.to === to && [null, logged.facilityId].includes(facilityId),
     )
   );
 }
@@ -107,10 +117,10 @@ function isDiversionEvent({ from, to }) {
 
 function logStatusEvent(record, fields) {
   const event = {
+    from: record.status,
     disposition: null,
     ...fields,
     recordId: record.id,
-    from: record.status,
     unitId: record.unitId,
   };
   return { ...record, status: event.to, statusEvents: [...record.statusEvents, event] };

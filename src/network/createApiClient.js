@@ -39,7 +39,8 @@ export function createApiClient({ signal, onClockOffset, ...transportOptions }) 
     if (!isSuccess && !isErrorResponse({ status, body })) {
       throw createMalformedResponseError(response);
     }
-    reportClockOffset(response, sentAt);
+    // The Date header of a held request can be as old as the request.
+    if (!config.params?.wait) reportClockOffset(response, sentAt);
     if (!isSuccess) throw createApiError({ status, body });
     return body;
   }

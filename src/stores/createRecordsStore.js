@@ -36,7 +36,7 @@ export function createRecordsStore({ localStore, coordinator, photoLibrary, getR
       ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
       ...createAssessmentActions({ localStore, random }),
       ...createAssignmentActions({ localStore }),
-      ...createDuplicateActions({ localStore, random }),
+      ...createDuplicateActions({ localStore }),
       ...createHandoverActions({ localStore, random }),
     },
   });

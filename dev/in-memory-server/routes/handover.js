@@ -38,6 +38,8 @@ function createNotification({ state, user, body }) {
   if (record && isNotificationStale(record)) return createErrorResponse(409, "stale_status");
   const errorResponse = checkRecordWrite(state, body.recordId, () => canNotify(user, record));
   if (errorResponse) return errorResponse;
+  const hasAssessment = (assessmentId) => record.assessments.some(({ id }) => id === assessmentId);
+  if (!body.assessmentIds.every(hasAssessment)) return createErrorResponse(400, "validation_error");
 
   const notification = {
     ...buildPendingNotification(user, record, body),

@@ -10,6 +10,14 @@ import { formatRecordTitle } from "~/i18n/formatRecord";
 import { formatElapsedTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
 
+import useItemDetail from "./useItemDetail";
+
+const INCIDENT_ICONS = {
+  incident: "map-marker-plus-outline",
+  incidentClosure: "lock-outline",
+  incidentReopening: "lock-open-variant-outline",
+};
+
 export default function ItemSummary({ item: { entity, op, subject, payload, incidentId, createdAt } }) {
   const { t } = useTranslation("syncQueue");
   const currentTime = useCurrentTime();
@@ -17,13 +25,14 @@ export default function ItemSummary({ item: { entity, op, subject, payload, inci
     (state) => state.incidents.find(({ id }) => id === incidentId)?.name,
   );
   const isIncidentOpen = useRecordsStore((state) => state.incidentId === incidentId);
-  const isIncident = entity === "incident";
+  const detail = useItemDetail({ entity, payload });
+  const isIncident = entity in INCIDENT_ICONS;
 
   return (
     <SummaryRow
       leading={
         isIncident ? (
-          <IconTile icon="map-marker-plus-outline" />
+          <IconTile icon={INCIDENT_ICONS[entity]} />
         ) : (
           <TriageChip triage={subject.triage} kind={subject.kind} />
         )
@@ -31,8 +40,7 @@ export default function ItemSummary({ item: { entity, op, subject, payload, inci
       title={isIncident ? subject.name : formatRecordTitle(subject)}
       lines={[
         joinParts(t(`change.${entity}`, { context: op }), formatElapsedTime(createdAt, currentTime)),
-        entity === "assessment" && t(`assessment:type.${payload.type}`),
-        entity === "photo" && payload.caption,
+        detail,
         !isIncident && !isIncidentOpen && incidentName,
       ]}
     />

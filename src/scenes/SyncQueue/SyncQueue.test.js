@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import { buildFacility, buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
 import { buildCapture } from "../../../dev/testing/photoScenarios";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
@@ -109,4 +109,31 @@ test("names a photo by its caption, and words its error for a photo", async () =
   await runSync(scene);
 
   expect(screen.getByTestId("outbox-item")).toHaveTextContent(/Photo · now.*ECG.*The photo is too large/);
+});
+
+test("names the facility of a refused notification and the cause", async () => {
+  const facility = buildFacility();
+  const scene = await renderScene(SyncQueue, { records: [record], facilities: [facility] });
+  const { notifyFacility } = scene.session.stores.records.getState();
+  scene.server.addRecord({ ...record, status: "arrived" });
+
+  await act(() => notifyFacility(record.id, { facilityId: facility.id, etaMinutes: 10 }));
+  await runSync(scene);
+
+  expect(screen.getByText("Mercy General")).toBeOnTheScreen();
+  expect(screen.getByText(/not notified: the patient has already arrived/)).toBeOnTheScreen();
+});
+
+test("describes an unsent discharge and closure", async () => {
+  const { server, session } = await renderScene(SyncQueue, { records: [record] });
+  const { records, directory } = session.stores;
+  server.setMode("offline");
+
+  await act(() =>
+    records.getState().changeStatus(record.id, { to: "discharged", disposition: "refused_care" }),
+  );
+  await act(() => directory.getState().closeIncident(record.incidentId));
+
+  expect(screen.getByText("Discharged · Refused care")).toBeOnTheScreen();
+  expect(screen.getByText(/^Close incident/)).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { applyNotification } from "~/domain/handover";
-import { buildPendingNotification, getLatestNotification } from "~/domain/notifications";
+import { buildPendingNotification } from "~/domain/notifications";
 
-import { saveAcknowledgedNotification } from "../outbox/acknowledgedWrites";
+import { getServerRecord, saveAcknowledgedNotification } from "../outbox/acknowledgedWrites";
 import { getRecordReference } from "../outbox/items";
 import { PRIORITY } from "../outbox/priorities";
 
@@ -34,11 +34,30 @@ export const notificationHandler = {
     api.createNotification({ notification: { ...payload, recordId }, idempotencyKey: id }),
 
   storeResponse: saveAcknowledgedNotification,
+
+  async handleRefusal(transaction, item, { code }) {
+    if (code === "validation_error") await requeueWithoutMissingAssessments(transaction, item);
+  },
 };
 
-/** `sentAt` decides which notification is the newer, so clock skew must not date one before its predecessor. */
-function getSendTime(transaction, record) {
-  const latest = getLatestNotification(record);
-  const earliestTime = latest ? Date.parse(latest.sentAt) + 1 : 0;
-  return new Date(Math.max(Date.parse(transaction.getTimestamp()), earliestTime)).toISOString();
+/** The facility must be notified even though an attached assessment was refused or discarded. */
+async function requeueWithoutMissingAssessments(transaction, item) {
+  const { recordId, payload } = item;
+  const record = await getServerRecord(transaction, recordId);
+  const storedIds = record?.assessments.map(({ id }) => id) ?? [];
+  const assessmentIds = payload.assessmentIds.filter((id) => storedIds.includes(id));
+  if (assessmentIds.length === payload.assessmentIds.length) return;
+
+  await transaction.removeItems([item]);
+  await transaction.addItem({ ...item, payload: { ...payload, assessmentIds } });
+}
+
+/** A later choice of destination supersedes a notification, so `sentAt` follows each one that the user saw. */
+function getSendTime(transaction, { notifications, statusEvents }) {
+  const timestamps = [
+    transaction.getTimestamp(),
+    ...notifications.map(({ sentAt }) => sentAt),
+    ...statusEvents.map(({ at }) => at),
+  ];
+  return new Date(Math.max(...timestamps.map(Date.parse))).toISOString();
 }

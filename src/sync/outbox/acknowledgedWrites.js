@@ -26,6 +26,6 @@ export async function saveRecordResponse(transaction, upsert, record) {
   await transaction.saveResponseRecord(notifications.reduce(mergeNotification, record));
 }
 
-async function getServerRecord(transaction, recordId) {
+export async function getServerRecord(transaction, recordId) {
   return (await transaction.getServerRecordsById([recordId])).get(recordId);
 }

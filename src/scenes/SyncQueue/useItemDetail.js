@@ -1,0 +1,26 @@
+import { useTranslation } from "react-i18next";
+
+import useDirectoryNames from "~/hooks/useDirectoryNames";
+import { formatDisposition } from "~/i18n/formatDisposition";
+import { joinParts } from "~/i18n/joinParts";
+
+/** Returns the line that describes the outbox item's payload, or null for a type that has none. */
+export default function useItemDetail({ entity, payload }) {
+  const { t } = useTranslation("domain");
+  const { getFacilityName } = useDirectoryNames();
+
+  switch (entity) {
+    case "assessment":
+      return t(`assessment:type.${payload.type}`);
+    case "photo":
+      return payload.caption;
+    case "statusEvent":
+      return joinParts(t(`status.${payload.to}`), formatDisposition(payload.disposition));
+    case "notification":
+      return getFacilityName(payload.facilityId);
+    case "reply":
+      return joinParts(t(`replyState.${payload.status}`), payload.reply);
+    default:
+      return null;
+  }
+}
