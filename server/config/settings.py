@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from pathlib import Path
+from typing import Any
 
 import django_stubs_ext
 from corsheaders.defaults import default_headers
@@ -38,6 +39,7 @@ INSTALLED_APPS = [
     "tagtrail.incidents",
     "tagtrail.records",
     "tagtrail.sync",
+    "tagtrail.reports",
 ]
 
 MIDDLEWARE = [
@@ -63,9 +65,13 @@ TIME_ZONE = "UTC"
 # Request threads per worker process. The pool has a connection for each, so a burst queues for a thread
 # and never reaches the pool's timeout.
 REQUEST_THREAD_COUNT = 8
+LONG_POLL_THREAD_COUNT = 2
 
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_HEALTH_CHECKS": True}}
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {"min_size": 2, "max_size": REQUEST_THREAD_COUNT}
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 2,
+    "max_size": REQUEST_THREAD_COUNT + LONG_POLL_THREAD_COUNT,
+}
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
 # Holds allauth's rate limit counters, which must be shared by all workers and survive a Redis outage.
@@ -77,6 +83,35 @@ CACHES = {
         "OPTIONS": {"MAX_ENTRIES": 100_000},
     }
 }
+
+# Change events and jobs
+
+REDIS_URL = env("REDIS_URL")
+# Separates deployments that share a Redis server. Pub/sub ignores the database number in REDIS_URL.
+REDIS_NAMESPACE = DATABASES["default"]["NAME"]
+
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_NAMESPACE},
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
+CELERY_TASK_DEFAULT_QUEUE = REDIS_NAMESPACE
+CELERY_WORKER_ENABLE_REMOTE_CONTROL = False
+# Keeps the redacting formatter of LOGGING.
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_WORKER_REDIRECT_STDOUTS = False
+
+# Mail
+
+# Sets EMAIL_BACKEND, EMAIL_HOST, EMAIL_PORT, the credentials and the TLS mode.
+vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env("DEFAULT_FROM_EMAIL", default=f"Tagtrail <no-reply@{ALLOWED_HOSTS[0]}>")
+PUBLIC_URL = env("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
 
 # Photos
 

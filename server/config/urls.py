@@ -8,6 +8,7 @@ urlpatterns = [
     path("", include("tagtrail.core.urls")),
     path("", include("tagtrail.accounts.urls")),
     path("", include("tagtrail.incidents.urls")),
+    path("", include("tagtrail.reports.urls")),
     path("", include("tagtrail.sync.urls")),
     path("", include("tagtrail.records.urls")),
 ]

@@ -5,6 +5,7 @@ import os
 from django.core.management.utils import get_random_secret_key
 
 os.environ.setdefault("DATABASE_URL", "postgres:///tagtrail")
+os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
 os.environ.update(
     ALLOWED_HOSTS="testserver",
     DEBUG="false",
@@ -16,3 +17,5 @@ os.environ.update(
 from config.settings import *  # noqa: F403
 
 PASSWORD_HASHERS = ["django.contrib.auth.hashers.MD5PasswordHasher"]
+# Django adds "test_" to the database name only after the settings have derived REDIS_NAMESPACE from it.
+CELERY_TASK_DEFAULT_QUEUE = CHANNEL_LAYERS["default"]["CONFIG"]["prefix"] = f"test_{REDIS_NAMESPACE}"  # noqa: F405

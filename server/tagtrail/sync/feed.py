@@ -5,6 +5,7 @@ from uuid import UUID
 
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
+from tagtrail.incidents.models import IncidentStatus
 from tagtrail.incidents.selectors import get_incident
 from tagtrail.incidents.serializers import IncidentSerializer
 from tagtrail.records.selectors import get_record_changes
@@ -22,8 +23,13 @@ PAGE_SIZE = 1000
 incident_serializer = IncidentSerializer()
 
 
-def read_feed_page(*, user: User, incident_id: UUID, since: str | None) -> dict[str, Any]:
-    """Return the `RecordFeed` page that follows the cursor `since`, and audit the read."""
+def read_feed_page(
+    *, user: User, incident_id: UUID, since: str | None, omit_empty: bool = False
+) -> dict[str, Any] | None:
+    """Return the `RecordFeed` page that follows the cursor `since`, and audit the read.
+
+    With `omit_empty`, return None in place of a page that holds nothing new for `user`.
+    """
     cursor = _resolve_cursor(user, incident_id, since)
     incident = get_incident(user, incident_id)
     if cursor.revision > incident.revision:
@@ -31,6 +37,10 @@ def read_feed_page(*, user: User, incident_id: UUID, since: str | None) -> dict[
 
     page_size = PAGE_SIZE if since else FIRST_PAGE_SIZE
     changes = get_record_changes(user=user, incident=incident, after_revision=cursor.revision, limit=page_size + 1)
+    is_incident_closed = incident.status == IncidentStatus.CLOSED
+    if omit_empty and not changes and is_incident_closed == cursor.is_incident_closed:
+        return None
+
     has_more = len(changes) > page_size
     changes = changes[:page_size]
     last_revision = changes[-1].revision if has_more else incident.revision
@@ -42,7 +52,7 @@ def read_feed_page(*, user: User, incident_id: UUID, since: str | None) -> dict[
         "incident": incident_serializer.to_representation(incident),
         "records": list(records.values()),
         "removedIds": [str(change.record_id) for change in changes if not change.is_visible],
-        "cursor": encode_cursor(cursor._replace(revision=last_revision)),
+        "cursor": encode_cursor(cursor._replace(revision=last_revision, is_incident_closed=is_incident_closed)),
         "hasMore": has_more,
     }
 

@@ -1,3 +1,11 @@
+from uuid import UUID
+
+from django.db.models import Max, Q
+
+from tagtrail.accounts.models import User
+from tagtrail.incidents.selectors import get_recent_incidents
+from tagtrail.records.models import TrackingRecord
+from tagtrail.records.permissions import get_assignment_ids
 from tagtrail.sync.models import ServerEpoch
 
 INITIAL_EPOCH = "00000000"
@@ -5,3 +13,16 @@ INITIAL_EPOCH = "00000000"
 
 def get_current_epoch() -> str:
     return ServerEpoch.objects.values_list("token", flat=True).last() or INITIAL_EPOCH
+
+
+def get_handover_revisions(user: User) -> dict[UUID, int]:
+    """Return, by incident id, the latest handover that concerns `user` as a current or former party."""
+    assignment_ids = get_assignment_ids(user)
+    records = TrackingRecord.objects.filter(
+        Q(assignment_history__overlap=assignment_ids)
+        | Q(notifications__facility__in=assignment_ids)
+        | Q(notifications__sent_by=user),
+        incident__in=get_recent_incidents(user).values("id"),
+        handover_revision__gt=0,
+    )
+    return dict(records.values_list("incident_id").annotate(Max("handover_revision")))

@@ -18,6 +18,11 @@ class RecordFeedSerializer(serializers.Serializer[dict[str, Any]]):
     hasMore = serializers.BooleanField()
 
 
+class ChangesSerializer(serializers.Serializer[dict[str, Any]]):
+    cursor = serializers.CharField(help_text="The `since` value of the next request.")
+    incidentIds = serializers.ListField(child=serializers.UUIDField())
+
+
 @extend_schema_field(RecordWithIdSerializer)
 class BatchRecordField(serializers.DictField):
     """Passes a record through unvalidated, so that an invalid one fails only its own item."""

@@ -147,3 +147,19 @@ def test_cursor_ahead_of_the_incident_indicates_a_restore(get_feed, responder):
     Incident.objects.update(revision=4)
 
     assert get_feed(responder, cursor).json()["code"] == "server_restored"
+
+
+@pytest.mark.parametrize(
+    ("previous_status", "current_status", "expected_status_code"),
+    [("active", "active", 204), ("active", "closed", 200), ("closed", "closed", 204), ("closed", "active", 200)],
+)
+def test_wait_treats_incident_status_change_as_new(
+    create_api_client, get_feed, responder, incident, previous_status, current_status, expected_status_code
+):
+    Incident.objects.update(status=previous_status)
+    query = {"since": get_feed(responder).json()["cursor"], "wait": "true"}
+    Incident.objects.update(status=current_status)
+
+    response = create_api_client(responder).get(f"/incidents/{incident.id}/records", query)
+
+    assert response.status_code == expected_status_code
