@@ -1,4 +1,4 @@
-"""Prints a warning if Redis does not answer at REDIS_URL. The server runs without it."""
+"""Prints "available" if Redis answers at REDIS_URL, and otherwise a warning on standard error."""
 
 import os
 import sys
@@ -11,4 +11,6 @@ if __name__ == "__main__":
     try:
         Redis.from_url(os.environ["REDIS_URL"], socket_timeout=TIMEOUT_SECONDS).ping()
     except (RedisError, ValueError) as error:
-        sys.stderr.write(f"Running without Redis ({error}). Start it, or set REDIS_URL.\n")
+        sys.stderr.write(f"No Redis, so no live updates or jobs ({error}). Start it, or set REDIS_URL.\n")
+    else:
+        sys.stdout.write("available")

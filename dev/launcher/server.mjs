@@ -27,6 +27,7 @@ export function getServerEnvironment({ host = LOOPBACK_ADDRESS, previewUrl, data
     PYTHONPATH: SERVER_DIRECTORY,
     SECRET_KEY: "insecure-development-key-that-protects-only-demo-data",
     ALLOWED_HOSTS: `localhost,${host}`,
+    EMAIL_URL: process.env.EMAIL_URL || "consolemail://",
     HTTPS_ONLY: "false",
     ...(previewUrl && {
       CORS_ALLOWED_ORIGINS: previewUrl,
@@ -61,5 +62,27 @@ export function getServerCommand({ env, host = LOOPBACK_ADDRESS, port, extraArgu
     ].join(" "),
     cwd: SERVER_DIRECTORY,
     env,
+  };
+}
+
+/** Returns whether Redis answers, and prints one line if it does not. */
+export function checkRedis(env) {
+  return (
+    runServerTool("python", ["../dev/database/check_redis.py"], { env, captureOutput: true }) === "available"
+  );
+}
+
+/** Returns the command of a Celery worker with embedded beat, in the format of `concurrently`. */
+export function getJobsCommand({ env, serverPort }) {
+  return {
+    name: "jobs",
+    command: [
+      ".venv/bin/celery --app config --quiet worker --pool solo --without-gossip --without-mingle",
+      // Beat locks its schedule file, so each running server needs its own.
+      `--beat --schedule .venv/celerybeat-${serverPort}`,
+    ].join(" "),
+    cwd: SERVER_DIRECTORY,
+    // Celery warns about DEBUG, under which Django retains executed queries.
+    env: { ...env, DEBUG: "false" },
   };
 }

@@ -2,8 +2,14 @@ import { parseArgs } from "node:util";
 
 import { DEMO_ACCOUNTS } from "./accounts.mjs";
 import { readFreePort, waitForUrl } from "./network.mjs";
-import { EXPO_ENVIRONMENT, runServerTool } from "./processes.mjs";
-import { getServerCommand, getServerEnvironment, prepareDatabase } from "./server.mjs";
+import { EXPO_ENVIRONMENT } from "./processes.mjs";
+import {
+  checkRedis,
+  getJobsCommand,
+  getServerCommand,
+  getServerEnvironment,
+  prepareDatabase,
+} from "./server.mjs";
 import { startServices } from "./services.mjs";
 
 const { values: flags } = parseArgs({ options: { "server-only": { type: "boolean" } } });
@@ -14,12 +20,16 @@ const serverUrl = `http://${host ?? "localhost"}:${serverPort}`;
 const bundlers = flags["server-only"]
   ? {}
   : { metro: await getMetroService(), preview: await getPreviewService() };
-const env = { ...getServerEnvironment({ host, previewUrl: bundlers.preview?.url }), DEBUG: "true" };
+const env = {
+  ...getServerEnvironment({ host, previewUrl: bundlers.preview?.url }),
+  DEBUG: "true",
+  PUBLIC_URL: serverUrl,
+};
 const server = getServerCommand({ env, host, port: serverPort, extraArguments: "--reload" });
 
 prepareDatabase(env);
-runServerTool("python", ["../dev/database/check_redis.py"], { env });
-startServices([server, ...Object.values(bundlers)]);
+const jobs = checkRedis(env) ? [getJobsCommand({ env, serverPort })] : [];
+startServices([server, ...jobs, ...Object.values(bundlers)]);
 
 await waitForUrl(`${serverUrl}/health`);
 await Promise.all(Object.values(bundlers).map(({ url }) => waitForUrl(`${url}/status`)));

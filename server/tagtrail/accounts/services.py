@@ -2,6 +2,7 @@ import secrets
 from datetime import timedelta
 from typing import TypedDict
 
+from django.contrib.sessions.backends.db import SessionStore
 from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare
@@ -25,9 +26,6 @@ class TokenResponse(TypedDict):
 
 
 def create_authorization_code(*, user: User, code_challenge: str, redirect_uri: str) -> str:
-    now = timezone.now()
-    AuthorizationCode.objects.filter(expires_at__lte=now).delete()
-
     code = secrets.token_urlsafe(32)
     AuthorizationCode.objects.create(
         code_hash=compute_s256_digest(code),
@@ -35,7 +33,7 @@ def create_authorization_code(*, user: User, code_challenge: str, redirect_uri: 
         auth_hash=user.get_session_auth_hash(),
         code_challenge=code_challenge,
         redirect_uri=redirect_uri,
-        expires_at=now + AUTHORIZATION_CODE_LIFETIME,
+        expires_at=timezone.now() + AUTHORIZATION_CODE_LIFETIME,
     )
     return code
 
@@ -93,6 +91,15 @@ def _build_token_response(device_session: DeviceSession, refresh_token: str) -> 
         "token_type": "Bearer",
         "expires_in": int(AccessToken.lifetime.total_seconds()),
     }
+
+
+def delete_expired_credentials() -> None:
+    """Delete the authorization codes, device sessions and browser sessions that can no longer be used."""
+    now = timezone.now()
+    AuthorizationCode.objects.filter(expires_at__lte=now).delete()
+    # The last access token can be issued just before the refresh token expires.
+    DeviceSession.objects.filter(created_at__lt=now - RefreshToken.lifetime - AccessToken.lifetime).delete()
+    SessionStore.clear_expired()
 
 
 def create_account_audit_event(*, user: User | None, action: AuditAction) -> None:

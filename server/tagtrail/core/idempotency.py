@@ -4,12 +4,14 @@ import hashlib
 import json
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
+from datetime import timedelta
 from functools import cached_property
 from typing import Any, NamedTuple, cast
 from uuid import UUID
 
 from django.db import transaction
 from django.db.models import QuerySet
+from django.utils import timezone
 from rest_framework.exceptions import APIException, PermissionDenied, ValidationError
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -21,6 +23,8 @@ from tagtrail.core.limits import MAX_IDEMPOTENCY_KEY_LENGTH
 from tagtrail.core.models import IdempotencyResult
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
+# A phone that missed a response can stay switched off between deployments for months before it retries.
+RESULT_RETENTION_PERIOD = timedelta(days=180)
 
 
 @dataclass(frozen=True, eq=False)
@@ -90,6 +94,10 @@ def run_idempotent_writes(
         _store_results(user_id, new_results)
         results |= new_results
     return [results[write] for write in writes]
+
+
+def delete_expired_results() -> None:
+    IdempotencyResult.objects.filter(created_at__lt=timezone.now() - RESULT_RETENTION_PERIOD).delete()
 
 
 def _reserve_keys(user_id: UUID, writes: Sequence[Write]) -> dict[Write, IdempotencyResult]:
