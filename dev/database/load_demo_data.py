@@ -9,6 +9,7 @@ if __name__ == "__main__":
 
     from demo_assessments import create_assessments
     from demo_directory import create_organisations, create_users
+    from demo_handovers import create_handovers
     from demo_incidents import create_incidents
     from tagtrail.organisations.models import Organisation
 
@@ -18,3 +19,4 @@ if __name__ == "__main__":
             create_users()
             create_incidents()
             create_assessments()
+            create_handovers()
