@@ -446,6 +446,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /incidents/{id}/summary:
+    get:
+      operationId: getIncidentSummary
+      description: Count an incident's records for a supervisor, except those deleted
+        or discharged as duplicates.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/IncidentSummary'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getProfile
@@ -1291,6 +1326,20 @@ components:
       - id
       - name
       - organisationId
+    FacilityCounts:
+      type: object
+      properties:
+        facilityId:
+          type: string
+          format: uuid
+        total:
+          type: integer
+        byTriage:
+          $ref: '#/components/schemas/TriageCounts'
+      required:
+      - byTriage
+      - facilityId
+      - total
     GrantRequest:
       oneOf:
       - $ref: '#/components/schemas/AuthorizationCodeGrantRequest'
@@ -1374,6 +1423,21 @@ components:
       - id
       - name
       - type
+    IncidentSummary:
+      type: object
+      properties:
+        people:
+          allOf:
+          - $ref: '#/components/schemas/PeopleCounts'
+          description: Records of kind `person` or `patient`.
+        petCount:
+          type: integer
+        propertyCount:
+          type: integer
+      required:
+      - people
+      - petCount
+      - propertyCount
     Location:
       type: object
       properties:
@@ -1718,6 +1782,26 @@ components:
       required:
       - error
       - error_description
+    PeopleCounts:
+      type: object
+      properties:
+        total:
+          type: integer
+        byTriage:
+          $ref: '#/components/schemas/TriageCounts'
+        byStatus:
+          $ref: '#/components/schemas/StatusCounts'
+        byFacility:
+          type: array
+          items:
+            $ref: '#/components/schemas/FacilityCounts'
+          readOnly: true
+          description: By destination, largest first.
+      required:
+      - byFacility
+      - byStatus
+      - byTriage
+      - total
     Photo:
       type: object
       properties:
@@ -2198,6 +2282,28 @@ components:
           type: string
           minLength: 1
           description: The refresh token.
+    StatusCounts:
+      type: object
+      properties:
+        registered:
+          type: integer
+        awaiting_transport:
+          type: integer
+        in_transport:
+          type: integer
+        arrived:
+          type: integer
+        received:
+          type: integer
+        discharged:
+          type: integer
+      required:
+      - arrived
+      - awaiting_transport
+      - discharged
+      - in_transport
+      - received
+      - registered
     StatusEvent:
       type: object
       properties:
@@ -2325,6 +2431,28 @@ components:
       - expires_in
       - refresh_token
       - token_type
+    TriageCounts:
+      type: object
+      properties:
+        immediate:
+          type: integer
+        delayed:
+          type: integer
+        minor:
+          type: integer
+        expectant:
+          type: integer
+        deceased:
+          type: integer
+        none:
+          type: integer
+      required:
+      - deceased
+      - delayed
+      - expectant
+      - immediate
+      - minor
+      - none
     Unit:
       type: object
       properties:
