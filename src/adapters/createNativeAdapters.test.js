@@ -2,6 +2,7 @@ import { createFakeAdapters } from "../../dev/fakes/createFakeAdapters";
 import { createNativeAdapters } from "./createNativeAdapters";
 
 jest.mock("@react-native-community/netinfo", () => ({ configure: jest.fn() }));
+jest.mock("expo-audio", () => ({}));
 jest.mock("expo-sqlite", () => ({}));
 
 function listMethodPaths(adapters) {

@@ -1,8 +1,17 @@
 import { notificationAsync, selectionAsync } from "expo-haptics";
+import { Vibration } from "react-native";
 
 import haptics from "./haptics";
 
 jest.mock("expo-haptics");
+
+test("signalAlert vibrates twice", () => {
+  const vibrate = jest.spyOn(Vibration, "vibrate").mockImplementation();
+
+  haptics.signalAlert();
+
+  expect(vibrate).toHaveBeenCalledWith([0, 500, 500, 500]);
+});
 
 test.each([
   ["signalSuccess", notificationAsync, ["success"]],

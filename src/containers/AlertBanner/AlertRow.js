@@ -6,12 +6,16 @@ import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import useAlertsStore from "~/hooks/useAlertsStore";
+import useDelayedFlag from "~/hooks/useDelayedFlag";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
 import { joinParts } from "~/i18n/joinParts";
 import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
 import useViewAlert from "./useViewAlert";
+
+// The second half of a double tap would acknowledge the next alert unread.
+const ACKNOWLEDGE_DELAY_MS = 500;
 
 const PRESENTATIONS_BY_TYPE = {
   diverted: { tone: "error", icon: "directions-fork", routeName: "FacilityReply" },
@@ -29,6 +33,7 @@ export default function AlertRow({ alert, alertCount }) {
   const { getFacilityName } = useDirectoryNames();
   const acknowledgeAlert = useAlertsStore((state) => state.acknowledgeAlert);
   const viewAlert = useViewAlert();
+  const canAcknowledge = useDelayedFlag(true, ACKNOWLEDGE_DELAY_MS);
   const { type, entity, facilityId, tagNumber, triage, reason, errorCode } = alert;
   const { tone, icon, routeName } = PRESENTATIONS_BY_TYPE[type];
   const { fill, text } = useTheme().tones[tone];
@@ -40,7 +45,10 @@ export default function AlertRow({ alert, alertCount }) {
       <Icon name={icon} color={text} />
       <View accessible role="alert" aria-live="assertive" style={styles.lines}>
         <Text weight="bold" numberOfLines={2} {...textProps}>
-          {t(`title.${type}`, { context: entity, facility: facilityId && getFacilityName(facilityId) })}
+          {t(`title.${type}`, {
+            context: entity,
+            facility: getFacilityName(facilityId) ?? t("unknownFacility"),
+          })}
         </Text>
         <Text numberOfLines={2} {...textProps}>
           {joinParts(tagNumber ?? t("noTag"), detail)}
@@ -64,6 +72,7 @@ export default function AlertRow({ alert, alertCount }) {
         icon="check"
         label={t("acknowledge")}
         color={text}
+        disabled={!canAcknowledge}
         onPress={() => acknowledgeAlert(alert.id)}
         style={[styles.acknowledgeButton, { borderColor: text }]}
       />

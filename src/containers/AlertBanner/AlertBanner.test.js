@@ -1,0 +1,100 @@
+import { randomUUID } from "node:crypto";
+
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { LOCK_TIMEOUT_MS } from "~/auth/lockPolicy";
+
+import { addReply, buildNotifiedRecord, facility } from "../../../dev/testing/alertScenarios";
+import { buildIncident } from "../../../dev/testing/builders";
+import { pressButton } from "../../../dev/testing/pressButton";
+import { renderAppInIncident } from "../../../dev/testing/renderApp";
+
+const otherIncident = buildIncident({ id: randomUUID(), name: "Marina fire" });
+
+async function renderSender(record = buildNotifiedRecord(), otherRecords = []) {
+  const { server, adapters } = await renderAppInIncident({
+    incidents: [buildIncident(), otherIncident],
+    records: [record, ...otherRecords],
+    facilities: [facility],
+  });
+  const emitReply = (status) =>
+    adapters.pushGateway.emitReply(server, { recordId: record.id, status, reply: "CT down" });
+  return { adapters, emitReply };
+}
+
+test("a diversion shows on another screen, with sound and vibration", async () => {
+  const { adapters, emitReply } = await renderSender();
+  await pressButton("New record");
+
+  emitReply("diverted");
+
+  expect(await screen.findByTestId("alert-banner")).toHaveTextContent(
+    /Diverted by Mercy General.*T-1001 · CT down/,
+  );
+  expect(adapters.sound.getPlayCount()).toBe(1);
+  expect(adapters.haptics.signals).toContain("alert");
+});
+
+test("shows the newest alert with a count, and the next one once it is acknowledged", async () => {
+  const earlierRecord = addReply(buildNotifiedRecord({ tagNumber: "T-1000" }), "diverted");
+  const { emitReply } = await renderSender(buildNotifiedRecord(), [earlierRecord]);
+  await screen.findByText("T-1000 · CT down");
+  emitReply("diverted");
+  await screen.findByText("T-1001 · CT down");
+  expect(screen.getByText("1 of 2")).toBeOnTheScreen();
+
+  fireEvent.press(await screen.findByRole("button", { name: "Acknowledge alert", disabled: false }));
+
+  expect(await screen.findByText("T-1000 · CT down")).toBeOnTheScreen();
+});
+
+describe("an alert of another incident", () => {
+  const record = buildNotifiedRecord({ incidentId: otherIncident.id });
+
+  test("opens its reply timeline", async () => {
+    const { emitReply } = await renderSender(record);
+    emitReply("diverted");
+
+    await pressButton("View alert");
+
+    expect(await screen.findByRole("button", { name: "Choose another facility" })).toBeOnTheScreen();
+  });
+
+  test("asks before it leaves an unsaved form", async () => {
+    const { emitReply } = await renderSender(record);
+    await pressButton("New record");
+    fireEvent.press(await screen.findByRole("radio", { name: "Immediate" }));
+    emitReply("diverted");
+
+    await pressButton("View alert");
+    await pressButton("Discard");
+
+    expect(await screen.findByRole("heading", { name: buildIncident().name })).toBeOnTheScreen();
+  });
+});
+
+test("sounds under the lock screen without showing the patient", async () => {
+  const { adapters, emitReply } = await renderSender();
+  adapters.deviceAuthentication.setResult("cancelled");
+  await act(async () => {
+    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(new Date().getTime() - LOCK_TIMEOUT_MS);
+    adapters.appState.setState("background");
+    clockSpy.mockRestore();
+    adapters.appState.setState("active");
+  });
+  await screen.findByRole("heading", { name: "Locked" });
+
+  emitReply("diverted");
+
+  await waitFor(() => expect(adapters.sound.getPlayCount()).toBe(1));
+  expect(screen.queryByText(/T-1001/)).not.toBeOnTheScreen();
+});
+
+test("keeps the screen awake until the reply arrives", async () => {
+  const { adapters, emitReply } = await renderSender();
+  await waitFor(() => expect(adapters.keepAwake.isActive()).toBe(true));
+
+  emitReply("confirmed");
+
+  await waitFor(() => expect(adapters.keepAwake.isActive()).toBe(false));
+});
