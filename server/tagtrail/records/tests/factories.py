@@ -7,7 +7,16 @@ from PIL import Image
 
 from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.incidents.tests.factories import IncidentFactory
-from tagtrail.records.models import Assessment, AssessmentType, Photo, TrackingRecord
+from tagtrail.organisations.tests.factories import FacilityFactory
+from tagtrail.records.models import (
+    Assessment,
+    AssessmentType,
+    Notification,
+    Photo,
+    RecordStatus,
+    StatusEvent,
+    TrackingRecord,
+)
 from tagtrail.records.services.revision import save_record_revision
 
 
@@ -58,6 +67,34 @@ class PhotoFactory(factory.django.DjangoModelFactory):
     taken_by = factory.SelfAttribute("record.created_by")
 
 
+class StatusEventFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = StatusEvent
+
+    record = factory.SubFactory(RecordFactory, status=RecordStatus.DISCHARGED)
+    from_status = RecordStatus.REGISTERED
+    to_status = RecordStatus.DISCHARGED
+    disposition = "treated_released"
+    created_by = factory.SelfAttribute("record.created_by")
+    revision = factory.SelfAttribute("record.revision")
+
+
+class NotificationFactory(factory.django.DjangoModelFactory):
+    class Meta:
+        model = Notification
+
+    facility = factory.SubFactory(FacilityFactory)
+    record = factory.SubFactory(
+        RecordFactory,
+        status=RecordStatus.AWAITING_TRANSPORT,
+        destination_facility=factory.SelfAttribute("..facility"),
+        incident__organisation=factory.SelfAttribute("...facility.organisation"),
+    )
+    eta_minutes = 10
+    triage = factory.SelfAttribute("record.triage")
+    sent_by = factory.SelfAttribute("record.created_by")
+
+
 def build_record_payload(incident, **fields):
     """Return the request body that creates a record."""
     return {"id": str(uuid.uuid4()), "incidentId": str(incident.id), "version": 0, **fields}
@@ -69,6 +106,15 @@ def build_edit_payload(record, **fields):
 
 def build_assessment_payload(**fields):
     return {"id": str(uuid.uuid4()), "type": "stroke", "answers": {"facialDroop": 1}, **fields}
+
+
+def build_status_event_payload(from_status, to_status, **fields):
+    return {"id": str(uuid.uuid4()), "from": from_status, "to": to_status, **fields}
+
+
+def build_notification_payload(record, facility, **fields):
+    ids = {"id": str(uuid.uuid4()), "recordId": str(record.id), "facilityId": str(facility.id)}
+    return {**ids, "etaMinutes": 10, **fields}
 
 
 def build_photo_payload(record, **fields):

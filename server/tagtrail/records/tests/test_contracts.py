@@ -1,16 +1,21 @@
 """Runs the rule cases that the app's Jest suite also runs."""
 
 import json
+from contextlib import nullcontext
 
 import pytest
 from django.conf import settings
+from rest_framework.exceptions import PermissionDenied
 
 from tagtrail.accounts.models import User
-from tagtrail.incidents.permissions import can_create_incident
+from tagtrail.incidents.models import Incident
+from tagtrail.incidents.permissions import can_close_incident, can_create_incident
 from tagtrail.records import permissions
 from tagtrail.records.api.fields import TagNumberField, VitalsSerializer
 from tagtrail.records.assessment_rules import get_assessment_result
+from tagtrail.records.exceptions import InvalidTransition
 from tagtrail.records.models import Assessment, TrackingRecord
+from tagtrail.records.services.status_event import check_transition
 from tagtrail.records.tests.factories import build_assessment_payload
 
 PREDICATES_BY_ACTION = {
@@ -25,12 +30,34 @@ PREDICATES_BY_ACTION = {
     "assess": permissions.can_assess,
     "takePhoto": lambda user, _: permissions.can_take_photo(user),
     "createIncident": lambda user, _: can_create_incident(user),
+    "notify": permissions.can_notify,
+    "reply": permissions.can_receive,
 }
+ERRORS_BY_TRANSITION_RESULT = {"allowed": None, "forbidden": PermissionDenied, "invalid": InvalidTransition}
 
 
 def load_cases(file_name):
     cases = json.loads((settings.BASE_DIR.parent / "contracts" / file_name).read_bytes())
     return [pytest.param(case, id=case["name"]) for case in cases]
+
+
+def build_user(profile):
+    return User(
+        id=profile["id"],
+        roles=profile["roles"],
+        unit_id=profile["unitId"],
+        facility_id=profile["facilityId"],
+        organisation_id=profile.get("organisationId"),
+    )
+
+
+def build_record(fields):
+    return TrackingRecord(
+        status=fields["status"],
+        created_by_id=fields["createdBy"],
+        unit_id=fields["unitId"],
+        destination_facility_id=fields["destinationFacilityId"],
+    )
 
 
 @pytest.mark.parametrize("case", load_cases("vitals.json"))
@@ -48,16 +75,23 @@ def test_tags(case):
 
 @pytest.mark.parametrize("case", load_cases("permissions.json"))
 def test_permissions(case):
-    profile, fields = case["user"], case["record"]
-    user = User(id=profile["id"], roles=profile["roles"], unit_id=profile["unitId"], facility_id=profile["facilityId"])
-    record = TrackingRecord(
-        status=fields["status"],
-        created_by_id=fields["createdBy"],
-        unit_id=fields["unitId"],
-        destination_facility_id=fields["destinationFacilityId"],
-    )
+    user = build_user(case["user"])
 
-    assert PREDICATES_BY_ACTION[case["action"]](user, record) is case["allowed"]
+    if case["action"] == "closeIncident":
+        is_allowed = can_close_incident(user, Incident(organisation_id=case["incident"]["organisationId"]))
+    else:
+        is_allowed = PREDICATES_BY_ACTION[case["action"]](user, build_record(case["record"]))
+
+    assert is_allowed is case["allowed"]
+
+
+@pytest.mark.parametrize("case", load_cases("transitions.json"))
+def test_transitions(case):
+    record = build_record(case["record"])
+    expected_error = ERRORS_BY_TRANSITION_RESULT[case["result"]]
+
+    with pytest.raises(expected_error) if expected_error else nullcontext():
+        check_transition(build_user(case["user"]), record, record.status, case["to"])
 
 
 @pytest.mark.parametrize("case", load_cases("assessments.json"))

@@ -11,25 +11,30 @@ from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.core.tests.concurrency import run_concurrently
 from tagtrail.incidents.models import Incident, IncidentStatus
+from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory, UnitFactory
+from tagtrail.records.models import RecordStatus
 from tagtrail.records.tests.factories import (
+    NotificationFactory,
     PhotoFactory,
     RecordFactory,
     build_assessment_payload,
     build_edit_payload,
+    build_notification_payload,
     build_photo_form,
     build_photo_payload,
     build_record_payload,
+    build_status_event_payload,
 )
 from tagtrail.sync.tests.factories import build_batch
 
-FIELD_USERS = {"responder", "supervisor"}
+FIELD_USERS = {"responder", "supervisor", "partner_supervisor"}
 PARTICIPANTS = FIELD_USERS | {"transport", "receiver", "other_transport", "other_receiver"}
 
 # route, allowed users, their status, the status of every other user
 ACCESS_MATRIX = [
     ("read_feed", PARTICIPANTS, 200, 404),
-    ("create_incident", {"supervisor", "external_supervisor"}, 201, 403),
+    ("create_incident", {"supervisor", "partner_supervisor", "external_supervisor"}, 201, 403),
     ("create_record", FIELD_USERS, 201, 403),
     ("create_record_in_batch", FIELD_USERS, 201, 403),
     ("change_triage", FIELD_USERS, 200, 403),
@@ -40,6 +45,22 @@ ACCESS_MATRIX = [
     ("create_photo", FIELD_USERS, 201, 403),
     ("read_photo_file", FIELD_USERS | {"transport", "receiver"}, 200, 404),
     ("read_photo_thumbnail", FIELD_USERS | {"transport", "receiver"}, 200, 404),
+    ("request_transport", FIELD_USERS, 200, 403),
+    ("release_on_site", FIELD_USERS, 200, 403),
+    ("depart", FIELD_USERS | {"transport"}, 200, 403),
+    ("arrive", FIELD_USERS | {"transport"}, 200, 403),
+    ("receive", {"receiver"}, 200, 403),
+    ("discharge", {"receiver"}, 200, 403),
+    ("notify_registered", FIELD_USERS, 201, 403),
+    ("notify_awaiting_transport", FIELD_USERS | {"transport"}, 201, 403),
+    ("notify_in_transport", FIELD_USERS | {"transport"}, 201, 403),
+    ("confirm", {"receiver"}, 200, 403),
+    ("divert", {"receiver"}, 200, 403),
+    ("list_record_notifications", FIELD_USERS | {"transport", "receiver"}, 200, 404),
+    ("list_facility_notifications", FIELD_USERS | {"receiver"}, 200, 404),
+    ("read_summary", {"supervisor", "partner_supervisor"}, 200, 404),
+    ("close_incident", {"supervisor"}, 200, 403),
+    ("reopen_incident", {"supervisor"}, 200, 403),
 ]
 RECORD_WRITE_ACTIONS = {
     "create_record": AuditAction.RECORD_CREATED,
@@ -49,18 +70,41 @@ RECORD_WRITE_ACTIONS = {
     "assign_unit": AuditAction.UNIT_ASSIGNED,
     "create_assessment": AuditAction.ASSESSMENT_CREATED,
     "create_photo": AuditAction.PHOTO_CREATED,
+    "request_transport": AuditAction.STATUS_CHANGED,
+    "discharge": AuditAction.STATUS_CHANGED,
+    "notify_registered": AuditAction.NOTIFICATION_SENT,
+    "confirm": AuditAction.NOTIFICATION_CONFIRMED,
+    "divert": AuditAction.NOTIFICATION_DIVERTED,
 }
-WRITE_ACTIONS = RECORD_WRITE_ACTIONS | {"create_incident": AuditAction.INCIDENT_CREATED}
+WRITE_ACTIONS = RECORD_WRITE_ACTIONS | {
+    "create_incident": AuditAction.INCIDENT_CREATED,
+    "close_incident": AuditAction.INCIDENT_CLOSED,
+    "reopen_incident": AuditAction.INCIDENT_REOPENED,
+}
+RECEIVER_ROUTES = {route for route, allowed_users, *_ in ACCESS_MATRIX if allowed_users == {"receiver"}}
 
 
 @pytest.fixture
-def users_by_name(organisation, responder, transport, receiver, supervisor):
+def partner_supervisor(incident):
+    user = UserFactory(roles=["supervisor"])
+    incident.participants.add(user.organisation)
+    return user
+
+
+@pytest.fixture
+def allowed_user(route, supervisor, receiver):
+    return receiver if route in RECEIVER_ROUTES else supervisor
+
+
+@pytest.fixture
+def users_by_name(organisation, responder, transport, receiver, supervisor, partner_supervisor):
     create_member = partial(UserFactory, organisation=organisation)
     return {
         "responder": responder,
         "transport": transport,
         "receiver": receiver,
         "supervisor": supervisor,
+        "partner_supervisor": partner_supervisor,
         "other_transport": create_member(roles=["transport"], unit=UnitFactory(organisation=organisation)),
         "other_receiver": create_member(roles=["receiver"], facility=FacilityFactory(organisation=organisation)),
         "no_role": create_member(unit=transport.unit, facility=receiver.facility),
@@ -69,13 +113,52 @@ def users_by_name(organisation, responder, transport, receiver, supervisor):
 
 
 @pytest.fixture
-def requests_by_route(incident, responder, transport, receiver):
+def handover_requests_by_route(incident, responder, transport, receiver):
+    facility = receiver.facility
+    create_record = partial(
+        RecordFactory, incident=incident, created_by=responder, unit=transport.unit, destination_facility=facility
+    )
+    records = {status: create_record(status=status) for status in RecordStatus.values}
+    notification = NotificationFactory(record=records["in_transport"], facility=facility)
+
+    def build_transition(from_status, to_status, **fields):
+        payload = build_status_event_payload(from_status, to_status, **fields)
+        return ("POST", f"/records/{records[from_status].id}/status-events", payload)
+
+    def build_notification(status):
+        return ("POST", "/notifications", build_notification_payload(records[status], facility))
+
+    return {
+        "request_transport": build_transition("registered", "awaiting_transport", facilityId=str(facility.id)),
+        "release_on_site": build_transition("registered", "discharged", disposition="treated_released"),
+        "depart": build_transition("awaiting_transport", "in_transport"),
+        "arrive": build_transition("in_transport", "arrived"),
+        "receive": build_transition("arrived", "received"),
+        "discharge": build_transition("received", "discharged", disposition="admitted"),
+        "notify_registered": build_notification("registered"),
+        "notify_awaiting_transport": build_notification("awaiting_transport"),
+        "notify_in_transport": build_notification("in_transport"),
+        "confirm": ("POST", f"/notifications/{notification.id}/reply", {"status": "confirmed"}),
+        "divert": ("POST", f"/notifications/{notification.id}/reply", {"status": "diverted", "reply": "CT down"}),
+        "list_record_notifications": ("GET", f"/notifications?recordId={notification.record_id}", None),
+        "list_facility_notifications": ("GET", f"/notifications?facilityId={facility.id}", None),
+    }
+
+
+@pytest.fixture
+def requests_by_route(incident, responder, transport, receiver, handover_requests_by_route):
     record = RecordFactory(
         incident=incident, created_by=responder, unit=transport.unit, destination_facility=receiver.facility
     )
     photo = PhotoFactory(record=record)
     new_record = build_record_payload(incident)
-    return {
+    closed_incident = IncidentFactory(
+        organisation=incident.organisation, closed=True, other_participants=incident.participants.all()
+    )
+    return handover_requests_by_route | {
+        "read_summary": ("GET", f"/incidents/{incident.id}/summary", None),
+        "close_incident": ("POST", f"/incidents/{incident.id}/close", None),
+        "reopen_incident": ("POST", f"/incidents/{closed_incident.id}/reopen", None),
         "read_feed": ("GET", f"/incidents/{incident.id}/records", None),
         "create_incident": ("POST", "/incidents", {"id": str(uuid.uuid4()), "name": "Flood", "type": "evacuation"}),
         "create_record": ("PUT", f"/records/{new_record['id']}", new_record),
@@ -123,21 +206,21 @@ def test_every_route_requires_a_token(requests_by_route):
 
 
 @pytest.mark.parametrize("route", RECORD_WRITE_ACTIONS)
-def test_closed_incident_refuses_write(create_api_client, supervisor, requests_by_route, route):
+def test_closed_incident_refuses_write(create_api_client, allowed_user, requests_by_route, route):
     Incident.objects.update(status=IncidentStatus.CLOSED)
 
-    result = send_request(create_api_client(supervisor), *requests_by_route[route])
+    result = send_request(create_api_client(allowed_user), *requests_by_route[route])
 
     assert (result["status"], result["body"]["code"]) == (403, "incident_closed")
 
 
 @pytest.mark.django_db(transaction=True)
 @pytest.mark.parametrize(("route", "audit_action"), WRITE_ACTIONS.items())
-def test_write_sent_ten_times_applies_once(create_api_client, supervisor, requests_by_route, route, audit_action):
-    senders = [partial(send_request, create_api_client(supervisor), *requests_by_route[route]) for _ in range(10)]
+def test_write_sent_ten_times_applies_once(create_api_client, allowed_user, requests_by_route, route, audit_action):
+    senders = [partial(send_request, create_api_client(allowed_user), *requests_by_route[route]) for _ in range(10)]
 
     results = run_concurrently(senders[:7]) + [send() for send in senders[7:]]
 
     assert results[0]["status"] in {200, 201, 204}
     assert results == [results[0]] * 10
-    assert AuditEvent.objects.filter(action=audit_action, user_id=supervisor.id).count() == 1
+    assert AuditEvent.objects.filter(action=audit_action, user_id=allowed_user.id).count() == 1
