@@ -24,11 +24,12 @@ export default function AppNavigator() {
    */
   function openMenuRoute(name) {
     navigationRef.dispatch(DrawerActions.closeDrawer());
-    navigationRef.dispatch((stackState) => {
-      const [firstRoute] = stackState.routes;
-      const route = stackState.routes.find((candidate) => candidate.name === name) ?? { name };
-      return CommonActions.reset({ routes: route === firstRoute ? [route] : [firstRoute, route] });
-    });
+    // The focused navigator can be one of the incident's tab navigators, so the action names its `target`.
+    const stackState = navigationRef.getRootState().routes[0].state;
+    const [firstRoute] = stackState.routes;
+    const route = stackState.routes.find((candidate) => candidate.name === name) ?? { name };
+    const routes = route === firstRoute ? [route] : [firstRoute, route];
+    navigationRef.dispatch({ ...CommonActions.reset({ routes }), target: stackState.key });
   }
 
   return (

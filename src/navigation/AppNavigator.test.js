@@ -1,8 +1,10 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { randomUUID } from "node:crypto";
 
-import { buildFacility, buildUnit, buildUser } from "../../dev/testing/builders";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+
+import { buildFacility, buildIncident, buildRecord, buildUnit, buildUser } from "../../dev/testing/builders";
 import { pressButton } from "../../dev/testing/pressButton";
-import { renderAppInIncident, saveRecordOffline } from "../../dev/testing/renderApp";
+import { renderApp, renderAppInIncident, saveRecordOffline } from "../../dev/testing/renderApp";
 
 test("shows the user's name, roles, unit and facility in the drawer", async () => {
   const unit = buildUnit();
@@ -61,4 +63,31 @@ test("keeps the session when sign-out is cancelled", async () => {
   await pressButton("Stay signed in");
 
   expect(screen.getByRole("heading", { name: "Dana Whitfield" })).toBeOnTheScreen();
+});
+
+test("opens another incident's record from a receiver's inbox, and returns through the drawer", async () => {
+  const facility = buildFacility();
+  const otherIncident = buildIncident({ id: randomUUID(), name: "Riverside festival" });
+  const record = buildRecord({
+    incidentId: otherIncident.id,
+    tagNumber: "T-2000",
+    status: "in_transport",
+    destinationFacilityId: facility.id,
+  });
+  await renderApp({
+    user: buildUser({ roles: ["receiver"], facilityId: facility.id }),
+    incidents: [buildIncident(), otherIncident],
+    facilities: [facility],
+    records: [record],
+  });
+  await pressButton("Sign in with your organisation");
+  await pressButton(/^I-35 bus collision/);
+  await waitFor(() => expect(screen.getByTestId("inbox-item")).toHaveProp("pointerEvents", "auto"));
+
+  await pressButton("No triage, T-2000");
+  await screen.findByRole("heading", { name: "T-2000" });
+  await pressButton("Menu");
+  await pressButton("Facility inbox");
+
+  expect(await screen.findByRole("heading", { name: "Mercy General" })).toBeOnTheScreen();
 });

@@ -41,7 +41,7 @@ function CardTime({ value, caption, isOverdue }) {
   const textProps = { align: "right", maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <View style={styles.time}>
-      <Text variant="title" color={isOverdue ? "error" : "text"} {...textProps}>
+      <Text variant="headline" color={isOverdue ? "error" : "text"} {...textProps}>
         {value}
       </Text>
       <Text variant="caption" color={isOverdue ? "error" : "muted"} {...textProps}>
@@ -52,5 +52,5 @@ function CardTime({ value, caption, isOverdue }) {
 }
 
 const styles = StyleSheet.create({
-  time: { maxWidth: "30%" },
+  time: { maxWidth: "35%" },
 });

@@ -33,14 +33,12 @@ function buildNotifiedRecord(recordFields, notificationFields) {
   return { ...record, notifications: [notification] };
 }
 
-async function renderInbox(options) {
-  const scene = await renderScene(FacilityInbox, {
+function renderInbox(options) {
+  return renderScene(FacilityInbox, {
     user: receiver,
     facilities: [facility, otherFacility],
     ...options,
   });
-  await waitFor(() => expect(screen.queryByText("Loading patients")).toBeNull());
-  return scene;
 }
 
 const getCardContainers = () => screen.getAllByTestId("inbox-item");
@@ -56,10 +54,6 @@ async function pressCardButton(name) {
 
 async function openSection(name) {
   await userEvent.press(await screen.findByRole("tab", { name }));
-}
-
-async function expectServerRecord(server, record, expectedFields) {
-  await waitFor(() => expect(server.getRecord(record.id)).toMatchObject(expectedFields));
 }
 
 test.each([
@@ -101,13 +95,19 @@ test("diverts a confirmed patient with a reason", async () => {
   const record = buildNotifiedRecord();
   const { server } = await renderInbox({ records: [record] });
   await pressCardButton("Confirm");
-  await expectServerRecord(server, record, { notifications: [{ status: "confirmed" }] });
+  await waitFor(() =>
+    expect(server.getRecord(record.id)).toMatchObject({ notifications: [{ status: "confirmed" }] }),
+  );
 
   await pressCardButton("Divert");
   await userEvent.press(await screen.findByRole("radio", { name: "CT down" }));
   await pressButton("Divert patient");
 
-  await expectServerRecord(server, record, { notifications: [{ status: "diverted", reply: "CT down" }] });
+  await waitFor(() =>
+    expect(server.getRecord(record.id)).toMatchObject({
+      notifications: [{ status: "diverted", reply: "CT down" }],
+    }),
+  );
   expect(await screen.findByText("Diverted: CT down")).toBeOnTheScreen();
 });
 
@@ -122,9 +122,11 @@ test("receives an arrived patient, then discharges them with a disposition", asy
   await userEvent.press(await screen.findByRole("radio", { name: "Admitted" }));
   await pressButton("Discharge patient");
 
-  await expectServerRecord(server, record, {
-    statusEvents: [{ to: "received" }, { to: "discharged", disposition: "admitted" }],
-  });
+  await waitFor(() =>
+    expect(server.getRecord(record.id)).toMatchObject({
+      statusEvents: [{ to: "received" }, { to: "discharged", disposition: "admitted" }],
+    }),
+  );
 });
 
 test("lists a patient who was routed without a notification", async () => {
