@@ -5,6 +5,7 @@ import Button from "~/components/Button";
 import ChoiceCard from "~/components/ChoiceCard";
 import Sheet from "~/components/Sheet";
 import Text from "~/components/Text";
+import { getFacilityChoices } from "~/domain/facilityChoice";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useOpenIncident from "~/hooks/useOpenIncident";
 
@@ -13,11 +14,11 @@ import SaveErrorNotice from "./SaveErrorNotice";
 /** Asks at which facility, other than its destination, `record` arrived. `onConfirm` receives the transition. */
 export default function ArrivalSheet({ record, saveError, onConfirm, onClose }) {
   const { t } = useTranslation("recordStatus", { keyPrefix: "arrival" });
-  const { participantIds } = useOpenIncident();
+  const incident = useOpenIncident();
   const [facilityId, setFacilityId] = useState(null);
-  const facilities = useDirectoryStore((state) => state.facilities).filter(
-    ({ id, organisationId }) =>
-      id !== record.destinationFacilityId && participantIds.includes(organisationId),
+  const allFacilities = useDirectoryStore((state) => state.facilities);
+  const facilities = getFacilityChoices({ facilities: allFacilities, incident, records: [record] }).filter(
+    ({ id }) => id !== record.destinationFacilityId,
   );
 
   return (

@@ -9,6 +9,7 @@ import { isAssignedCrew } from "~/domain/permissions";
 import { getUpcomingStatuses, isEnRoute } from "~/domain/transportProgress";
 import useChangeStatus from "~/hooks/useChangeStatus";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
+import { formatRecordTitle } from "~/i18n/formatRecord";
 import { useThemedStyles } from "~/theme";
 import { STATUS_ICONS } from "~/theme/statusIcons";
 
@@ -54,7 +55,12 @@ function CrewActions({ record, isCompact = false, style }) {
   return (
     <View style={[styles.actions, style]}>
       <SaveErrorNotice error={saveError} />
-      <Button isCompact={isCompact} disabled={isBlocked} {...step} />
+      <Button
+        isCompact={isCompact}
+        disabled={isBlocked}
+        accessibilityHint={formatRecordTitle(record)}
+        {...step}
+      />
       {!isCompact && nextStatus === "arrived" && (
         <OtherArrivalButton
           record={record}

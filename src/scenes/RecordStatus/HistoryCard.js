@@ -29,7 +29,7 @@ export default function HistoryCard({ record }) {
         getUnitName(event.unitId),
         event.disposition && formatDisposition(event.disposition),
       ),
-      state: event === currentEvent ? "current" : "done",
+      state: event === currentEvent && event.to !== "discharged" ? "current" : "done",
     };
   }
 
