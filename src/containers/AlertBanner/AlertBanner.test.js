@@ -4,10 +4,10 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { LOCK_TIMEOUT_MS } from "~/auth/lockPolicy";
 
-import { addReply, buildNotifiedRecord, facility } from "../../../dev/testing/alertScenarios";
+import { addReply, buildNotifiedRecord, facility, receiver } from "../../../dev/testing/alertScenarios";
 import { buildIncident } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
-import { renderAppInIncident } from "../../../dev/testing/renderApp";
+import { renderApp, renderAppInIncident } from "../../../dev/testing/renderApp";
 
 const otherIncident = buildIncident({ id: randomUUID(), name: "Marina fire" });
 
@@ -46,6 +46,15 @@ test("shows the newest alert with a count, and the next one once it is acknowled
   fireEvent.press(await screen.findByRole("button", { name: "Acknowledge alert", disabled: false }));
 
   expect(await screen.findByText("T-1000 · CT down")).toBeOnTheScreen();
+});
+
+test("an incoming patient opens the inbox although no incident was chosen", async () => {
+  await renderApp({ user: receiver, records: [buildNotifiedRecord()], facilities: [facility] });
+  await pressButton("Sign in with your organisation");
+
+  await pressButton("View alert");
+
+  expect(await screen.findByTestId("inbox-card")).toHaveTextContent(/T-1001/);
 });
 
 describe("an alert of another incident", () => {

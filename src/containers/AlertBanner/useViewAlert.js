@@ -14,11 +14,13 @@ export default function useViewAlert() {
   return async function viewAlert({ recordId, incidentId }, routeName) {
     if (routeName === "SyncQueue") {
       navigation.navigate(routeName);
-    } else if (routeName === "Inbox") {
-      if (!incident) await openIncident(incidentId);
+    } else if (routeName !== "Inbox") {
+      await openRecord({ id: recordId, incidentId }, routeName);
+    } else if (incident) {
       navigation.navigate("Incident", { screen: routeName }, { pop: true });
     } else {
-      await openRecord({ id: recordId, incidentId }, routeName);
+      await openIncident(incidentId);
+      navigation.reset({ routes: [{ name: "Incident", params: { screen: routeName } }] });
     }
   };
 }
