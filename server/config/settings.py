@@ -93,7 +93,10 @@ REDIS_NAMESPACE = DATABASES["default"]["NAME"]
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL], "prefix": REDIS_NAMESPACE},
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 1, "socket_connect_timeout": 1}],
+            "prefix": REDIS_NAMESPACE,
+        },
     }
 }
 

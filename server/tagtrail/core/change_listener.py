@@ -11,7 +11,8 @@ from channels.layers import BaseChannelLayer, channel_layers
 from tagtrail.core.change_events import CHANGE_GROUP
 
 HEARTBEAT_INTERVAL_SECONDS = 1
-HEARTBEAT_TIMEOUT_SECONDS = 2.5
+# Less than two intervals: if one heartbeat was lost, a change event may have been lost too.
+HEARTBEAT_TIMEOUT_SECONDS = 1.8
 RECONNECT_DELAY_SECONDS = 1
 
 logger = logging.getLogger(__name__)
@@ -82,12 +83,13 @@ class ChangeListener:
         async with asyncio.timeout(HEARTBEAT_TIMEOUT_SECONDS):
             channel = await layer.new_channel()
             await layer.group_add(CHANGE_GROUP, channel)
-        async with asyncio.TaskGroup() as tasks:
+        async with asyncio.TaskGroup() as tasks, asyncio.timeout(HEARTBEAT_TIMEOUT_SECONDS) as timeout:
             tasks.create_task(_send_heartbeats(layer, channel))
             while True:
-                async with asyncio.timeout(HEARTBEAT_TIMEOUT_SECONDS):
-                    message = await layer.receive(channel)
-                self.is_connected = True
+                message = await layer.receive(channel)
+                if message["type"] == "heartbeat":
+                    self.is_connected = True
+                    timeout.reschedule(asyncio.get_running_loop().time() + HEARTBEAT_TIMEOUT_SECONDS)
                 for subscription in self.subscriptions:
                     subscription.add_changes(message["topics"])
 
