@@ -1,12 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { TextInput } from "react-native-paper";
+import { View } from "react-native";
 
+import FieldError from "~/components/FieldError";
+import IconButton from "~/components/IconButton";
 import TextField from "~/components/TextField";
 import { decrementEta, DEFAULT_ETA_MINUTES, incrementEta, MAX_ETA_MINUTES, parseEta } from "~/domain/eta";
 import { FONT_FAMILIES, useThemedStyles } from "~/theme";
 
 /** A stepper that also accepts typing. `value` is the text, which parseEta converts to minutes. */
-export default function EtaField({ value, onChange, ...props }) {
+export default function EtaField({ value, onChange, ref }) {
   const { t } = useTranslation("notifyFacility", { keyPrefix: "eta" });
   const styles = useThemedStyles(getStyles);
   const minutes = parseEta(value);
@@ -16,31 +18,43 @@ export default function EtaField({ value, onChange, ...props }) {
   }
 
   return (
-    <TextField
-      label={t("label")}
-      value={value}
-      onChangeText={onChange}
-      error={minutes === null ? t("error", { limit: MAX_ETA_MINUTES }) : undefined}
-      inputMode="numeric"
-      returnKeyType="done"
-      selectTextOnFocus
-      contentStyle={styles.value}
-      left={
-        <TextInput.Icon
-          icon="minus"
-          accessibilityLabel={t("decrement")}
-          color={styles.action.color}
-          forceTextInputFocus={false}
-          onPress={() => applyStep(decrementEta)}
+    <View style={styles.field}>
+      <View>
+        <TextField
+          ref={ref}
+          label={t("label")}
+          value={value}
+          onChangeText={onChange}
+          isInvalid={minutes === null}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          contentStyle={styles.value}
         />
-      }
-      action={{ icon: "plus", label: t("increment"), onPress: () => applyStep(incrementEta) }}
-      {...props}
-    />
+        {/* Paper's adornments would truncate the label. An empty field's label needs the left button's area. */}
+        {value !== "" && (
+          <IconButton
+            icon="minus"
+            label={t("decrement")}
+            style={styles.decrement}
+            onPress={() => applyStep(decrementEta)}
+          />
+        )}
+        <IconButton
+          icon="plus"
+          label={t("increment")}
+          style={styles.increment}
+          onPress={() => applyStep(incrementEta)}
+        />
+      </View>
+      {minutes === null && <FieldError message={t("error", { limit: MAX_ETA_MINUTES })} />}
+    </View>
   );
 }
 
-const getStyles = ({ colors }) => ({
-  value: { minWidth: 0, paddingHorizontal: 0, textAlign: "center", fontFamily: FONT_FAMILIES.bold },
-  action: { color: colors.primary },
+const getStyles = ({ spacing }) => ({
+  field: { gap: spacing.xs },
+  value: { textAlign: "center", fontFamily: FONT_FAMILIES.bold },
+  decrement: { position: "absolute", top: spacing.sm, bottom: 0, left: 0 },
+  increment: { position: "absolute", top: spacing.sm, bottom: 0, right: 0 },
 });
