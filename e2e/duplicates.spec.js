@@ -35,7 +35,7 @@ test("two offline phones use one tag, and merging keeps one record and both phot
   await getRadio(firstDevice, "Triage, Record A: Immediate").click();
   await getButton(firstDevice, "Keep selected").click();
 
-  await expect(getVisibleText(secondDevice, "Closed as a duplicate")).toBeVisible();
+  await expect(getButton(secondDevice, "Open main record")).toBeVisible();
   await expectImageDecoded(getButton(firstDevice, "Photo 1 of 1, Leg"), 200);
   await getButton(firstDevice, "Open duplicate").click();
   await expectImageDecoded(getButton(firstDevice, "Photo 1 of 1, ECG"), 200);

@@ -8,7 +8,7 @@ import { sortRecords } from "~/domain/recordQuery";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 import { useThemedStyles } from "~/theme";
 
-// With this limit both groups fit the sheet without scrolling.
+// With this limit both groups fit the sheet of a typical phone without scrolling.
 const MAX_NAME_COUNT = 4;
 
 /** Names the people who have not reached a facility. Without `isCurrent`, this device may lack some. */
