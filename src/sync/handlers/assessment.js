@@ -16,6 +16,7 @@ export const assessmentHandler = {
   // A later item of this queue can refer to the assessment's id.
   queue: "events",
   isVoidWhenFailed: true,
+  permanentErrorCodes: ["validation_error"],
   getPriority: getTriagePriority,
 
   applyToView(record, { recordId, payload }, user) {

@@ -15,6 +15,7 @@ export const assignmentHandler = {
   ...ASSIGNMENT,
   queue: "events",
   isVoidWhenFailed: true,
+  permanentErrorCodes: ["validation_error"],
   getPriority: getTriagePriority,
   applyToView: (record, { payload }) => record && { ...record, unitId: payload.unitId },
   sendItem: (api, { id, recordId, payload }) =>

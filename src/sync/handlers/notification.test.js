@@ -1,8 +1,9 @@
-import { buildNotification, buildRecord } from "../../../dev/testing/builders";
+import { buildNotification, buildRecord, buildUnit } from "../../../dev/testing/builders";
 import {
   holdNextResponse,
   isFeedRequest,
   isWriteRequest,
+  rejectRequests,
   startServerAndDevice,
   waitUntil,
 } from "../../../dev/testing/devices";
@@ -49,6 +50,20 @@ test("uploads without an attached assessment that the user discarded", async () 
   expect(server.getRecord(record.id).notifications).toMatchObject([
     { id, assessmentIds: [assessmentIds[1]] },
   ]);
+});
+
+test.each(["assessment", "assignment"])("uploads after an %s that is refused with 400", async (entity) => {
+  const { server, device } = await startServerAndDevice({ records: [record] });
+  rejectRequests(server, ({ path }) => path.includes(entity), { status: 400, code: "validation_error" });
+  await device.createAssessments(record.id, [draft]);
+  await device.assignUnit(record.id, server.addUnit(buildUnit()).id);
+  const assessmentIds = device.getView(record.id).assessments.map(({ id }) => id);
+  await device.notifyFacility(record.id, { ...fields, assessmentIds });
+
+  await device.syncNow();
+
+  expect(server.getRecord(record.id).notifications).toMatchObject([fields]);
+  expect(device.getItems()).toMatchObject([{ entity, state: "failed" }]);
 });
 
 test("replaces a displayed notification whose sentAt is ahead of the device clock", async () => {
