@@ -22,6 +22,7 @@ const divertRecord = (record) => addReply(record, "diverted");
 const confirmRecord = (record) => addReply(record, "confirmed");
 const resendRecord = (record) => addNotification(record, facility);
 const redirectRecord = (record) => addNotification(record, otherFacility);
+const divertAndRedirectRecord = (record) => redirectRecord(divertRecord(record));
 const addPlannedArrival = (record) => addArrival(record, facility);
 const addArrivalElsewhere = (record) => addArrival(record, otherFacility);
 const addArrivalAfterDiversion = (record) => addArrival(divertRecord(record), facility);
@@ -50,6 +51,7 @@ test.each([
   ["a diversion", "the crew", ["diverted"], divertRecord, crew],
   ["a diversion", "another responder", [], divertRecord, otherResponder],
   ["a diversion", "the receiver", [], divertRecord, receiver],
+  ["a diversion and a redirection", "the crew", ["diverted"], divertAndRedirectRecord, crew],
   ["a confirmation", "the receiver", [], confirmRecord, receiver],
   ["a resend", "the receiver", ["incoming"], resendRecord, receiver],
   ["a redirection", "the former receiver", ["cancelled"], redirectRecord, receiver],
@@ -116,13 +118,20 @@ test.each([
   );
 });
 
-test("removes a diversion alert once the record has a new destination", async () => {
-  const { device, downloadChange } = await startMonitoredDevice(crew, divertRecord(buildNotifiedRecord()));
+test.each([
+  ["another facility", "the sender", [], redirectRecord, sender],
+  ["another facility", "the crew", ["diverted"], redirectRecord, crew],
+  ["the same facility", "the crew", [], resendRecord, crew],
+])(
+  "notifying %s after a diversion leaves %s with %j",
+  async (_facility, _role, expectedTypes, changeRecord, user) => {
+    const { device, downloadChange } = await startMonitoredDevice(user, divertRecord(buildNotifiedRecord()));
 
-  await downloadChange(redirectRecord);
+    await downloadChange(changeRecord);
 
-  expect(await getAlertTypes(device)).toEqual([]);
-});
+    expect(await getAlertTypes(device)).toEqual(expectedTypes);
+  },
+);
 
 test("removes the alerts of a closed incident", async () => {
   const { server, device } = await startMonitoredDevice(receiver, buildUnannouncedRecord());

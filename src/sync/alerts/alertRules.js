@@ -42,11 +42,16 @@ export function getCurrentAlerts(context) {
 
 function getDiversionAlerts({ user, records }) {
   return records.flatMap((record) => {
-    const notification = getLatestNotification(record);
-    const isDiverted = notification?.status === "diverted" && needsDestination(record);
-    if (!isDiverted || !isSenderOrCrew(user, record)) return [];
-    const { id, facilityId, reply } = notification;
-    return { ...getSubject(record), id: `diverted:${id}`, type: "diverted", facilityId, reason: reply };
+    const diversion = getUnhandledDiversion(user, record);
+    if (!diversion || !isSenderOrCrew(user, record)) return [];
+    return {
+      ...getSubject(record),
+      id: `diverted:${diversion.id}`,
+      type: "diverted",
+      facilityId: diversion.facilityId,
+      reason: diversion.reply,
+      occurredAt: needsDestination(record) ? undefined : diversion.repliedAt,
+    };
   });
 }
 
@@ -118,6 +123,18 @@ function getRerouteAlerts({ user, records, formerNotifications, raisedAlerts }) 
       id: `rerouted:${alert.recordId}`,
       type: "rerouted",
     }));
+}
+
+/**
+ * Returns the last diverted notification of a record in transport, unless `user` has notified since.
+ * Another user's notification does not count, because the crew may still be driving to the former destination.
+ */
+function getUnhandledDiversion(user, { status, destinationFacilityId, notifications }) {
+  const index = notifications.findLastIndex((notification) => notification.status === "diverted");
+  if (index === -1 || !TRANSPORT_STATUSES.includes(status)) return null;
+  const [diversion, ...laterNotifications] = notifications.slice(index);
+  const hasUserNotified = laterNotifications.some(({ sentBy }) => sentBy === user.id);
+  return hasUserNotified || diversion.facilityId === destinationFacilityId ? null : diversion;
 }
 
 /** Returns the arrival event if it overrode the destination or a diversion, and otherwise null. */
