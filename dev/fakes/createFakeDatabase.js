@@ -6,6 +6,7 @@ import initSqlJs from "sql.js";
  */
 export function createFakeDatabase() {
   const files = new Map();
+  let writeError = null;
 
   function getFile(name) {
     if (!files.has(name)) throw new Error(`Database ${name} does not exist.`);
@@ -16,7 +17,7 @@ export function createFakeDatabase() {
     async open(name) {
       const { Database } = await initSqlJs();
       if (!files.has(name)) files.set(name, { connection: new Database(), handles: new Set() });
-      return openHandle(getFile(name));
+      return openHandle(getFile(name), () => writeError);
     },
 
     async remove(name) {
@@ -26,13 +27,18 @@ export function createFakeDatabase() {
       files.delete(name);
     },
 
+    /** Every `runAsync` rejects with `error` until it is set to null. */
+    setWriteError(error) {
+      writeError = error;
+    },
+
     /** Returns the file's bytes. Throws while a write transaction is open. */
     exportFile: (name) => getFile(name).connection.export(),
     getNames: () => [...files.keys()],
   };
 }
 
-function openHandle({ connection, handles }) {
+function openHandle({ connection, handles }, getWriteError) {
   function assertOpen() {
     if (!handles.has(handle)) throw new Error("The database handle is closed.");
   }
@@ -56,6 +62,7 @@ function openHandle({ connection, handles }) {
       connection.exec(sql);
     },
     async runAsync(sql, ...parameters) {
+      if (getWriteError()) throw getWriteError();
       queryRows(sql, parameters);
       return queryRows("SELECT changes() AS changes, last_insert_rowid() AS lastInsertRowId", [])[0];
     },

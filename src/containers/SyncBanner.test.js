@@ -31,9 +31,10 @@ test("stays hidden during an online save", async () => {
 });
 
 test("reports a storage error during sync", async () => {
-  const { session } = await renderScene(SyncBanner);
+  const { session, adapters } = await renderScene(SyncBanner);
+  adapters.database.setWriteError(new Error("SQLITE_FULL"));
 
-  act(() => session.stores.sync.setState({ localError: new Error("SQLITE_FULL") }));
+  await act(() => session.stores.sync.getState().syncNow());
 
   expect(screen.getByRole("status")).toHaveTextContent(/Sync failed on this phone/);
 });

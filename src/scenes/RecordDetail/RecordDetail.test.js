@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
   buildAssessment,
@@ -82,10 +82,8 @@ test("saves a triage category with one tap", async () => {
 });
 
 test("reports a triage change that could not be stored", async () => {
-  const { session } = await renderRecordDetail(buildRecord({ triage: "minor" }));
-  act(() =>
-    session.stores.records.setState({ updateRecord: () => Promise.reject(new Error("SQLITE_FULL")) }),
-  );
+  const { adapters } = await renderRecordDetail(buildRecord({ triage: "minor" }));
+  adapters.database.setWriteError(new Error("SQLITE_FULL"));
 
   fireEvent.press(screen.getByRole("radio", { name: "Immediate" }));
 

@@ -111,10 +111,8 @@ describe("new record", () => {
   });
 
   test("keeps the inputs when the write fails", async () => {
-    const { session } = await renderEditor();
-    act(() =>
-      session.stores.records.setState({ createRecord: () => Promise.reject(new Error("SQLITE_FULL")) }),
-    );
+    const { adapters } = await renderEditor();
+    adapters.database.setWriteError(new Error("SQLITE_FULL"));
 
     await fillInputs({ "First name": "Luis" });
     await pressButton("Save");

@@ -15,7 +15,7 @@ async function renderRapidTriage(options) {
   );
   const store = session.stores.records;
   return {
-    store,
+    database: adapters.database,
     haptics: adapters.haptics,
     scanTag: (tagNumber) => act(() => renderViewfinder.mock.lastCall[0].onTag(tagNumber)),
     getEntries: () =>
@@ -116,13 +116,13 @@ test("changes the last entry, then resumes with the next tag", async () => {
 });
 
 test("reports a failed save and keeps the tag for a retry", async () => {
-  const { store, scanTag, getEntries, haptics } = await renderRapidTriage();
-  const createRecord = jest.fn(store.getState().createRecord).mockRejectedValueOnce(new Error("SQLITE_FULL"));
-  act(() => store.setState({ createRecord }));
+  const { database, scanTag, getEntries, haptics } = await renderRapidTriage();
+  database.setWriteError(new Error("SQLITE_FULL"));
   scanTag("T-1");
 
   await pressButtons("Minor");
-  expect(screen.getByText(/^Not saved. Tap Minor again/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Not saved. Tap Minor again/)).toBeOnTheScreen();
+  database.setWriteError(null);
   await pressButtons("Minor");
 
   expect(getEntries()).toEqual([["T-1", "minor"]]);
