@@ -12,6 +12,7 @@ import LicenceScanArea from "./LicenceScanArea";
 import RapidTriage from "./RapidTriage";
 import ScanHint from "./ScanHint";
 import TagEntrySheet from "./TagEntrySheet";
+import TagMatchesSheet from "./TagMatchesSheet";
 import TagPromptSheet from "./TagPromptSheet";
 import TagScanArea from "./TagScanArea";
 import useScanTarget from "./useScanTarget";
@@ -32,6 +33,7 @@ export default function Scanner({ route: { params = {} } }) {
   const isRapid = mode === "rapid";
   const titles = { title: t("title"), subtitle: record ? formatRecordTitle(record) : incident?.name };
   const areaProps = { mode, modes, isTorchOn, onModeChange: setSelectedMode };
+  const PromptSheet = prompt?.type === "ambiguous" ? TagMatchesSheet : TagPromptSheet;
   const manualAction = { icon: "keyboard-outline", label: t("enterManually") };
 
   const openManualEntry = () => (mode === "licence" ? openEditor() : setEntryMode("tag"));
@@ -75,7 +77,7 @@ export default function Scanner({ route: { params = {} } }) {
           onClose={closeManualEntry}
         />
       )}
-      {prompt && <TagPromptSheet prompt={prompt} currentTag={record?.tagNumber} onClose={closePrompt} />}
+      {prompt && <PromptSheet prompt={prompt} currentTag={record?.tagNumber} onClose={closePrompt} />}
     </>
   );
 }

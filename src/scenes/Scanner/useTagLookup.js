@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import useInboxStore from "~/hooks/useInboxStore";
+import useOpenRecord from "~/hooks/useOpenRecord";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
 
@@ -9,6 +11,8 @@ export default function useTagLookup({ incident, record, draftFields, canCreate,
   const navigation = useNavigation();
   const findRecordByTag = useRecordsStore((state) => state.findRecordByTag);
   const updateRecord = useRecordsStore((state) => state.updateRecord);
+  const inboxRecords = useInboxStore((state) => state.records);
+  const openRecordWithIncident = useOpenRecord();
   const { runSave, isSaving, saveError } = useSaveAction();
   const [prompt, setPrompt] = useState(null);
 
@@ -37,8 +41,11 @@ export default function useTagLookup({ incident, record, draftFields, canCreate,
   }
 
   function openOrCreateRecord(tagNumber, taggedRecord) {
-    if (taggedRecord) {
-      openRecord(taggedRecord);
+    const records = getMatchingRecords(tagNumber, taggedRecord);
+    if (records.length > 1) {
+      setPrompt({ type: "ambiguous", tagNumber, records, onSelect: openRecord });
+    } else if (records.length === 1) {
+      openRecord(records[0]);
     } else if (canCreate) {
       navigation.replace("RecordEditor", { initialFields: { tagNumber } });
     } else {
@@ -46,8 +53,22 @@ export default function useTagLookup({ incident, record, draftFields, canCreate,
     }
   }
 
-  function openRecord({ id }) {
-    navigation.replace("RecordDetail", { recordId: id });
+  /** A receiver's inbox spans incidents. With `canCreate`, a tag that the open incident lacks is a new record. */
+  function getMatchingRecords(tagNumber, taggedRecord) {
+    const inboxMatches = canCreate
+      ? []
+      : inboxRecords.filter(
+          (candidate) => candidate.tagNumber === tagNumber && candidate.incidentId !== incident?.id,
+        );
+    return taggedRecord ? [taggedRecord, ...inboxMatches] : inboxMatches;
+  }
+
+  function openRecord(taggedRecord) {
+    if (taggedRecord.incidentId === incident?.id) {
+      navigation.replace("RecordDetail", { recordId: taggedRecord.id });
+    } else {
+      runSave(() => openRecordWithIncident(taggedRecord));
+    }
   }
 
   async function saveTag(tagNumber) {

@@ -1,0 +1,42 @@
+import { useTranslation } from "react-i18next";
+
+import Sheet from "~/components/Sheet";
+import SummaryRow from "~/components/SummaryRow";
+import Text from "~/components/Text";
+import Touchable from "~/components/Touchable";
+import TriageChip from "~/containers/TriageChip";
+import useDirectoryStore from "~/hooks/useDirectoryStore";
+import { formatRecordTitle } from "~/i18n/formatRecord";
+import { joinParts } from "~/i18n/joinParts";
+
+/** Shows the "ambiguous" `prompt` of useTagLookup: a tag is unique only within one incident. */
+export default function TagMatchesSheet({ prompt: { tagNumber, records, onSelect }, onClose }) {
+  const { t } = useTranslation("scanner", { keyPrefix: "tagPrompt.ambiguous" });
+  const incidents = useDirectoryStore((state) => state.incidents);
+
+  function selectRecord(record) {
+    onClose();
+    onSelect(record);
+  }
+
+  function renderRecord(record) {
+    const title = formatRecordTitle(record);
+    const lines = [incidents.find(({ id }) => id === record.incidentId)?.name, record.chiefComplaint];
+    return (
+      <Touchable key={record.id} label={joinParts(title, ...lines)} onPress={() => selectRecord(record)}>
+        <SummaryRow
+          leading={<TriageChip triage={record.triage} kind={record.kind} />}
+          title={title}
+          lines={lines}
+        />
+      </Touchable>
+    );
+  }
+
+  return (
+    <Sheet isVisible title={t("title", { tagNumber })} onClose={onClose}>
+      <Text>{t("message")}</Text>
+      {records.map(renderRecord)}
+    </Sheet>
+  );
+}
