@@ -9,16 +9,35 @@ const STATUSES_BY_SECTION = {
 
 export const INBOX_SECTIONS = Object.keys(STATUSES_BY_SECTION);
 
-/** Returns the `records` of each of INBOX_SECTIONS, newest first. Other statuses are omitted. */
-export function groupInboxRecords(records) {
+/**
+ * Returns the `records` of each of INBOX_SECTIONS, newest first, with those of closed `incidents` last.
+ * Other statuses are omitted.
+ */
+export function groupInboxRecords(records, incidents) {
+  const compareRecords = (first, second) =>
+    Number(isInClosedIncident(first, incidents)) - Number(isInClosedIncident(second, incidents)) ||
+    getSectionEntryTime(second) - getSectionEntryTime(first);
   return Object.fromEntries(
     Object.entries(STATUSES_BY_SECTION).map(([section, statuses]) => [
       section,
-      records
-        .filter((record) => statuses.includes(record.status))
-        .sort((first, second) => getSectionEntryTime(second) - getSectionEntryTime(first)),
+      records.filter((record) => statuses.includes(record.status)).sort(compareRecords),
     ]),
   );
+}
+
+/** Returns the record count of each of INBOX_SECTIONS, without the read-only records of closed `incidents`. */
+export function countInboxRecords(records, incidents) {
+  const activeRecords = records.filter((record) => !isInClosedIncident(record, incidents));
+  return Object.fromEntries(
+    Object.entries(STATUSES_BY_SECTION).map(([section, statuses]) => [
+      section,
+      activeRecords.filter((record) => statuses.includes(record.status)).length,
+    ]),
+  );
+}
+
+export function isInClosedIncident(record, incidents) {
+  return incidents.some(({ id, status }) => id === record.incidentId && status === "closed");
 }
 
 /** Returns when `record` entered its section, in milliseconds. A pickup does not change it. */

@@ -1,10 +1,11 @@
 import {
   buildAssessment,
+  buildIncident,
   buildNotification,
   buildRecord,
   buildStatusEvent,
 } from "../../dev/testing/builders";
-import { getHandoverAssessments, groupInboxRecords } from "./inbox";
+import { countInboxRecords, getHandoverAssessments, groupInboxRecords } from "./inbox";
 
 const getTimestamp = (minute) => new Date(Date.UTC(2026, 0, 1, 12, minute)).toISOString();
 
@@ -12,7 +13,7 @@ test("groups records by status, and omits registered and discharged ones", () =>
   const statuses = ["registered", "awaiting_transport", "in_transport", "arrived", "received", "discharged"];
   const records = statuses.map((status) => buildRecord({ status, createdAt: getTimestamp(0) }));
 
-  expect(groupInboxRecords(records)).toMatchObject({
+  expect(groupInboxRecords(records, [])).toMatchObject({
     incoming: [{ status: "awaiting_transport" }, { status: "in_transport" }],
     arrived: [{ status: "arrived" }],
     received: [{ status: "received" }],
@@ -30,7 +31,30 @@ test("orders incoming records by their notification or routing time, not by thei
     statusEvents: [buildStatusEvent({ to: "awaiting_transport", at: getTimestamp(2) })],
   });
 
-  expect(groupInboxRecords([notifiedRecord, routedRecord]).incoming).toEqual([routedRecord, notifiedRecord]);
+  expect(groupInboxRecords([notifiedRecord, routedRecord], []).incoming).toEqual([
+    routedRecord,
+    notifiedRecord,
+  ]);
+});
+
+describe("a record of a closed incident", () => {
+  const closedIncident = buildIncident({ id: "closed-incident", status: "closed" });
+  const incidents = [buildIncident(), closedIncident];
+  const activeRecord = buildRecord({ status: "in_transport", createdAt: getTimestamp(1) });
+  const closedRecord = buildRecord({
+    incidentId: closedIncident.id,
+    status: "in_transport",
+    createdAt: getTimestamp(2),
+  });
+  const records = [closedRecord, activeRecord];
+
+  test("is sorted after an older record of an active incident", () => {
+    expect(groupInboxRecords(records, incidents).incoming).toEqual([activeRecord, closedRecord]);
+  });
+
+  test("is not counted", () => {
+    expect(countInboxRecords(records, incidents)).toEqual({ incoming: 1, arrived: 0, received: 0 });
+  });
 });
 
 test("selects the attached assessments and those made after the notification", () => {

@@ -1,7 +1,11 @@
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import SectionHeader from "~/components/SectionHeader";
+import { isInClosedIncident } from "~/domain/inbox";
+import useDirectoryStore from "~/hooks/useDirectoryStore";
 import usePullToRefresh from "~/hooks/usePullToRefresh";
 import useSyncStore from "~/hooks/useSyncStore";
 import { useTheme, useThemedStyles } from "~/theme";
@@ -17,11 +21,14 @@ const LAYOUT_SHIFT_DELAY_MS = 700;
 
 /** `inbox` is the result of useInbox. */
 export default function InboxList({ section, inbox }) {
+  const { t } = useTranslation("facilityInbox");
   const styles = useThemedStyles(getStyles);
   const { spacing } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(useSyncStore((state) => state.syncNow));
+  const incidents = useDirectoryStore((state) => state.incidents);
   const records = inbox.recordsBySection[section];
+  const firstClosedIndex = records.findIndex((record) => isInClosedIncident(record, incidents));
 
   // A banner above the list changes `viewportHeight`; a card that grows changes `contentHeight`.
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -34,8 +41,9 @@ export default function InboxList({ section, inbox }) {
     <FlatList
       testID="inbox-list"
       data={records}
-      renderItem={({ item }) => (
-        <View testID="inbox-item" pointerEvents={isLayoutStable ? "auto" : "none"}>
+      renderItem={({ item, index }) => (
+        <View testID="inbox-item" pointerEvents={isLayoutStable ? "auto" : "none"} style={styles.item}>
+          {index === firstClosedIndex && <SectionHeader title={t("closedIncidents")} />}
           <InboxCard
             record={item}
             showsIncident={inbox.hasSeveralIncidents}
@@ -57,4 +65,5 @@ export default function InboxList({ section, inbox }) {
 
 const getStyles = ({ spacing }) => ({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  item: { gap: spacing.sm },
 });

@@ -42,7 +42,7 @@ export default function FacilityInbox() {
   }
 
   function formatSectionTitle(section) {
-    const total = inbox.recordsBySection[section].length;
+    const total = inbox.countsBySection[section];
     const name = t(`section.${section}`);
     return total > 0 || inbox.loadState === "ready" ? t("sectionWithCount", { section: name, total }) : name;
   }

@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 
-import { groupInboxRecords } from "~/domain/inbox";
+import { countInboxRecords, groupInboxRecords } from "~/domain/inbox";
+import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useInboxStore from "~/hooks/useInboxStore";
 import useRecordsStore from "~/hooks/useRecordsStore";
 
@@ -14,6 +15,7 @@ export default function useInbox({ facilityId, ownFacilityId }) {
   const isOwnFacility = facilityId === ownFacilityId;
   const isAllFacilities = facilityId === ALL_FACILITIES;
   const ownInbox = useInboxStore();
+  const incidents = useDirectoryStore((state) => state.incidents);
   const recordsById = useRecordsStore((state) => state.recordsById);
   const incidentLoadState = useRecordsStore((state) => state.loadState);
 
@@ -21,12 +23,14 @@ export default function useInbox({ facilityId, ownFacilityId }) {
     const records = isOwnFacility ? ownInbox.records : [...recordsById.values()];
     return groupInboxRecords(
       records.filter((record) => isAllFacilities || record.destinationFacilityId === facilityId),
+      incidents,
     );
-  }, [isOwnFacility, isAllFacilities, facilityId, ownInbox.records, recordsById]);
+  }, [isOwnFacility, isAllFacilities, facilityId, ownInbox.records, recordsById, incidents]);
   const listedRecords = Object.values(recordsBySection).flat();
 
   return {
     recordsBySection,
+    countsBySection: countInboxRecords(listedRecords, incidents),
     formerNotifications: isOwnFacility ? ownInbox.formerNotifications : [],
     loadState: isOwnFacility ? ownInbox.loadState : incidentLoadState,
     hasSeveralIncidents: new Set(listedRecords.map((record) => record.incidentId)).size > 1,

@@ -2,18 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import Screen from "~/containers/Screen";
-import { groupInboxRecords } from "~/domain/inbox";
+import { countInboxRecords } from "~/domain/inbox";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
+import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useInboxStore from "~/hooks/useInboxStore";
 
 import IncidentTabs from "./IncidentTabs";
 
-export default function FacilityScreen({ facilityId, canScan }) {
+export default function FacilityScreen({ facilityId }) {
   const { t } = useTranslation("facilityInbox");
   const navigation = useNavigation();
   const facilityName = useDirectoryNames().getFacilityName(facilityId);
   const { records, loadState } = useInboxStore();
-  const { incoming, arrived } = groupInboxRecords(records);
+  const incidents = useDirectoryStore((state) => state.incidents);
   const scanAction = {
     icon: "barcode-scan",
     label: t("recordList:scan"),
@@ -23,8 +24,8 @@ export default function FacilityScreen({ facilityId, canScan }) {
   return (
     <Screen
       title={facilityName ?? t("title")}
-      subtitle={loadState === "ready" && t("counts", { incoming: incoming.length, arrived: arrived.length })}
-      headerActions={[canScan && scanAction]}
+      subtitle={loadState === "ready" && t("counts", countInboxRecords(records, incidents))}
+      headerActions={[scanAction]}
       hasBottomInset={false}
     >
       <IncidentTabs />

@@ -11,7 +11,6 @@ export default function Incident() {
   const incident = useOpenIncident();
 
   // A receiver's inbox spans incidents, so it does not depend on the open one.
-  if (isOnlyReceiver(user))
-    return <FacilityScreen facilityId={user.facilityId} canScan={Boolean(incident)} />;
+  if (isOnlyReceiver(user)) return <FacilityScreen facilityId={user.facilityId} />;
   return incident ? <IncidentScreen incident={incident} /> : <UnavailableIncident />;
 }
