@@ -1,6 +1,7 @@
 from functools import cache
 
 from django.contrib.auth.hashers import make_password
+from django.contrib.auth.models import Group
 
 from demo_files import read_json_rows
 from tagtrail.accounts.models import User
@@ -9,7 +10,7 @@ from tagtrail.organisations.models import Organisation
 
 def create_organisations() -> None:
     rows = read_json_rows("demo-data/organisations.json")
-    organisations = {row["name"]: Organisation.objects.create(name=row["name"]) for row in rows}
+    organisations = {row["name"]: Organisation.objects.create(name=row["name"], requires_totp=False) for row in rows}
     for row in rows:
         organisation = organisations[row["name"]]
         organisation.partners.set(organisations[name] for name in row.get("partners", []))
@@ -24,14 +25,14 @@ def create_users() -> None:
     hash_password = cache(make_password)
     for row in read_json_rows("accounts.json"):
         organisation = Organisation.objects.get(name=row["organisation"])
-        User.objects.create(
+        user = User.objects.create(
             username=row["username"],
             password=hash_password(row["password"]),
             email=f"{row['username']}@tagtrail.example",
             display_name=row["displayName"],
             organisation=organisation,
             roles=row["roles"],
-            is_staff=row.get("isStaff", False),
             facility=organisation.facilities.get(name=row["facility"]) if "facility" in row else None,
             unit=organisation.units.get(name=row["unit"]) if "unit" in row else None,
         )
+        user.groups.set(Group.objects.get(name=name) for name in row.get("groups", []))
