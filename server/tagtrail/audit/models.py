@@ -1,12 +1,13 @@
 import pgtrigger
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex
 from django.db import models
 
 
 class AuditAction(models.TextChoices):
     SIGNED_IN = "signed_in"
     SIGNED_OUT = "signed_out"
-    SIGN_IN_FAILED = "sign_in_failed"
+    SIGN_IN_FAILED = "sign_in_failed", "Sign-in failed"
     RECORD_READ = "record_read"
     RECORD_CREATED = "record_created"
     RECORD_UPDATED = "record_updated"
@@ -24,6 +25,11 @@ class AuditAction(models.TextChoices):
     INCIDENT_CREATED = "incident_created"
     INCIDENT_CLOSED = "incident_closed"
     INCIDENT_REOPENED = "incident_reopened"
+    INCIDENT_EXPORTED = "incident_exported"
+    PERSON_SEARCHED = "person_searched"
+    DIVERSION_CHANGED = "diversion_changed"
+    ADMINISTRATION_CHANGED = "administration_changed"
+    SESSION_REVOKED = "session_revoked"
 
 
 class AuditEvent(models.Model):
@@ -36,9 +42,17 @@ class AuditEvent(models.Model):
     organisation_id = models.UUIDField(null=True)
     incident_id = models.UUIDField(null=True)
     record_ids = ArrayField(models.UUIDField(), default=list)
+    # Describes an administrative change or an export format. It must hold no patient data.
+    detail = models.TextField(blank=True, db_default="")
 
     class Meta:
-        indexes = [models.Index(fields=["organisation_id", "created_at"], name="audit_organisation_created_at")]
+        indexes = [
+            models.Index(fields=["organisation_id", "created_at"], name="audit_organisation_created_at"),
+            models.Index(fields=["incident_id", "created_at"], name="audit_incident_created_at"),
+            models.Index(fields=["user_id", "created_at"], name="audit_user_created_at"),
+            models.Index(fields=["action", "created_at"], name="audit_action_created_at"),
+            GinIndex(fields=["record_ids"], name="audit_record_ids"),
+        ]
         triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
 
     def __str__(self) -> str:

@@ -11,6 +11,7 @@ def create_audit_event(
     action: AuditAction,
     incident_id: UUID | None = None,
     record_ids: Iterable[UUID] = (),
+    detail: str = "",
 ) -> AuditEvent:
     return AuditEvent.objects.create(
         user_id=user_id,
@@ -18,4 +19,5 @@ def create_audit_event(
         action=action,
         incident_id=incident_id,
         record_ids=list(record_ids),
+        detail=detail,
     )
