@@ -18,18 +18,26 @@ env = Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
 SECRET_KEY = env("SECRET_KEY")
+SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 DEBUG = env.bool("DEBUG", default=False)
 
 INSTALLED_APPS = [
+    "django.contrib.admin.apps.SimpleAdminConfig",
     "django.contrib.auth",
     "django.contrib.contenttypes",
+    "django.contrib.humanize",
+    "django.contrib.messages",
     "django.contrib.postgres",
     "django.contrib.sessions",
     "django.contrib.staticfiles",
     "allauth",
     "allauth.account",
+    "allauth.mfa",
+    "allauth.socialaccount",
+    "allauth.socialaccount.providers.openid_connect",
     "corsheaders",
+    "django_htmx",
     "drf_spectacular",
     "pgtrigger",
     "tagtrail.core",
@@ -40,6 +48,8 @@ INSTALLED_APPS = [
     "tagtrail.records",
     "tagtrail.sync",
     "tagtrail.reports",
+    "tagtrail.console",
+    "tagtrail.administration",
 ]
 
 MIDDLEWARE = [
@@ -53,8 +63,11 @@ MIDDLEWARE = [
     "django.middleware.common.CommonMiddleware",
     "django.middleware.csrf.CsrfViewMiddleware",
     "django.contrib.auth.middleware.AuthenticationMiddleware",
+    "django.contrib.messages.middleware.MessageMiddleware",
     "django.middleware.clickjacking.XFrameOptionsMiddleware",
     "allauth.account.middleware.AccountMiddleware",
+    "django_htmx.middleware.HtmxMiddleware",
+    "tagtrail.accounts.idle.IdleSessionMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -150,7 +163,10 @@ CORS_EXPOSE_HEADERS = ["Date"]
 AUTH_USER_MODEL = "accounts.User"
 AUTHENTICATION_BACKENDS = ["allauth.account.auth_backends.AuthenticationBackend"]
 LOGIN_REDIRECT_URL = "home"
-SESSION_COOKIE_AGE = 15 * 60
+LOGIN_URL = "account_login"
+# The absolute limit of a console session. It outlasts a 24-hour shift, so that an inbox keeps alerting.
+SESSION_COOKIE_AGE = 26 * 60 * 60
+SESSION_EXPIRE_AT_BROWSER_CLOSE = True
 
 ACCOUNT_ADAPTER = "tagtrail.accounts.account_adapter.AccountAdapter"
 ACCOUNT_EMAIL_VERIFICATION = "none"
@@ -193,9 +209,18 @@ TEMPLATES = [
         "BACKEND": "django.template.backends.django.DjangoTemplates",
         "DIRS": [BASE_DIR / "templates"],
         "APP_DIRS": True,
-        "OPTIONS": {"context_processors": ["django.template.context_processors.request"]},
+        "OPTIONS": {
+            "context_processors": [
+                "django.template.context_processors.request",
+                "django.contrib.auth.context_processors.auth",
+                "django.contrib.messages.context_processors.messages",
+            ]
+        },
     }
 ]
+
+# A message can name a patient, and the default storage is a cookie.
+MESSAGE_STORAGE = "django.contrib.messages.storage.session.SessionStorage"
 
 STATIC_URL = "static/"
 STATICFILES_DIRS = [BASE_DIR / "static"]

@@ -5,5 +5,5 @@ class AccountsConfig(AppConfig):
     name = "tagtrail.accounts"
 
     def ready(self) -> None:
-        # drf-spectacular registers an extension when its class is defined.
-        import tagtrail.accounts.schema  # noqa: F401
+        # Importing registers the drf-spectacular extension and the signal receivers.
+        from tagtrail.accounts import schema, signals  # noqa: F401

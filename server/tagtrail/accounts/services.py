@@ -2,8 +2,10 @@ import secrets
 from datetime import timedelta
 from typing import TypedDict
 
+from django.contrib.auth import get_user, logout
 from django.contrib.sessions.backends.db import SessionStore
 from django.db import transaction
+from django.http import HttpRequest
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
@@ -70,6 +72,14 @@ def revoke_device_session(*, device_session: DeviceSession) -> None:
     row_count = DeviceSession.objects.filter(id=device_session.id, revoked_at=None).update(revoked_at=timezone.now())
     if row_count:
         create_account_audit_event(user=device_session.user, action=AuditAction.SIGNED_OUT)
+
+
+def end_browser_session(request: HttpRequest) -> None:
+    # request.user is anonymous in an idle session.
+    user = get_user(request)
+    if user.is_authenticated:
+        create_account_audit_event(user=user, action=AuditAction.SIGNED_OUT)
+    logout(request)
 
 
 def issue_tokens(*, device_session: DeviceSession) -> TokenResponse:

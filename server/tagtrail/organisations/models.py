@@ -3,6 +3,13 @@ import uuid
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 
+from tagtrail.organisations.encryption import decrypt_secret, encrypt_secret
+
+
+class SignInMethod(models.TextChoices):
+    LOCAL = "local", "Tagtrail password"
+    OIDC = "oidc", "OpenID Connect provider"
+
 
 class Organisation(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4, editable=False)
@@ -14,9 +21,28 @@ class Organisation(models.Model):
         related_name="partner_of",
         help_text="Organisations that join this organisation's new incidents.",
     )
+    sign_in_method = models.CharField(
+        "sign-in method", max_length=8, choices=SignInMethod.choices, default=SignInMethod.LOCAL
+    )
+    requires_totp = models.BooleanField(
+        "require an authenticator app", default=True, help_text="Applies to sign-in with a Tagtrail password."
+    )
+    oidc_server_url = models.URLField("provider address", blank=True, help_text="The provider's issuer URL.")
+    oidc_client_id = models.CharField("client ID", max_length=191, blank=True)
+    encrypted_oidc_client_secret = models.TextField(blank=True, editable=False)
 
     def __str__(self) -> str:
         return self.name
+
+    @property
+    def uses_oidc(self) -> bool:
+        return self.sign_in_method == SignInMethod.OIDC
+
+    def get_oidc_client_secret(self) -> str:
+        return decrypt_secret(self.encrypted_oidc_client_secret)
+
+    def set_oidc_client_secret(self, secret: str) -> None:
+        self.encrypted_oidc_client_secret = encrypt_secret(secret)
 
 
 class Capability(models.TextChoices):

@@ -8,6 +8,7 @@ class OrganisationFactory(factory.django.DjangoModelFactory):
         model = Organisation
 
     name = factory.Sequence(lambda index: f"Organisation {index}")
+    requires_totp = False
 
 
 class FacilityFactory(factory.django.DjangoModelFactory):
