@@ -7,9 +7,11 @@
     <link rel="icon" href="{% static 'icons/tag-heart.svg' %}" type="image/svg+xml">
     <link rel="stylesheet" href="{% static 'css/tokens.css' %}">
     <link rel="stylesheet" href="{% static 'css/components.css' %}">
+    <script src="{% static 'js/time-zone.js' %}" type="module"></script>
+    {% block layout_head %}{% endblock %}
     {% block head %}{% endblock %}
   </head>
-  <body>
+  <body{% block body_attributes %}{% endblock %}>
     {% block body %}{% endblock %}
   </body>
 </html>

@@ -37,6 +37,12 @@ h1 {
   background: currentcolor;
 }
 
+svg.icon {
+  background: none;
+  fill: currentcolor;
+  vertical-align: middle;
+}
+
 .icon-alert {
   mask-image: url("../icons/alert-circle.svg");
 }
@@ -57,6 +63,17 @@ h1 {
   font: 700 var(--font-size-title) var(--font-family);
   text-decoration: none;
   cursor: pointer;
+}
+
+.button-outlined {
+  border: 1px solid currentcolor;
+  background: var(--color-surface);
+  color: var(--color-primary);
+}
+
+.button-tonal {
+  background: var(--color-primary-container);
+  color: var(--color-on-primary-container);
 }
 
 .button:hover {

@@ -27,6 +27,7 @@
   --color-primary: #1864ab;
   --color-on-primary: #ffffff;
   --color-primary-container: #d0ebff;
+  --color-on-primary-container: #1864ab;
   --color-header: #1864ab;
   --color-on-header: #ffffff;
   --color-background: #f0f4f8;
@@ -37,6 +38,15 @@
   --color-outline: #7a8da1;
   --color-error: #a51d1d;
   --color-error-container: #ffe3e3;
+  --color-warning: #7a4a00;
+  --color-warning-container: #fff3bf;
+  --color-success: #1b6029;
+  --color-success-container: #d3f9d8;
+  --color-neutral: #34506e;
+  --color-neutral-container: #e3ebf4;
+  --color-backdrop: rgb(11 34 57 / 55%);
+
+  --shadow-overlay: 0 8px 24px rgb(0 0 0 / 25%);
 
   --font-family: "Open Sans", system-ui, sans-serif;
   --font-size-secondary: 0.875rem;
@@ -63,6 +73,7 @@
     --color-primary: #74c0fc;
     --color-on-primary: #0b2239;
     --color-primary-container: #1c3f61;
+    --color-on-primary-container: #a5d8ff;
     --color-header: #14304d;
     --color-background: #0f151c;
     --color-surface: #1a222c;
@@ -71,5 +82,12 @@
     --color-divider: #2e3a47;
     --color-error: #ffa8a8;
     --color-error-container: #451c1f;
+    --color-warning: #ffe066;
+    --color-warning-container: #3a2f0d;
+    --color-success: #8ce99a;
+    --color-success-container: #16361f;
+    --color-neutral: #c9d6e3;
+    --color-neutral-container: #2a3644;
+    --color-backdrop: rgb(0 0 0 / 70%);
   }
 }

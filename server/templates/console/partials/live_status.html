@@ -1,0 +1,1 @@
+<span id="live-status" class="badge badge-neutral live-status" role="status">Connecting</span>
