@@ -1,4 +1,4 @@
-"""Serves Django's WSGI application from a fixed thread pool.
+"""Serves Django's WSGI application from a fixed thread pool, and WebSockets through Channels.
 
 Django's own ASGI handler starts a thread per request, so a burst would exhaust the database pool.
 """
@@ -8,16 +8,27 @@ from typing import cast
 
 from a2wsgi import WSGIMiddleware
 from a2wsgi.wsgi_typing import WSGIApp
+from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from django.core.wsgi import get_wsgi_application
 
+from tagtrail.core.change_listener import ChangeListener
 from tagtrail.sync.long_poll import LongPollMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 # a2wsgi and django-stubs declare different types for the same WSGI environ.
 wsgi_application = cast(WSGIApp, get_wsgi_application())
+
+# This module imports models, which requires the django.setup() call in get_wsgi_application.
+from tagtrail.console.live.routing import create_websocket_application  # noqa: E402
+
+listener = ChangeListener()
+http_application = WSGIMiddleware(wsgi_application, workers=settings.REQUEST_THREAD_COUNT)
 application = LongPollMiddleware(
-    application=WSGIMiddleware(wsgi_application, workers=settings.REQUEST_THREAD_COUNT),
+    application=ProtocolTypeRouter(
+        {"http": http_application, "lifespan": http_application, "websocket": create_websocket_application(listener)}
+    ),
     long_poll_application=WSGIMiddleware(wsgi_application, workers=settings.LONG_POLL_THREAD_COUNT),
+    listener=listener,
 )

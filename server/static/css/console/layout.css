@@ -96,6 +96,6 @@ dialog::backdrop {
 /* data-locked conceals content that was rendered before the session became idle. */
 body:not([data-idle]) .idle-notice,
 body[data-idle] [data-hide-when-idle],
-body[data-locked] .page > :not(.idle-notice) {
+body[data-locked] .page > :not(.idle-notice, .page-header:has(.live-status)) {
   display: none;
 }

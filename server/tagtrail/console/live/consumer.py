@@ -9,6 +9,7 @@ from channels.generic.websocket import AsyncWebsocketConsumer
 from django.conf import settings
 from django.contrib.sessions.backends.db import SessionStore
 
+from tagtrail.accounts.idle import is_session_expired
 from tagtrail.core.change_listener import ChangeListener, Subscription
 
 CHANGED_MESSAGE = '{"type": "changed"}'
@@ -61,7 +62,7 @@ class ChangeConsumer(AsyncWebsocketConsumer):
         # AuthMiddlewareStack would cache the session and the user for the lifetime of the socket.
         session = SessionStore(self.scope["cookies"].get(settings.SESSION_COOKIE_NAME))
         user = await get_user({"session": session})
-        if not user.is_authenticated:
+        if not user.is_authenticated or is_session_expired(session):
             return set()
         topics: set[str] = await database_sync_to_async(self.get_topics)(user, **self.scope["url_route"]["kwargs"])
         return topics

@@ -11,7 +11,7 @@
   </button>
   <div id="user-menu" class="user-menu" popover>
     <p><strong>{{ user.display_name }}</strong><br><span class="muted">{{ user.organisation.name }}</span></p>
-    <a href="{% url 'mfa_index' %}">{% icon "shield-lock" %}Security settings</a>
+    <a href="{% url 'account_security' %}">{% icon "shield-lock" %}Security settings</a>
     <form method="post" action="{% url 'account_logout' %}">
       {% csrf_token %}
       <button>{% icon "logout" %}Sign out</button>

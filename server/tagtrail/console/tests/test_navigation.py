@@ -1,0 +1,55 @@
+import pytest
+from django.urls import reverse
+from django.utils import timezone
+from pytest_django.asserts import assertContains
+
+from tagtrail.accounts.idle import LAST_ACTIVITY_SESSION_KEY
+from tagtrail.console.middleware import TIME_ZONE_COOKIE, TimeZoneMiddleware
+
+pytestmark = pytest.mark.django_db
+
+
+@pytest.mark.parametrize(("role", "url_name"), [("supervisor", "console:incident-list"), ("receiver", "console:inbox")])
+def test_home_redirects_to_first_section(client, request, role, url_name):
+    client.force_login(request.getfixturevalue(role))
+
+    assert client.get("/console/").url == reverse(url_name)
+
+
+def test_home_refers_user_without_section_to_app(client, responder):
+    client.force_login(responder)
+
+    assertContains(client.get("/console/"), "Your account has no console pages")
+
+
+def test_anonymous_htmx_request_redirects_whole_page(client):
+    headers = {"HX-Request": "true", "HX-Current-URL": "http://testserver/console/inbox"}
+
+    response = client.get("/console/session", headers=headers)
+
+    assert response["HX-Redirect"] == "/accounts/login/?next=/console/inbox"
+
+
+def test_session_state_reports_idle_session(client, supervisor):
+    client.force_login(supervisor)
+    session = client.session
+    session[LAST_ACTIVITY_SESSION_KEY] = 0
+    session.save()
+
+    assert client.get("/console/session").json() == {"userId": str(supervisor.id), "isIdle": True}
+
+
+@pytest.mark.parametrize(
+    ("path", "cookie", "expected_name"),
+    [
+        ("/console/", "America/Chicago", "America/Chicago"),
+        ("/console/", "America", "UTC"),
+        ("/console/", "", "UTC"),
+        ("/incidents", "America/Chicago", "UTC"),
+    ],
+)
+def test_time_zone_cookie_applies_to_pages_only(rf, path, cookie, expected_name):
+    rf.cookies[TIME_ZONE_COOKIE] = cookie
+    middleware = TimeZoneMiddleware(lambda request: timezone.get_current_timezone_name())
+
+    assert middleware(rf.get(path)) == expected_name
