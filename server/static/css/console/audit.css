@@ -1,0 +1,35 @@
+.audit-filters {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(13rem, 1fr));
+  gap: var(--space-3);
+  font-size: var(--font-size-secondary);
+}
+
+.audit-filters .field input {
+  padding-inline: var(--space-2);
+}
+
+/* Aligns the buttons with the inputs, below their labels. */
+.audit-filters .toolbar {
+  align-self: start;
+  margin-top: calc(1lh + var(--space-1));
+}
+
+.audit-filters .button {
+  flex: 1;
+}
+
+.audit-time {
+  white-space: nowrap;
+}
+
+.audit-records {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: var(--space-1) var(--space-2);
+}
+
+.audit-records .button {
+  overflow-wrap: anywhere;
+}
