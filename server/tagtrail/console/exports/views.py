@@ -1,0 +1,58 @@
+from uuid import UUID
+
+from django.http import Http404, HttpResponse, StreamingHttpResponse
+from django.shortcuts import get_object_or_404, render
+from django.utils import timezone
+from django.views.decorators.http import require_GET
+
+from tagtrail.accounts.models import User
+from tagtrail.console.access import ConsoleRequest, is_receiver, is_supervisor, require_console_access
+from tagtrail.console.exports.hics import build_hics_row
+from tagtrail.console.exports.incident_csv import build_csv_filename, stream_csv
+from tagtrail.incidents.models import Incident
+from tagtrail.incidents.selectors import get_participant_facilities, get_visible_incidents
+from tagtrail.organisations.models import Facility
+from tagtrail.reports.exports import export_hics_records, export_incident_records
+
+
+def can_export_hics(user: User) -> bool:
+    return is_supervisor(user) or is_receiver(user)
+
+
+@require_GET
+@require_console_access(is_supervisor)
+def download_csv(request: ConsoleRequest, incident_id: UUID) -> StreamingHttpResponse:
+    incident = get_object_or_404(get_visible_incidents(request.user), id=incident_id)
+    batches = export_incident_records(user=request.user, incident=incident)
+    return StreamingHttpResponse(
+        stream_csv(batches, timezone.get_current_timezone()),
+        content_type="text/csv; charset=utf-8",
+        headers={"Content-Disposition": f'attachment; filename="{build_csv_filename(incident)}"'},
+    )
+
+
+@require_GET
+@require_console_access(can_export_hics)
+def show_hics_form(request: ConsoleRequest, incident_id: UUID) -> HttpResponse:
+    incident = get_object_or_404(get_visible_incidents(request.user), id=incident_id)
+    facility = _get_selected_facility(request, incident) if is_supervisor(request.user) else request.user.facility
+    batches = export_hics_records(user=request.user, incident=incident, facility=facility)
+    context = {
+        "incident": incident,
+        "facility": facility,
+        "is_supervisor": is_supervisor(request.user),
+        "facility_options": get_participant_facilities(incident).order_by("name"),
+        "rows": [build_hics_row(exported_record) for batch in batches for exported_record in batch],
+        "prepared_at": timezone.now(),
+    }
+    return render(request, "console/exports/hics.html", context)
+
+
+def _get_selected_facility(request: ConsoleRequest, incident: Incident) -> Facility | None:
+    facility_id = request.GET.get("facility")
+    if not facility_id:
+        return None
+    try:
+        return get_object_or_404(get_participant_facilities(incident), id=UUID(facility_id))
+    except ValueError:
+        raise Http404("The facility parameter is not a UUID.") from None

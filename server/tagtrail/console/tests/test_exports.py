@@ -1,0 +1,168 @@
+import csv
+import io
+from codecs import BOM_UTF8
+from datetime import UTC, date, datetime
+
+import pytest
+from django.urls import reverse
+
+from tagtrail.accounts.models import Role
+from tagtrail.audit.models import AuditAction, AuditEvent
+from tagtrail.incidents.tests.factories import IncidentFactory
+from tagtrail.organisations.tests.factories import FacilityFactory
+from tagtrail.records.tests.factories import RecordFactory, StatusEventFactory
+from tagtrail.reports import exports
+
+EVENT_TIME = datetime(2025, 3, 14, 21, 5, tzinfo=UTC)
+ROUTES = ["export-csv", "export-hics"]
+
+
+@pytest.fixture(autouse=True)
+def sign_in_supervisor(client, supervisor):
+    client.force_login(supervisor)
+
+
+@pytest.fixture
+def incident(organisation):
+    return IncidentFactory(organisation=organisation)
+
+
+def request_export(client, route, incident, **query):
+    return client.get(reverse(f"console:{route}", args=[incident.id]), query)
+
+
+def download_csv_rows(client, incident):
+    text = request_export(client, "export-csv", incident).getvalue().decode("utf-8-sig")
+    return list(csv.DictReader(io.StringIO(text, newline="")))
+
+
+def get_hics_tags(client, incident, **query):
+    return [row.tag for row in request_export(client, "export-hics", incident, **query).context["rows"]]
+
+
+def get_export_events():
+    return AuditEvent.objects.filter(action=AuditAction.INCIDENT_EXPORTED)
+
+
+@pytest.mark.parametrize(
+    ("route", "role"),
+    [("export-csv", "receiver"), *((route, role) for route in ROUTES for role in ["responder", "transport"])],
+)
+def test_refuses_wrong_role(client, request, incident, route, role):
+    client.force_login(request.getfixturevalue(role))
+
+    assert request_export(client, route, incident).status_code == 403
+
+
+@pytest.mark.parametrize("route", ROUTES)
+def test_hides_incident_of_other_organisation(client, route):
+    assert request_export(client, route, IncidentFactory()).status_code == 404
+    assert not get_export_events()
+
+
+@pytest.mark.parametrize(("route", "expected_detail"), [("export-csv", "CSV"), ("export-hics", "HICS 254")])
+def test_audits_before_body_is_read(client, supervisor, incident, route, expected_detail):
+    record = RecordFactory(incident=incident)
+
+    request_export(client, route, incident)
+
+    event = get_export_events().get(user_id=supervisor.id, incident_id=incident.id)
+    assert (event.record_ids, event.detail) == ([record.id], expected_detail)
+
+
+def test_csv_omits_record_created_after_audit(client, incident):
+    response = request_export(client, "export-csv", incident)
+    RecordFactory(incident=incident, tag_number="T-1001")
+
+    assert b"T-1001" not in response.getvalue()
+
+
+def test_csv_starts_with_byte_order_mark(client, incident):
+    assert request_export(client, "export-csv", incident).getvalue().startswith(BOM_UTF8)
+
+
+def test_csv_has_readable_labels(client, incident):
+    fields = {"last_name": "Muñoz", "sex": "f", "vitals": {"hr": 0}, "status": "discharged"}
+    StatusEventFactory(record=RecordFactory(incident=incident, **fields), occurred_at=EVENT_TIME)
+    expected_cells = {
+        "Last name": "Muñoz",
+        "Sex": "Female",
+        "Triage": "No triage",
+        "Heart rate": "0",
+        "GCS": "",
+        "Disposition": "Treated and released",
+        "Status time": "2025-03-14 21:05:00",
+    }
+
+    [row] = download_csv_rows(client, incident)
+
+    assert {header: row[header] for header in expected_cells} == expected_cells
+
+
+def test_csv_orders_tags_across_batches(client, incident, monkeypatch):
+    monkeypatch.setattr(exports, "BATCH_SIZE", 2)
+    for tag_number in ["T-3", "T-1", "T-2"]:
+        RecordFactory(incident=incident, tag_number=tag_number)
+
+    assert [row["Tag"] for row in download_csv_rows(client, incident)] == ["T-1", "T-2", "T-3"]
+
+
+def test_omits_deleted_records_and_discharged_duplicates(client, incident):
+    RecordFactory(incident=incident, deleted_at=EVENT_TIME)
+    StatusEventFactory(record__incident=incident, disposition="duplicate")
+
+    assert download_csv_rows(client, incident) == []
+    assert get_hics_tags(client, incident) == []
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_filename"),
+    [('../Café "fire"\r\n', "tagtrail-cafe-fire-2025-03-14.csv"), ("地震", "tagtrail-2025-03-14.csv")],
+)
+def test_csv_filename_is_safe(client, organisation, name, expected_filename):
+    incident = IncidentFactory(organisation=organisation, name=name, started_at=EVENT_TIME, closed=True)
+
+    response = request_export(client, "export-csv", incident)
+
+    assert response["Content-Disposition"] == f'attachment; filename="{expected_filename}"'
+
+
+def test_hics_formats_name_dob_and_disposition(client, incident):
+    fields = {"first_name": "Tom", "last_name": "Okafor", "dob": date(1980, 7, 4), "status": "discharged"}
+    StatusEventFactory(record=RecordFactory(incident=incident, **fields), occurred_at=EVENT_TIME)
+
+    html = request_export(client, "export-hics", incident).text
+
+    assert all(text in html for text in ["Okafor, Tom", "07/04/1980", "Treated and released", "21:05"])
+
+
+@pytest.mark.parametrize("kind", ["pet", "property"])
+def test_hics_lists_only_people(client, incident, kind):
+    RecordFactory(incident=incident, kind=kind)
+
+    assert get_hics_tags(client, incident) == []
+
+
+def test_hics_lets_supervisor_select_facility(client, incident, receiver):
+    RecordFactory(incident=incident, tag_number="T-1", destination_facility=receiver.facility)
+    RecordFactory(incident=incident, tag_number="T-2")
+
+    assert get_hics_tags(client, incident) == ["T-1", "T-2"]
+    assert get_hics_tags(client, incident, facility=receiver.facility_id) == ["T-1"]
+
+
+@pytest.mark.parametrize("roles", [[Role.RECEIVER], [Role.RECEIVER, Role.RESPONDER]])
+def test_hics_limits_receiver_to_own_facility(client, incident, receiver, roles):
+    other_facility = FacilityFactory(organisation=incident.organisation)
+    RecordFactory(incident=incident, tag_number="T-1", destination_facility=receiver.facility)
+    RecordFactory(incident=incident, tag_number="T-2", destination_facility=other_facility)
+    receiver.roles = roles
+    receiver.save()
+    client.force_login(receiver)
+
+    assert get_hics_tags(client, incident, facility=other_facility.id) == ["T-1"]
+
+
+def test_hics_refuses_facility_outside_incident(client, incident):
+    assert request_export(client, "export-hics", incident, facility=FacilityFactory().id).status_code == 404
+    assert request_export(client, "export-hics", incident, facility="invalid").status_code == 404
