@@ -3,7 +3,7 @@
 from datetime import datetime
 
 from tagtrail.console.formatting import format_clock_time
-from tagtrail.records.assessment_rules import ANSWER_KEYS_BY_TYPE, _is_finding
+from tagtrail.records.assessment_rules import ANSWER_KEYS_BY_TYPE, is_finding
 from tagtrail.records.models import Assessment, AssessmentType
 
 QUESTION_LABELS = {
@@ -42,7 +42,7 @@ def format_assessment_summary(assessment: Assessment) -> list[str]:
 
 def _list_findings(assessment: Assessment) -> list[str]:
     answers = assessment.answers
-    return [label for key, label in FINDING_LABELS.items() if key in answers and _is_finding(key, answers[key])]
+    return [label for key, label in FINDING_LABELS.items() if key in answers and is_finding(key, answers[key])]
 
 
 def _list_missing_questions(assessment: Assessment) -> list[str]:

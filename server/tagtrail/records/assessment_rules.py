@@ -36,10 +36,10 @@ def get_assessment_result(assessment: Assessment) -> AssessmentResult:
 
 
 def _has_finding(assessment: Assessment) -> bool:
-    return any(_is_finding(key, answer) for key, answer in assessment.answers.items() if key != "ecgTime")
+    return any(is_finding(key, answer) for key, answer in assessment.answers.items() if key != "ecgTime")
 
 
-def _is_finding(key: str, answer: int) -> bool:
+def is_finding(key: str, answer: int) -> bool:
     match key:
         case "gcs":
             return answer <= 13

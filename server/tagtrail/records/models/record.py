@@ -4,6 +4,7 @@ from collections.abc import Sequence
 from typing import TYPE_CHECKING
 
 from django.contrib.postgres.fields import ArrayField
+from django.contrib.postgres.indexes import GinIndex, OpClass
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -12,6 +13,7 @@ from tagtrail.accounts.models import User
 from tagtrail.core.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TAG_LENGTH, MAX_TEXT_LENGTH
 from tagtrail.incidents.models import Incident
 from tagtrail.organisations.models import Facility, Unit
+from tagtrail.records.search_expressions import SEARCH_NAME, SEARCH_TAG
 
 if TYPE_CHECKING:
     from tagtrail.records.models import Assessment, Notification, Photo, StatusEvent
@@ -97,6 +99,10 @@ class TrackingRecord(models.Model):
     preloaded_notifications: Sequence["Notification"]
 
     class Meta:
+        indexes = [
+            GinIndex(OpClass(SEARCH_NAME, name="gin_trgm_ops"), name="record_search_name"),
+            GinIndex(OpClass(SEARCH_TAG, name="gin_trgm_ops"), name="record_search_tag"),
+        ]
         constraints = [
             models.UniqueConstraint(fields=["incident", "revision"], name="unique_record_revision"),
             models.UniqueConstraint(

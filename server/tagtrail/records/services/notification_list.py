@@ -1,6 +1,5 @@
 """Audited reads of notifications, newest first."""
 
-from collections import defaultdict
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -12,7 +11,7 @@ from tagtrail.incidents.selectors import get_recent_incidents, get_visible_facil
 from tagtrail.records.models import Notification
 from tagtrail.records.permissions import can_list_facility_notifications
 from tagtrail.records.selectors import get_visible_notifications, get_visible_records
-from tagtrail.records.services.revision import audit_records
+from tagtrail.records.services.revision import audit_records_by_incident
 
 
 def read_record_notifications(*, user: User, record_id: UUID) -> list[Notification]:
@@ -34,11 +33,6 @@ def read_facility_notifications(*, user: User, facility_id: UUID) -> list[Notifi
 
 def _read_notifications(user: User, queryset: QuerySet[Notification]) -> list[Notification]:
     notifications = list(queryset.select_related("record", "sent_by", "replied_by").reverse())
-    record_ids_by_incident: defaultdict[UUID, set[UUID]] = defaultdict(set)
-    for notification in notifications:
-        record_ids_by_incident[notification.record.incident_id].add(notification.record_id)
-    for incident_id, record_ids in record_ids_by_incident.items():
-        audit_records(
-            user=user, action=AuditAction.NOTIFICATION_READ, incident_id=incident_id, record_ids=list(record_ids)
-        )
+    records = (notification.record for notification in notifications)
+    audit_records_by_incident(user=user, action=AuditAction.NOTIFICATION_READ, records=records)
     return notifications

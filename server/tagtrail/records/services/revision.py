@@ -1,6 +1,7 @@
 """The path of every write to a record or its children: lock, check, save a revision, audit."""
 
-from collections.abc import Sequence
+from collections import defaultdict
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from rest_framework.exceptions import NotFound, PermissionDenied
@@ -84,3 +85,11 @@ def audit_records(*, user: User, action: AuditAction, incident_id: UUID, record_
             incident_id=incident_id,
             record_ids=record_ids,
         )
+
+
+def audit_records_by_incident(*, user: User, action: AuditAction, records: Iterable[TrackingRecord]) -> None:
+    record_ids_by_incident: defaultdict[UUID, set[UUID]] = defaultdict(set)
+    for record in records:
+        record_ids_by_incident[record.incident_id].add(record.id)
+    for incident_id, record_ids in record_ids_by_incident.items():
+        audit_records(user=user, action=action, incident_id=incident_id, record_ids=list(record_ids))

@@ -34,8 +34,8 @@ def create_status_event(
     facility_id: UUID | None = None,
     unit_id: UUID | None = None,
     disposition: str | None = None,
-) -> None:
-    """Apply and log a transition. Repeating an id or a logged transition changes nothing.
+) -> StatusEvent | None:
+    """Apply and log a transition. Repeating an id or a logged transition changes nothing and returns None.
 
     `facility_id` and `unit_id` apply to `TRANSPORT_STATUSES` only, and `disposition` to a discharge only.
     """
@@ -50,7 +50,7 @@ def create_status_event(
         occurred_at=clamp_device_time(occurred_at),
     )
     if _is_repeat(record, event):
-        return
+        return None
     if from_status != record.status and not _is_arrival_after_diversion(record, event):
         raise StaleStatus(f"Record {record.id} has status {record.status}, not {from_status}.")
 
@@ -70,6 +70,7 @@ def create_status_event(
 
     save_handover_revision(record, event)
     audit_records(user=user, action=AuditAction.STATUS_CHANGED, incident_id=record.incident_id, record_ids=[record.id])
+    return event
 
 
 def check_transition(user: User, record: TrackingRecord, from_status: str, to_status: str) -> None:
