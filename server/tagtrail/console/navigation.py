@@ -19,7 +19,7 @@ class Section:
 
 SECTIONS = (
     Section("Incidents", "console:incident-list", access.is_supervisor),
-    Section("Facility inbox", "console:inbox", access.is_receiver),
+    Section("Facility desk", "console:inbox", access.is_receiver),
     Section("Find a person", "console:search", access.can_search),
     Section("Audit log", "console:audit", access.can_audit),
     Section("Administration", "admin:index", access.is_administrator),
