@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -14,6 +15,7 @@ from tagtrail.incidents.exceptions import IncidentClosed
 from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.permissions import can_close_incident, can_create_incident
 from tagtrail.incidents.selectors import get_visible_incidents
+from tagtrail.organisations.models import Organisation
 
 
 @transaction.atomic
@@ -67,6 +69,15 @@ def set_incident_status(*, user: User, incident_id: UUID, status: IncidentStatus
     _audit_incident(user, incident, AuditAction.INCIDENT_CLOSED if is_closed else AuditAction.INCIDENT_REOPENED)
 
 
+@transaction.atomic
+def set_incident_participants(*, incident_id: UUID, partners: Iterable[Organisation]) -> None:
+    """Make the incident's own organisation and `partners` its only participants."""
+    incident = Incident.objects.select_for_update(no_key=True).get(id=incident_id)
+    incident.participants.set([incident.organisation, *partners])
+    # The new revision makes waiting feed requests and open sockets check their access again.
+    allocate_revisions(incident, 1)
+
+
 def lock_incident(*, user: User, incident_id: UUID) -> Incident:
     """Lock a visible incident's row until the transaction ends, which serializes its writes."""
     try:
@@ -83,7 +94,7 @@ def check_incident_active(incident: Incident) -> None:
 
 
 def allocate_revisions(incident: Incident, count: int) -> range:
-    """Return the next `count` revisions of an incident that `lock_incident` returned."""
+    """Return the next `count` revisions of an incident whose row is locked."""
     first_revision = incident.revision + 1
     incident.revision += count
     incident.save(update_fields=["revision"])

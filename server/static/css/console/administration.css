@@ -1,0 +1,107 @@
+.administration {
+  display: grid;
+  grid-template-columns: 14rem minmax(0, 1fr);
+  align-items: start;
+  gap: var(--space-4);
+}
+
+.section-navigation {
+  display: flex;
+  flex-direction: column;
+  gap: var(--space-1);
+  padding: var(--space-2);
+}
+
+.section-navigation a {
+  padding: var(--space-3);
+  border-radius: var(--radius-control);
+  color: inherit;
+  text-decoration: none;
+}
+
+.section-navigation a:hover {
+  background: var(--color-background);
+}
+
+.section-navigation a[aria-current] {
+  background: var(--color-primary-container);
+  color: var(--color-on-primary-container);
+  font-weight: 700;
+}
+
+.section-form {
+  max-width: 54rem;
+}
+
+.section-form h3 {
+  padding-top: var(--space-4);
+  border-top: 1px solid var(--color-divider);
+}
+
+.field-row {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(100%, 16rem), 1fr));
+  gap: var(--space-4);
+}
+
+.field-help {
+  font-size: var(--font-size-secondary);
+}
+
+.field-help code {
+  display: inline-block;
+  color: var(--color-text);
+  user-select: all;
+}
+
+.choice-field {
+  display: grid;
+  justify-items: start;
+  gap: var(--space-1);
+}
+
+.choice-field fieldset {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-2);
+}
+
+.choice-field legend {
+  padding: 0 0 var(--space-1);
+  color: var(--color-text-muted);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+}
+
+.choice-field label {
+  display: flex;
+  align-items: center;
+  gap: var(--space-2);
+  min-height: var(--target-size);
+  padding-inline: var(--space-3);
+  border: 1px solid var(--color-divider);
+  border-radius: var(--radius-control);
+  cursor: pointer;
+}
+
+.choice-field label:has(:checked) {
+  border-color: var(--color-primary);
+  background: var(--color-primary-container);
+}
+
+.choice-field .errorlist {
+  padding: 0;
+  color: var(--color-error);
+  font-size: var(--font-size-secondary);
+  list-style: none;
+}
+
+@media (max-width: 1100px) {
+  .administration {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  .section-navigation {
+    flex-flow: row wrap;
+  }
+}
