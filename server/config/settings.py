@@ -9,6 +9,7 @@ from corsheaders.defaults import default_headers
 from csp.constants import NONE, SELF
 from environ import Env
 
+from config.sign_in_settings import *  # noqa: F403
 from tagtrail.core.limits import MAX_PHOTO_REQUEST_BYTES
 
 # Makes Django's generic classes subscriptable at run time, as their type stubs declare.
@@ -68,6 +69,7 @@ MIDDLEWARE = [
     "allauth.account.middleware.AccountMiddleware",
     "django_htmx.middleware.HtmxMiddleware",
     "tagtrail.accounts.idle.IdleSessionMiddleware",
+    "tagtrail.console.middleware.TimeZoneMiddleware",
 ]
 
 ROOT_URLCONF = "config.urls"
@@ -79,11 +81,13 @@ TIME_ZONE = "UTC"
 # and never reaches the pool's timeout.
 REQUEST_THREAD_COUNT = 8
 LONG_POLL_THREAD_COUNT = 2
+# Channels runs every WebSocket access check on one thread.
+WEBSOCKET_THREAD_COUNT = 1
 
 DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_HEALTH_CHECKS": True}}
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 2,
-    "max_size": REQUEST_THREAD_COUNT + LONG_POLL_THREAD_COUNT,
+    "max_size": REQUEST_THREAD_COUNT + LONG_POLL_THREAD_COUNT + WEBSOCKET_THREAD_COUNT,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -160,21 +164,6 @@ CORS_EXPOSE_HEADERS = ["Date"]
 
 # Sign-in
 
-AUTH_USER_MODEL = "accounts.User"
-AUTHENTICATION_BACKENDS = ["allauth.account.auth_backends.AuthenticationBackend"]
-LOGIN_REDIRECT_URL = "home"
-LOGIN_URL = "account_login"
-# The absolute limit of a console session. It outlasts a 24-hour shift, so that an inbox keeps alerting.
-SESSION_COOKIE_AGE = 26 * 60 * 60
-SESSION_EXPIRE_AT_BROWSER_CLOSE = True
-
-ACCOUNT_ADAPTER = "tagtrail.accounts.account_adapter.AccountAdapter"
-ACCOUNT_EMAIL_VERIFICATION = "none"
-ACCOUNT_FORMS = {"login": "tagtrail.accounts.forms.SignInForm"}
-ACCOUNT_LOGIN_METHODS = {"username", "email"}
-ACCOUNT_SESSION_REMEMBER = False
-# A whole command post signs in from one IP address, so only the limit per account ("key") is strict.
-ACCOUNT_RATE_LIMITS = {"login": "600/m/ip", "login_failed": "120/m/ip,10/5m/key"}
 ALLAUTH_TRUSTED_PROXY_COUNT = TRUSTED_PROXY_COUNT
 
 OAUTH_REDIRECT_URIS = env.list("OAUTH_REDIRECT_URIS", default=["tagtrail://auth"])

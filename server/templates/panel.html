@@ -6,11 +6,11 @@
 {% endblock %}
 
 {% block body %}
-  <div class="panel">
+  <div class="panel {% block panel_class %}{% endblock %}">
     <header class="panel-header">
       <span class="panel-logo"><span class="icon icon-logo"></span></span>
       <p class="panel-product-name">Tagtrail</p>
-      <p>Every patient, from scene to discharge</p>
+      <p class="panel-tagline">Every patient, from scene to discharge</p>
     </header>
     <main class="panel-content stack">
       {% block content %}{% endblock %}

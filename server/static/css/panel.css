@@ -43,9 +43,28 @@ body {
   padding: var(--space-6) var(--space-4) var(--space-8);
 }
 
-.panel-footnote {
-  font-size: var(--font-size-secondary);
-  text-align: center;
+/* A one-line header, for pages whose content needs the height. */
+.panel-compact .panel-header {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: var(--space-3);
+  padding: var(--space-3) var(--space-4);
+}
+
+.panel-compact .panel-logo {
+  --icon-size: 24px;
+
+  margin: 0;
+  padding: var(--space-2);
+}
+
+.panel-compact .panel-product-name {
+  font-size: var(--font-size-headline);
+}
+
+.panel-compact .panel-tagline {
+  display: none;
 }
 
 /* Leaves room for the form when the keyboard is open. */

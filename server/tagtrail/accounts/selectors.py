@@ -24,3 +24,11 @@ def is_sign_in_valid(*, user: User, auth_hash: str) -> bool:
 
 def get_user_by_login(login: str) -> User | None:
     return User.objects.filter(Q(username__iexact=login) | Q(email__iexact=login)).first()
+
+
+def can_use_password(user: User) -> bool:
+    return user.is_active and not user.organisation.uses_oidc
+
+
+def can_change_password(user: User) -> bool:
+    return can_use_password(user) and user.has_usable_password()

@@ -1,37 +1,19 @@
-{% extends "panel.html" %}
-{% load static %}
+{% extends "account/base.html" %}
 
 {% block title %}Sign in{% endblock %}
 
-{% block head %}
-  {{ block.super }}
-  <script type="module" src="{% static 'js/password-toggle.js' %}"></script>
-{% endblock %}
+{% block panel_class %}{% endblock %}
 
 {% block content %}
   <h1>Sign in</h1>
-  {% for error in form.non_field_errors %}
-    <div class="alert" role="alert">
-      <span class="icon icon-alert"></span>
-      <div>
-        <strong>Sign-in failed</strong>
-        <p>{{ error }}</p>
-      </div>
-    </div>
-  {% endfor %}
+  {% if request.is_idle %}
+    <p class="account-notice" role="status">Tagtrail locked after 15 minutes without activity. Sign in to continue.</p>
+  {% endif %}
   <form class="stack" method="post">
-    {% csrf_token %}
+    {% include "account/partials/fields.html" with error_title="Sign-in failed" %}
     {{ redirect_field }}
-    <div class="field">{{ form.login.label_tag }} {{ form.login }} {{ form.login.errors }}</div>
-    <div class="field field-password">
-      {{ form.password.label_tag }} {{ form.password }}
-      <button class="password-toggle" type="button" aria-controls="{{ form.password.auto_id }}" aria-pressed="false">
-        <span class="icon"></span>
-        <span class="visually-hidden">Show password</span>
-      </button>
-      {{ form.password.errors }}
-    </div>
     <button class="button" type="submit">Sign in</button>
+    <button class="button button-outlined" type="submit" name="work_account">Use my work account</button>
   </form>
-  <p class="panel-footnote muted">Forgot your password? Ask your administrator.</p>
+  <a class="account-link" href="{% url 'account_reset_password' %}{% querystring %}">Forgot your password?</a>
 {% endblock %}

@@ -15,8 +15,8 @@
         <td style="padding: 24px; border: 1px solid #d5dde6; border-top: 0; border-radius: 0 0 14px 14px; background: #ffffff">
           <h1 style="margin: 0 0 16px; font-size: 24px; line-height: 1.25">{{ subject }}</h1>
           {% block content %}{% endblock %}
-          <a href="{{ public_url }}"
-            style="display: block; margin-top: 24px; padding: 16px; border-radius: 16px; background: #1864ab; color: #ffffff; font-weight: 700; text-align: center; text-decoration: none">Open Tagtrail</a>
+          <a href="{{ action_url|default:public_url }}"
+            style="display: block; margin-top: 24px; padding: 16px; border-radius: 16px; background: #1864ab; color: #ffffff; font-weight: 700; text-align: center; text-decoration: none">{{ action_label|default:"Open Tagtrail" }}</a>
         </td>
       </tr>
       <tr>

@@ -13,8 +13,9 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from tagtrail.accounts.account_adapter import LOGIN_TARGET_SESSION_KEY
+from tagtrail.accounts.idle import is_session_idle
 from tagtrail.accounts.serializers import AuthorizationQuerySerializer
-from tagtrail.accounts.services import create_authorization_code
+from tagtrail.accounts.services import create_authorization_code, end_browser_session
 
 logger = logging.getLogger(__name__)
 
@@ -42,11 +43,13 @@ class AuthorizeView(APIView):
 
         # Phones are shared, so a browser session counts once, and only for the request that prompted its login.
         user = request.user
-        login_target = request.session.get(LOGIN_TARGET_SESSION_KEY)
-        logout(request)
-        if not user.is_authenticated or login_target != request.get_full_path():
+        is_login_target = request.session.get(LOGIN_TARGET_SESSION_KEY) == request.get_full_path()
+        if not user.is_authenticated or not is_login_target or is_session_idle(request.session):
+            end_browser_session(request)
             return redirect_to_login(request.get_full_path())
 
+        # Not audited as a sign-out: the sign-in continues as a device session.
+        logout(request)
         redirect_uri = query["redirect_uri"]
         code = create_authorization_code(user=user, code_challenge=query["code_challenge"], redirect_uri=redirect_uri)
         return _redirect_to_app(redirect_uri, code=code, state=query["state"])

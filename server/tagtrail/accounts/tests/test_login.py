@@ -18,7 +18,7 @@ def get_audit_entries():
 def test_accepts_username_or_email_in_any_case(client, login):
     user = UserFactory(username="dana", email="Dana.Cole@example.org")
 
-    assertRedirects(submit_login(client, login), "/")
+    assertRedirects(submit_login(client, login), "/", fetch_redirect_response=False)
     assert get_audit_entries() == [(AuditAction.SIGNED_IN, user.id)]
 
 
@@ -56,7 +56,7 @@ def test_ten_failures_lock_only_that_account(client, responder, supervisor):
         submit_login(client, responder.username, "incorrect")
 
     assertContains(submit_login(client, responder.username), "Too many failed attempts.")
-    assertRedirects(submit_login(client, supervisor.username), "/")
+    assertRedirects(submit_login(client, supervisor.username), "/", fetch_redirect_response=False)
 
 
 def test_accepts_forty_users_from_one_address_after_a_failure_each(client, organisation):
@@ -81,3 +81,14 @@ def test_requires_csrf_token(responder):
 
 def test_has_no_signup_route(client):
     assert client.get("/accounts/signup/").status_code == 404
+
+
+def test_asks_for_missing_password(client, responder):
+    assertContains(submit_login(client, responder.username, ""), "Enter your password.")
+
+
+def test_sign_out_is_audited(client, responder):
+    client.force_login(responder)
+
+    assertRedirects(client.post("/accounts/logout/"), "/accounts/login/")
+    assert get_audit_entries() == [(AuditAction.SIGNED_OUT, responder.id)]
