@@ -22,6 +22,15 @@ def get_visible_records(user: User) -> QuerySet[TrackingRecord]:
     return TrackingRecord.objects.filter(build_visibility_filter(user), incident__in=get_visible_incidents(user))
 
 
+def get_records_sharing_tag(user: User, record: TrackingRecord) -> QuerySet[TrackingRecord]:
+    """Return the other visible records of the incident that are listed under the tag of `record`."""
+    tag_number = record.tag_number or record.duplicate_tag_number
+    if tag_number is None:
+        return TrackingRecord.objects.none()
+    has_tag = Q(tag_number=tag_number) | Q(duplicate_tag_number=tag_number)
+    return get_visible_records(user).filter(has_tag, incident=record.incident_id).exclude(id=record.id)
+
+
 def get_visible_assessments(user: User) -> QuerySet[Assessment]:
     return Assessment.objects.filter(record__in=get_visible_records(user))
 

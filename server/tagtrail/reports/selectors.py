@@ -10,17 +10,22 @@ from tagtrail.incidents.selectors import get_visible_incidents
 from tagtrail.records.models import DUPLICATE_DISPOSITION, RecordKind, RecordStatus, StatusEvent, TrackingRecord, Triage
 from tagtrail.records.selectors import get_visible_records
 
+ON_SCENE_STATUSES = (RecordStatus.REGISTERED, RecordStatus.AWAITING_TRANSPORT)
+
 
 @dataclass
 class PeopleCounts:
     total: int = 0
     by_triage: dict[str, int] = field(default_factory=lambda: dict.fromkeys(Triage.values, 0))
     by_status: dict[str, int] = field(default_factory=lambda: dict.fromkeys(RecordStatus.values, 0))
+    on_scene_by_triage: dict[str, int] = field(default_factory=lambda: dict.fromkeys(Triage.values, 0))
 
     def add_records(self, *, triage: str, status: str, record_count: int) -> None:
         self.total += record_count
         self.by_triage[triage] += record_count
         self.by_status[status] += record_count
+        if status in ON_SCENE_STATUSES:
+            self.on_scene_by_triage[triage] += record_count
 
 
 @dataclass
