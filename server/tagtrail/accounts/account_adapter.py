@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 
 from tagtrail.accounts.invitations import build_password_setup_url
 from tagtrail.accounts.selectors import get_user_by_login
-from tagtrail.accounts.services import create_account_audit_event
+from tagtrail.accounts.services import create_account_audit_event, end_browser_session
 from tagtrail.audit.models import AuditAction
 from tagtrail.core.mail import send_templated_email
 
@@ -53,6 +53,9 @@ class AccountAdapter(DefaultAccountAdapter):
         create_account_audit_event(user=user, action=AuditAction.SIGNED_IN)
         request.session[LOGIN_TARGET_SESSION_KEY] = kwargs["redirect_url"]
         return super().post_login(request, user, **kwargs)
+
+    def logout(self, request: HttpRequest) -> None:
+        end_browser_session(request)
 
     def authentication_failed(self, request: HttpRequest, **credentials: Any) -> None:
         user = get_user_by_login(credentials["username"])

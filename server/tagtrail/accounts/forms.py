@@ -40,7 +40,7 @@ class SignInForm(LoginForm):
         if user and user.organisation.uses_oidc:
             self.oidc_user = user
         elif self.cleaned_data["password"]:
-            super().clean()
+            super().clean()  # type: ignore[no-untyped-call]
         elif "work_account" in self.data:
             self.add_error("login", "No work account is set up for this name. Check it, or enter your password.")
         else:

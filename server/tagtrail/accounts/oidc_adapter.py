@@ -4,6 +4,7 @@ import logging
 from datetime import timedelta
 from http import HTTPStatus
 from typing import Any, NoReturn
+from uuid import UUID
 
 from allauth.core.exceptions import ImmediateHttpResponse
 from allauth.socialaccount.adapter import DefaultSocialAccountAdapter, get_adapter
@@ -32,7 +33,7 @@ class OIDCAdapter(DefaultSocialAccountAdapter):
 
     def pre_social_login(self, request: HttpRequest, sociallogin: SocialLogin) -> None:
         """Match the user at each sign-in. A stored link would outlive a change of email or provider."""
-        organisation_id = sociallogin.account.provider
+        organisation_id = UUID(sociallogin.account.provider)
         next_url = sociallogin.get_redirect_url(request)
         verified_emails = [address.email.lower() for address in sociallogin.email_addresses if address.verified]
         user = User.objects.filter(organisation_id=organisation_id, email__in=verified_emails).first()

@@ -43,6 +43,6 @@ class PasswordTokenForm(UserTokenForm):
     reset_user: Any
 
     def clean(self) -> None:
-        super().clean()
+        super().clean()  # type: ignore[no-untyped-call]
         if not can_use_password(self.reset_user):
             raise forms.ValidationError(f"User {self.reset_user.id} cannot sign in with a password.")

@@ -1,5 +1,5 @@
 import logging
-from typing import Any
+from typing import Any, cast
 
 from allauth.account import views as allauth_views
 from django.contrib import messages
@@ -19,11 +19,11 @@ class PasswordResetView(allauth_views.PasswordResetView):
         except OSError:
             logger.exception("Cannot send the password reset email")
             form.add_error(None, "The email could not be sent. Try again, or tell your administrator.")
-            return self.form_invalid(form)
+            return cast(HttpResponse, self.form_invalid(form))
 
     def get_success_url(self) -> str:
         # allauth would redirect to `next`, which skips the confirmation.
-        return self.passthrough_next_url(reverse("account_reset_password_done"))
+        return reverse("account_reset_password_done", query=self.request.GET)
 
 
 class PasswordChangeView(allauth_views.PasswordChangeView):
