@@ -1,0 +1,14 @@
+import { expect, expectNoAxeViolations, test } from "./support.js";
+
+test("finds a misspelled name and keeps it out of the URL", async ({ api, incident, openConsole }) => {
+  await api.createRecord({ incidentId: incident.id, firstName: "Zoë", lastName: "Quiñonez" });
+  const page = await openConsole("reunification");
+  await expectNoAxeViolations(page);
+
+  await page.getByLabel("Name or tag number").fill("quinones zoe");
+  await page.keyboard.press("Enter");
+
+  await expect(page.getByRole("row", { name: incident.name })).toContainText("At the incident site");
+  await expect(page).toHaveURL("/console/search");
+  await expectNoAxeViolations(page);
+});

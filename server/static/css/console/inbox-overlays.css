@@ -1,0 +1,83 @@
+.inbox-alert {
+  position: sticky;
+  bottom: var(--space-4);
+}
+
+.inbox-alert .notice {
+  --icon-size: 32px;
+
+  margin-top: var(--space-4);
+  padding: var(--space-4);
+  background: var(--color-primary);
+  box-shadow: var(--shadow-overlay);
+  color: var(--color-on-primary);
+  font-size: var(--font-size-headline);
+  font-weight: 700;
+}
+
+.inbox-alert a {
+  outline-color: currentcolor;
+  color: inherit;
+}
+
+.inbox-alert .button {
+  outline-color: var(--color-on-primary);
+  background: var(--color-on-primary);
+  color: var(--color-primary);
+}
+
+.inbox-outcome {
+  position: fixed;
+  inset: var(--space-2) var(--space-4) auto;
+  width: fit-content;
+  margin-inline: auto;
+}
+
+.inbox-outcome .notice {
+  border: 1px solid currentcolor;
+  box-shadow: var(--shadow-overlay);
+  font-size: var(--font-size-body);
+  font-weight: 600;
+}
+
+.inbox-choices {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-2);
+}
+
+.inbox-choices legend {
+  padding: 0 0 var(--space-1);
+  font-size: var(--font-size-secondary);
+  font-weight: 600;
+}
+
+.inbox-choices label {
+  display: flex;
+  align-items: center;
+  gap: var(--space-2);
+  min-height: var(--target-size);
+  padding-inline: var(--space-3);
+  border: 1px solid var(--color-outline);
+  border-radius: var(--radius-control);
+  cursor: pointer;
+}
+
+.inbox-choices label:has(:checked) {
+  border-color: var(--color-primary);
+  background: var(--color-primary-container);
+}
+
+.inbox-dialog-actions {
+  display: flex;
+  justify-content: end;
+  gap: var(--space-3);
+}
+
+dialog:has(.inbox-details) {
+  width: min(100% - var(--space-8), 54rem);
+}
+
+#inbox-dialog .inbox-details {
+  grid-template-columns: minmax(0, 1fr);
+}

@@ -1,0 +1,54 @@
+"""The alert covers the whole facility, whichever section, page or filter the desk shows."""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+from django.db.models import Count, Max, OuterRef, Q, Subquery
+from django.db.models.functions import Coalesce
+
+from tagtrail.accounts.models import User
+from tagtrail.console.inbox.former_patients import get_former_notifications
+from tagtrail.console.inbox.selectors import get_facility_records, join_open_notification
+from tagtrail.records.models import RecordStatus, StatusEvent, Triage
+from tagtrail.records.services.status_event import TRANSPORT_STATUSES
+
+
+@dataclass(frozen=True)
+class InboxAlert:
+    new_count: int
+    immediate_count: int
+    cancelled_count: int
+    latest_at: datetime
+
+
+def get_inbox_alert(user: User, since: datetime) -> InboxAlert | None:
+    """Count the patients who were routed to the user's facility, or away from it by a sender, after `since`."""
+    routing_events = StatusEvent.objects.filter(
+        record=OuterRef("id"), to_status__in=[RecordStatus.AWAITING_TRANSPORT, RecordStatus.ARRIVED]
+    )
+    # Both are server times, so an upload that waited in an outbox still alerts.
+    routed_at = Coalesce("open_notification__delivered_at", Subquery(routing_events.reverse().values("logged_at")[:1]))
+    routed = (
+        get_facility_records(user)
+        .alias(open_notification=join_open_notification())
+        .annotate(routed_at=routed_at)
+        .filter(status__in=TRANSPORT_STATUSES, routed_at__gt=since)
+        .aggregate(
+            count=Count("id"),
+            immediate_count=Count("id", filter=Q(triage=Triage.IMMEDIATE)),
+            latest_at=Max("routed_at"),
+        )
+    )
+    cancelled = (
+        get_former_notifications(user)
+        .filter(cancelled_at__gt=since)
+        .aggregate(count=Count("id"), latest_at=Max("cancelled_at"))
+    )
+    if not routed["count"] and not cancelled["count"]:
+        return None
+    return InboxAlert(
+        new_count=routed["count"],
+        immediate_count=routed["immediate_count"],
+        cancelled_count=cancelled["count"],
+        latest_at=max(routed["latest_at"] or since, cancelled["latest_at"] or since),
+    )

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from tagtrail.console.search.views import show_search
+
+urlpatterns = [path("search", show_search, name="search")]
