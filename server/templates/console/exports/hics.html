@@ -18,9 +18,9 @@
       </p>
     </div>
     {% if is_supervisor %}
-      <form class="toolbar">
+      <form class="toolbar" autocomplete="off">
         <select name="facility" aria-label="Area">
-          <option value="">Whole incident</option>
+          <option value="" {% if not facility %}selected{% endif %}>Whole incident</option>
           {% for option in facility_options %}
             <option value="{{ option.id }}" {% if option == facility %}selected{% endif %}>{{ option.name }}</option>
           {% endfor %}
