@@ -33,7 +33,11 @@ ACTION_GROUPS: dict[str, list[str]] = {
         AuditAction.SESSION_REVOKED,
     ],
 }
-ACTION_CHOICES = [("", "Any action"), *((name, name) for name in ACTION_GROUPS), ("One action", AuditAction.choices)]
+ACTION_CHOICES = [
+    ("", "Any action"),
+    *((name, name) for name in ACTION_GROUPS),
+    ("One action", [(action.value, action.label.capitalize()) for action in AuditAction]),
+]
 TIME_WIDGET = forms.DateTimeInput({"type": "datetime-local"})
 CURSOR_EVENTS = AuditEvent.objects.only("created_at")
 
