@@ -8,6 +8,7 @@ from django.urls import reverse
 
 from tagtrail.accounts.models import Role
 from tagtrail.audit.models import AuditAction, AuditEvent
+from tagtrail.console.middleware import TIME_ZONE_COOKIE
 from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory
 from tagtrail.records.tests.factories import RecordFactory, StatusEventFactory
@@ -97,6 +98,15 @@ def test_csv_has_readable_labels(client, incident):
     [row] = download_csv_rows(client, incident)
 
     assert {header: row[header] for header in expected_cells} == expected_cells
+
+
+def test_csv_uses_browser_time_zone(client, incident):
+    RecordFactory(incident=incident, created_at=EVENT_TIME)
+    client.cookies[TIME_ZONE_COOKIE] = "America/Chicago"
+
+    [row] = download_csv_rows(client, incident)
+
+    assert (row["Registered time"], row["Time zone"]) == ("2025-03-14 16:05:00", "America/Chicago")
 
 
 def test_csv_orders_tags_across_batches(client, incident, monkeypatch):
