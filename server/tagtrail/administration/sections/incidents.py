@@ -10,10 +10,11 @@ from tagtrail.administration.sections.base import SectionAdmin
 from tagtrail.administration.sections.formatting import format_timestamp, render_badge
 from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.services import set_incident_participants
+from tagtrail.organisations.models import Organisation
 
 
 class ParticipantsForm(forms.ModelForm[Incident]):
-    partners = forms.ModelMultipleChoiceField(
+    partners = forms.ModelMultipleChoiceField[Organisation](
         None,
         label="Partners taking part",
         required=False,

@@ -17,7 +17,7 @@ UNKNOWN_CODE_MESSAGE = "No other organisation has this code. Check that you copi
 
 
 class OrganisationForm(forms.ModelForm[Organisation]):
-    partners = forms.ModelMultipleChoiceField(
+    partners = forms.ModelMultipleChoiceField[Organisation](
         None,
         label="Current partners",
         required=False,

@@ -7,6 +7,7 @@ from tagtrail.accounts.groups import ConsoleGroup
 from tagtrail.accounts.models import Role, User
 from tagtrail.accounts.selectors import get_user_by_login
 from tagtrail.administration.fields import set_field_queryset
+from tagtrail.organisations.models import Facility, Unit
 
 ROLE_CHOICES = [
     (Role.RESPONDER, "Field responder"),
@@ -61,8 +62,10 @@ class UserForm(UserIdentityForm):
         widget=forms.CheckboxSelectMultiple,
         help_text="Every role gives access to patient records.",
     )
-    facility = forms.ModelChoiceField(None, required=False, empty_label="No facility", help_text="For a receiver.")
-    unit = forms.ModelChoiceField(None, required=False, empty_label="No unit", help_text="For transport crew.")
+    facility = forms.ModelChoiceField[Facility](
+        None, required=False, empty_label="No facility", help_text="For a receiver."
+    )
+    unit = forms.ModelChoiceField[Unit](None, required=False, empty_label="No unit", help_text="For transport crew.")
     groups = ConsoleGroupsField(
         Group.objects.filter(name__in=ConsoleGroup.values).order_by("name"),
         label="Console groups",
