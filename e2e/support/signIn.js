@@ -1,11 +1,17 @@
 import { getDemoAccount } from "../../dev/launcher/accounts.mjs";
 
-/** Signs a demo account in through the login popup. On a wide `page`, `app` is the phone's frame. */
-export async function signIn(page, username, app = page) {
+/** Presses the app's sign-in button and returns the popup. On a wide `page`, `app` is the phone's frame. */
+export async function openLoginPopup(page, app = page) {
   const [popup] = await Promise.all([
     page.waitForEvent("popup"),
     app.getByRole("button", { name: /^(Sign in|Retry sign-in)/ }).click(),
   ]);
+  return popup;
+}
+
+/** Signs a demo account in through the login popup. */
+export async function signIn(page, username, app = page) {
+  const popup = await openLoginPopup(page, app);
   await popup.getByLabel("Username").fill(username);
   await popup.getByLabel(/^Password/).fill(getDemoAccount(username).password);
   await Promise.all([
