@@ -42,12 +42,13 @@ class ChangeConsumer(AsyncWebsocketConsumer):
         self.sender_task.cancel()
 
     async def _serve_socket(self) -> None:
-        # Without Redis the subscription is closed, and closing the socket makes the page poll.
-        with self.listener.open_subscription() as subscription:
+        # An ASGI server raises OSError for a message to a browser that has just disconnected.
+        with suppress(OSError), self.listener.open_subscription() as subscription:
+            # Without Redis the subscription is closed, and closing the socket makes the page poll.
             if subscription.is_open and await self._get_allowed_topics():
                 await self.accept()
                 await self._send_changes(subscription)
-        await self.close()
+            await self.close()
 
     async def _send_changes(self, subscription: Subscription) -> None:
         """The first message covers the changes between the page's last read and the subscription."""

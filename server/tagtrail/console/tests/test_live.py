@@ -1,6 +1,7 @@
 """Runs the sockets through the production ASGI application. Tests inject change events into its listener."""
 
 import asyncio
+from unittest.mock import AsyncMock
 
 import pytest
 import pytest_asyncio
@@ -180,3 +181,15 @@ async def test_redis_outage_closes_and_refuses_sockets(connect_socket):
 
     assert await socket.receive_output(TEST_TIMEOUT_SECONDS) == CLOSE_EVENT
     assert await connect_socket("board", "supervisor") is None
+
+
+async def test_message_to_disconnected_browser_raises_no_error(connect_socket, incident, monkeypatch):
+    socket = await connect_socket("board", "supervisor")
+    monkeypatch.setattr(consumer.ChangeConsumer, "send", AsyncMock(side_effect=OSError))
+
+    publish_change(incident.id)
+
+    async with asyncio.timeout(TEST_TIMEOUT_SECONDS):
+        while listener.subscriptions:
+            await asyncio.sleep(0.01)
+    assert await socket.receive_nothing()
