@@ -43,7 +43,9 @@ test("a diversion typed in the console survives a refresh and reaches the app", 
 
   await expect(desk.getByRole("dialog")).toBeHidden();
   await expect(desk.getByRole("region", { name: "No longer coming" })).toContainText(tagNumber);
-  await expect(getVisibleText(responder, /Basement flooded/).first()).toBeVisible();
+  await expect(getVisibleText(responder, /^Diverted$/).last()).toBeVisible();
+  const [{ notifications }] = await api.listRecords(incident.id);
+  expect(notifications).toMatchObject([{ status: "diverted", reply: "Basement flooded" }]);
 });
 
 test("a new patient alerts, and is confirmed, received and discharged", async ({
@@ -80,6 +82,7 @@ test("a new patient alerts, and is confirmed, received and discharged", async ({
   await desk.getByLabel("Admitted").check();
   await getButton(desk, "Discharge patient").click();
 
+  await expect(desk.getByRole("dialog")).toBeHidden();
   await expect(entry).toBeHidden();
   const [{ statusEvents }] = await api.listRecords(incident.id);
   expect(statusEvents.at(-1)).toMatchObject({ to: "discharged", disposition: "admitted" });

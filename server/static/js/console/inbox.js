@@ -55,9 +55,9 @@ outcome.addEventListener("htmx:afterSwap", () => {
   if (successNotice) setTimeout(() => successNotice.remove(), SUCCESS_DISPLAY_MS);
 });
 
-// A late outcome of an action in the list must not close a form that was opened since.
-outcome.addEventListener("htmx:beforeSwap", ({ detail }) => {
-  if (dialog.contains(detail.requestConfig.elt)) dialog.close();
+// The server retargets a finished form's response. An invalid or failed one leaves the dialog open.
+dialog.addEventListener("htmx:afterRequest", ({ detail }) => {
+  if (detail.target === outcome) dialog.close();
 });
 
 outcome.addEventListener("click", ({ target }) => {

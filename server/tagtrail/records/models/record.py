@@ -44,8 +44,8 @@ class Triage(models.TextChoices):
 
 class RecordStatus(models.TextChoices):
     REGISTERED = "registered"
-    AWAITING_TRANSPORT = "awaiting_transport"
-    IN_TRANSPORT = "in_transport"
+    AWAITING_TRANSPORT = "awaiting_transport", "Awaiting transport"
+    IN_TRANSPORT = "in_transport", "In transport"
     ARRIVED = "arrived"
     RECEIVED = "received"
     DISCHARGED = "discharged"

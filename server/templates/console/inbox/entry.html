@@ -12,7 +12,7 @@
         {% if record.sex != "unknown" %}{{ record.get_sex_display }} ·{% endif %}
         {% if record.dob %}{{ record.dob|age }} ·{% endif %}
       {% endif %}
-      {% if section == "incoming" %}{{ record.get_status_display|lower|capfirst }} ·{% endif %}
+      {% if section == "incoming" %}{{ record.get_status_display }} ·{% endif %}
       {% if record.unit %}{{ record.unit.name }} ·{% endif %}
       {{ record.incident.name }}
     </p>
