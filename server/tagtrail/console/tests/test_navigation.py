@@ -1,4 +1,5 @@
 import pytest
+from django.template.loader import render_to_string
 from django.urls import reverse
 from django.utils import timezone
 from pytest_django.asserts import assertContains
@@ -53,3 +54,8 @@ def test_time_zone_cookie_applies_to_pages_only(rf, path, cookie, expected_name)
     middleware = TimeZoneMiddleware(lambda request: timezone.get_current_timezone_name())
 
     assert middleware(rf.get(path)) == expected_name
+
+
+@pytest.mark.parametrize("status_code", [400, 403, 404, 500])
+def test_error_page_links_to_home(status_code):
+    assert 'href="/console/"' in render_to_string(f"{status_code}.html")
