@@ -135,7 +135,7 @@
   position: relative;
 }
 
-.record-table tbody th {
+.identifier-column {
   min-width: 5rem;
 }
 

@@ -76,7 +76,7 @@ def get_record_rows(record_ids: Iterable[UUID]) -> list[RecordRow]:
     records = (
         TrackingRecord.objects.filter(id__in=record_ids)
         .select_related("unit", "destination_facility")
-        .prefetch_related(Prefetch("notifications", notifications, to_attr="preloaded_notifications"))
+        .prefetch_related(Prefetch("notifications", notifications))
         .order_by(*RECORD_ORDERING)
     )
     return [RecordRow(record, _get_current_notification(record)) for record in records]
@@ -104,9 +104,10 @@ def _build_term_filter(term: str) -> Q:
 
 
 def _get_current_notification(record: TrackingRecord) -> Notification | None:
-    if not record.preloaded_notifications:
+    notifications = list(record.notifications.all())
+    if not notifications:
         return None
-    notification = record.preloaded_notifications[-1]
+    notification = notifications[-1]
     is_obsolete = notification.status == NotificationStatus.PENDING and record.status not in PRE_ARRIVAL_STATUSES
     if is_obsolete or record.destination_facility_id not in (notification.facility_id, None):
         return None

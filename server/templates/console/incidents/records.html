@@ -16,8 +16,8 @@
       <table class="table record-table">
         <thead>
           <tr>
-            <th>Triage</th><th>Tag</th>{% if not request.is_idle %}<th>Name</th>{% endif %}
-            <th>Status</th><th>Unit</th><th>Destination</th><th>Reply</th><th>Due</th>
+            <th>Triage</th><th class="identifier-column">Tag</th>{% if not request.is_idle %}<th>Name</th>{% endif %}
+            <th>Status</th><th class="identifier-column">Unit</th><th>Destination</th><th>Reply</th><th>Due</th>
           </tr>
         </thead>
         <tbody>
