@@ -5,7 +5,7 @@
     <strong>No response from {{ facility_name }}</strong><br>
     Notification sent {{ sent_at|timesince }} ago
   </p>
-  <p style="margin: 0">The crew needs to know where to go. Open your facility inbox, then confirm or divert the patient.</p>
+  <p style="margin: 0">The crew needs to know where to go. Open your facility desk, then confirm or divert the patient.</p>
 {% endblock %}
 
 {% block reason %}You received this because this address is the contact for {{ facility_name }}.{% endblock %}

@@ -12,6 +12,7 @@ from django.db.models import QuerySet
 from django.utils import timezone
 
 from tagtrail.core.mail import send_templated_email
+from tagtrail.core.public_url import build_public_url
 from tagtrail.incidents.models import IncidentStatus
 from tagtrail.records.models import PRE_ARRIVAL_STATUSES, Notification, NotificationStatus
 
@@ -52,6 +53,11 @@ def _send_reminder(notification_id: UUID) -> None:
         recipient=notification.facility.contact_email,
         subject="An incoming patient needs your reply",
         template_name="reply_reminder",
-        context={"facility_name": notification.facility.name, "sent_at": notification.sent_at},
+        context={
+            "action_label": "Open the facility desk",
+            "action_url": build_public_url("console:inbox"),
+            "facility_name": notification.facility.name,
+            "sent_at": notification.sent_at,
+        },
     )
     Notification.objects.filter(id=notification_id).update(reminder_sent_at=timezone.now())

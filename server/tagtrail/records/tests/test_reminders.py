@@ -38,7 +38,7 @@ def test_emails_facility_once(mailoutbox):
     assert [email.to for email in mailoutbox] == [["desk@mercy.example"]]
 
 
-def test_email_names_facility_and_links_to_public_url(mailoutbox, settings):
+def test_email_names_facility_and_links_to_inbox(mailoutbox, settings):
     settings.PUBLIC_URL = "https://tagtrail.example"
 
     send_reminders()
@@ -46,7 +46,7 @@ def test_email_names_facility_and_links_to_public_url(mailoutbox, settings):
     [email] = mailoutbox
     assert email.body.startswith("Mercy A&E has not replied")
     assert "Mercy A&amp;E" in email.alternatives[0].content
-    assert email.body_contains("https://tagtrail.example")
+    assert email.body_contains("https://tagtrail.example/console/inbox")
 
 
 def test_email_holds_no_patient_data(mailoutbox, notification):
