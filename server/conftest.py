@@ -1,3 +1,4 @@
+import pgtrigger
 import pytest
 from rest_framework.test import APIClient
 
@@ -5,6 +6,13 @@ from tagtrail.accounts.models import Role
 from tagtrail.accounts.services import create_device_session, issue_tokens
 from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.organisations.tests.factories import FacilityFactory, OrganisationFactory, UnitFactory
+
+
+@pytest.fixture(scope="session")
+def django_db_setup(django_db_setup, django_db_blocker):
+    """Allow TRUNCATE in the test database, which Django flushes after each transactional test."""
+    with django_db_blocker.unblock():
+        pgtrigger.disable("audit.AuditEvent:no_truncate")
 
 
 @pytest.fixture(autouse=True)

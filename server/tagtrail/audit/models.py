@@ -53,7 +53,17 @@ class AuditEvent(models.Model):
             models.Index(fields=["action", "created_at"], name="audit_action_created_at"),
             GinIndex(fields=["record_ids"], name="audit_record_ids"),
         ]
-        triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
+        triggers = [
+            pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete),
+            # Protect does not support TRUNCATE.
+            pgtrigger.Trigger(
+                name="no_truncate",
+                when=pgtrigger.Before,
+                operation=pgtrigger.Truncate,
+                level=pgtrigger.Statement,
+                func="RAISE EXCEPTION 'Cannot truncate table %', TG_TABLE_NAME;",
+            ),
+        ]
 
     def __str__(self) -> str:
         return f"{self.action} by user {self.user_id}"

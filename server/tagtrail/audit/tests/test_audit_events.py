@@ -1,7 +1,8 @@
 from uuid import uuid4
 
+import pgtrigger
 import pytest
-from django.db import DatabaseError
+from django.db import DatabaseError, connection
 
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.audit.services import create_audit_event
@@ -14,3 +15,12 @@ def test_database_refuses_modification(modify_event):
 
     with pytest.raises(DatabaseError, match="Cannot update or delete"):
         modify_event(event)
+
+
+@pytest.mark.django_db
+def test_database_refuses_truncation():
+    # django_db_setup disables the trigger, and this test's rollback disables it again.
+    pgtrigger.enable("audit.AuditEvent:no_truncate")
+
+    with pytest.raises(DatabaseError, match="Cannot truncate"), connection.cursor() as cursor:
+        cursor.execute("TRUNCATE audit_auditevent")
