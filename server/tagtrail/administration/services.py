@@ -1,4 +1,3 @@
-from allauth.mfa.models import Authenticator
 from django.contrib.auth.models import Group
 from django.db import transaction
 from django.db.models import QuerySet
@@ -6,6 +5,7 @@ from django.utils import timezone
 
 from tagtrail.accounts.groups import ConsoleGroup
 from tagtrail.accounts.models import DeviceSession, User
+from tagtrail.accounts.totp.services import delete_authenticators
 from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
 from tagtrail.organisations.models import Organisation, SignInMethod
@@ -41,9 +41,11 @@ def revoke_device_sessions(*, administrator: User, device_sessions: QuerySet[Dev
         )
 
 
-def reset_totp(*, user: User) -> None:
-    """Delete the TOTP secret and the recovery codes of `user`."""
-    Authenticator.objects.filter(user=user).delete()
+@transaction.atomic
+def reset_totp(*, administrator: User, user: User) -> None:
+    """Delete the authenticators of `user` and revoke their device sessions, since a lost phone can hold both."""
+    delete_authenticators(user=user)
+    revoke_device_sessions(administrator=administrator, device_sessions=user.device_sessions.all())
 
 
 def audit_administration(

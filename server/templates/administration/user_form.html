@@ -17,7 +17,7 @@
     <form class="card stack section-form" method="post" action="{% url 'admin:reset-totp' original.pk %}">
       {% csrf_token %}
       <h2>Lost authenticator app</h2>
-      <p class="muted">A reset removes this user’s authenticator app and recovery codes, so that they can set up a new one. If the phone is lost, also sign it out under Devices.</p>
+      <p class="muted">A reset removes this user’s authenticator app and recovery codes, so that they can set up a new one. It also signs them out of the app on every phone, and they need a signal to sign in again.</p>
       <div class="toolbar">
         <div class="choice-field"><label><input type="checkbox" required>I have confirmed who is asking</label></div>
         <button class="button button-outlined">Reset authenticator app</button>

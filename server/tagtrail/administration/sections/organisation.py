@@ -1,16 +1,13 @@
 from typing import Any
-from urllib.parse import urljoin
 
-from allauth.socialaccount.models import SocialAccount
 from django import forms
-from django.conf import settings
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
-from django.urls import reverse
 from django.utils.html import format_html
 
 from tagtrail.administration.fields import set_organisation_choices
 from tagtrail.administration.sections.base import SectionAdmin, get_administrator
+from tagtrail.core.public_url import build_public_url
 from tagtrail.organisations.models import Organisation, SignInMethod
 
 UNKNOWN_CODE_MESSAGE = "No other organisation has this code. Check that you copied all of it."
@@ -32,7 +29,8 @@ class OrganisationForm(forms.ModelForm[Organisation]):
         choices=SignInMethod.choices,
         widget=forms.RadioSelect,
         help_text="A provider replaces every Tagtrail password, yours too. After saving, stay signed in here and "
-        "try signing in from a private window, so that you can still switch back.",
+        "try signing in from a private window, so that you can still switch back. "
+        "Phones stay signed in; you can sign them out under Devices.",
     )
     oidc_server_url = forms.URLField(
         label="Provider address",
@@ -56,9 +54,9 @@ class OrganisationForm(forms.ModelForm[Organisation]):
         self.fields["new_partner"].help_text = format_html(
             "Enter the code that their administrator gives you. Your own code is <code>{}</code>", organisation.id
         )
-        callback_path = reverse("openid_connect_callback", kwargs={"provider_id": organisation.id})
+        callback_url = build_public_url("openid_connect_callback", provider_id=organisation.id)
         self.fields["oidc_client_id"].help_text = format_html(
-            "Register this redirect URI with the provider: <code>{}</code>", urljoin(settings.PUBLIC_URL, callback_path)
+            "Register this redirect URI with the provider: <code>{}</code>", callback_url
         )
 
     def clean_new_partner(self) -> Organisation | None:
@@ -103,10 +101,10 @@ class OrganisationAdmin(SectionAdmin[Organisation]):
         return redirect("admin:organisations_organisation_change", get_administrator(request).organisation_id)
 
     def save_model(self, request: HttpRequest, obj: Organisation, form: Any, change: bool) -> None:
+        """Keep the device sessions: after a revocation, a misconfigured provider would lock out every responder."""
         if "oidc_server_url" in form.changed_data:
-            # The secret and the linked subject ids are valid only at the provider that issued them.
+            # The secret is valid only at the provider that issued it.
             obj.encrypted_oidc_client_secret = ""
-            SocialAccount.objects.filter(user__organisation=obj).delete()
         if secret := form.cleaned_data["oidc_client_secret"]:
             obj.set_oidc_client_secret(secret)
         obj.save()

@@ -82,9 +82,9 @@ class UserAdmin(SectionAdmin[User]):
     @transaction.atomic
     def reset_user_totp(self, request: HttpRequest, object_id: str) -> HttpResponse:
         user = self.get_object(request, object_id)
-        reset_totp(user=user)
+        reset_totp(administrator=get_administrator(request), user=user)
         self.log_change(request, user, "Authenticator app reset")
-        messages.success(request, f"{user.display_name} can now set up a new authenticator app.")
+        messages.success(request, f"{user.display_name} is signed out of the app and can set up a new authenticator.")
         return redirect("admin:accounts_user_change", user.id)
 
     def _invite_user(self, request: HttpRequest, user: User) -> None:

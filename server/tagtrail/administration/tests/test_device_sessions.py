@@ -24,3 +24,13 @@ def test_reactivation_does_not_restore_sessions(administrator_client, responder,
 
     assert api_client.get("/me").status_code == 401
     assert create_api_client(responder).get("/me").status_code == 200
+
+
+def test_totp_reset_ends_only_that_users_sessions(administrator_client, responder, supervisor, create_api_client):
+    responder_client = create_api_client(responder)
+    supervisor_client = create_api_client(supervisor)
+
+    administrator_client.post(build_url(responder, "reset-totp"))
+
+    assert responder_client.get("/me").status_code == 401
+    assert supervisor_client.get("/me").status_code == 200

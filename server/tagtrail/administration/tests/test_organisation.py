@@ -1,7 +1,6 @@
 from uuid import uuid4
 
 import pytest
-from allauth.socialaccount.models import SocialAccount
 
 from tagtrail.accounts.models import Role
 from tagtrail.accounts.tests.factories import UserFactory
@@ -84,13 +83,13 @@ def test_new_provider_requires_new_secret(post_settings):
     assert get_invalid_fields(response) == {"oidc_client_secret"}
 
 
-def test_new_provider_unlinks_only_own_accounts(post_settings, responder):
-    SocialAccount.objects.create(user=responder, provider="own", uid="1")
-    external_account = SocialAccount.objects.create(user=UserFactory(), provider="external", uid="1")
+def test_sign_in_method_change_keeps_device_sessions(post_settings, organisation, responder, create_api_client):
+    api_client = create_api_client(responder)
 
     post_settings(**PROVIDER)
 
-    assert SocialAccount.objects.get() == external_account
+    assert organisation.uses_oidc
+    assert api_client.get("/me").status_code == 200
 
 
 def test_partner_can_join_incident(administrator_client, organisation, partner):
