@@ -44,6 +44,10 @@ def _get_elapsed_time(session: SessionBase, key: str) -> timedelta:
     return timedelta(seconds=timezone.now().timestamp() - session.get(key, 0))
 
 
+def is_background_request(request: HttpRequest) -> bool:
+    return request.headers.get(BACKGROUND_HEADER) == "1"
+
+
 def allow_idle_session(view: ViewT) -> ViewT:
     """Admit an idle session's GET and background requests. `view` must not write, and must check request.is_idle."""
     view.allows_idle_session = True  # type: ignore[attr-defined]
@@ -64,7 +68,7 @@ class IdleSessionMiddleware(MiddlewareMixin):
 
         is_idle = request.user.is_authenticated and is_session_idle(request.session)
         request.is_idle = is_idle  # type: ignore[attr-defined]
-        is_background = request.headers.get(BACKGROUND_HEADER) == "1"
+        is_background = is_background_request(request)
         if is_idle:
             is_read = request.method == "GET" or is_background
             if not (is_read and getattr(view, "allows_idle_session", False)):

@@ -32,6 +32,10 @@ def is_receiver(user: User) -> bool:
     return Role.RECEIVER in user.roles and user.facility_id is not None
 
 
+def can_open_records(user: User) -> bool:
+    return is_supervisor(user) or is_receiver(user)
+
+
 def can_search(user: User) -> bool:
     return is_in_group(user, ConsoleGroup.REUNIFICATION)
 

@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from django.conf import settings
 from django.core.cache import cache
 
-from tagtrail.accounts.idle import BACKGROUND_HEADER
+from tagtrail.accounts.idle import is_background_request
 from tagtrail.audit.models import AuditAction
 from tagtrail.console.access import ConsoleRequest
 from tagtrail.records.models import TrackingRecord
@@ -17,8 +17,7 @@ def audit_displayed_records(
 ) -> None:
     """Audit a read of `records`. A background refresh skips the revisions that this page already showed the user."""
     cache_key = f"audited-revisions:{request.user.id}:{request.path}"
-    is_background = request.headers.get(BACKGROUND_HEADER) == "1"
-    audited_revisions = cache.get(cache_key, {}) if is_background else {}
+    audited_revisions = cache.get(cache_key, {}) if is_background_request(request) else {}
     unaudited_records = [record for record in records if audited_revisions.get(record.id) != record.revision]
     if not unaudited_records:
         return

@@ -5,18 +5,13 @@ from django.shortcuts import get_object_or_404, render
 from django.utils import timezone
 from django.views.decorators.http import require_GET
 
-from tagtrail.accounts.models import User
-from tagtrail.console.access import ConsoleRequest, is_receiver, is_supervisor, require_console_access
+from tagtrail.console.access import ConsoleRequest, can_open_records, is_supervisor, require_console_access
 from tagtrail.console.exports.hics import build_hics_row
 from tagtrail.console.exports.incident_csv import build_csv_filename, stream_csv
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.selectors import get_participant_facilities, get_visible_incidents
 from tagtrail.organisations.models import Facility
 from tagtrail.reports.exports import export_hics_records, export_incident_records
-
-
-def can_export_hics(user: User) -> bool:
-    return is_supervisor(user) or is_receiver(user)
 
 
 @require_GET
@@ -32,7 +27,7 @@ def download_csv(request: ConsoleRequest, incident_id: UUID) -> StreamingHttpRes
 
 
 @require_GET
-@require_console_access(can_export_hics)
+@require_console_access(can_open_records)
 def show_hics_form(request: ConsoleRequest, incident_id: UUID) -> HttpResponse:
     incident = get_object_or_404(get_visible_incidents(request.user), id=incident_id)
     facility = _get_selected_facility(request, incident) if is_supervisor(request.user) else request.user.facility

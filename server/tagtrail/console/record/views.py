@@ -5,16 +5,11 @@ from django.shortcuts import get_object_or_404, render
 from django.views.decorators.http import require_GET
 from rest_framework.exceptions import NotFound
 
-from tagtrail.accounts.models import User
-from tagtrail.console.access import ConsoleRequest, is_receiver, is_supervisor, require_console_access
+from tagtrail.console.access import ConsoleRequest, can_open_records, is_supervisor, require_console_access
 from tagtrail.console.read_audit import audit_displayed_records
 from tagtrail.console.record.history import get_record_history
 from tagtrail.records.selectors import get_records_sharing_tag, get_visible_records
 from tagtrail.records.services.photo import PhotoVariant, open_photo
-
-
-def can_open_records(user: User) -> bool:
-    return is_supervisor(user) or is_receiver(user)
 
 
 @require_console_access(can_open_records)
