@@ -10,7 +10,7 @@ export function createAccount({ organisationId = randomUUID(), provider } = {}) 
   const account = { username, email: `${username}@tagtrail.example`, password: randomUUID() };
   runServerTool(
     "python",
-    ["../e2e/support/create_account.py", JSON.stringify({ ...account, organisationId, provider })],
+    ["../dev/database/create_account.py", JSON.stringify({ ...account, organisationId, provider })],
     {
       env: getServerEnvironment({ databaseSuffix: USES_DEV_SERVERS ? "" : DATABASE_SUFFIX }),
     },
