@@ -15,9 +15,12 @@ const Stack = createStackNavigator();
 
 const SCENE_ROUTE_NAME = "SceneUnderTest";
 const STUB_ROUTE_NAMES = [
+  "ArrivalReports",
   "Assessment",
   "Conflict",
+  "FacilityCapacity",
   "FacilityReply",
+  "GroupTransport",
   "Incident",
   "IncidentPicker",
   "NewIncident",
@@ -28,6 +31,7 @@ const STUB_ROUTE_NAMES = [
   "RecordEditor",
   "Records",
   "RecordStatus",
+  "ReportArrival",
   "ResolveDuplicate",
   "Scanner",
   "SyncQueue",

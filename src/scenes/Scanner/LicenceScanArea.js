@@ -6,9 +6,9 @@ import useAdapters from "~/hooks/useAdapters";
 import useCurrentTime from "~/hooks/useCurrentTime";
 
 import LicenceSheet from "./LicenceSheet";
-import ScanArea from "./ScanArea";
-import ScanHint from "./ScanHint";
-import useReadFilter from "./useReadFilter";
+import ScanArea from "~/containers/TagScanner/ScanArea";
+import ScanHint from "~/containers/TagScanner/ScanHint";
+import useReadFilter from "~/containers/TagScanner/useReadFilter";
 
 /** Calls `onResult` with `{fields}` after confirmation, or with `{isLicenceUnreadable: true}`. */
 export default function LicenceScanArea({ currentFields, onResult, ...props }) {

@@ -10,11 +10,11 @@ import { formatRecordTitle } from "~/i18n/formatRecord";
 
 import LicenceScanArea from "./LicenceScanArea";
 import RapidTriage from "./RapidTriage";
-import ScanHint from "./ScanHint";
-import TagEntrySheet from "./TagEntrySheet";
+import ScanHint from "~/containers/TagScanner/ScanHint";
+import TagEntrySheet from "~/containers/TagScanner/TagEntrySheet";
 import TagMatchesSheet from "./TagMatchesSheet";
 import TagPromptSheet from "./TagPromptSheet";
-import TagScanArea from "./TagScanArea";
+import TagScanArea from "~/containers/TagScanner/TagScanArea";
 import useScanTarget from "./useScanTarget";
 import useTagLookup from "./useTagLookup";
 

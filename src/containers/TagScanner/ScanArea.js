@@ -7,7 +7,7 @@ import CameraViewfinder from "~/containers/CameraViewfinder";
 import { DARK_THEME } from "~/theme";
 
 /** The camera picture with the mode switch and aiming frame, dark in both themes. `children` sit at its bottom. */
-export default function ScanArea({ mode, modes, onModeChange, isTorchOn, onScan, children }) {
+export default function ScanArea({ mode, modes = [mode], onModeChange, isTorchOn, onScan, children }) {
   const { t } = useTranslation("scanner");
   const options = modes.map((value) => ({ value, label: t(`mode.${value}`) }));
   return (
