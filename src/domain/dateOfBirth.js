@@ -52,6 +52,13 @@ export function parseDateOfBirth(text, referenceDate) {
   return { dob: datesInRange[0].format(ISO_FORMAT), error: null };
 }
 
+/** Parses a typed age in whole years. Blank `text` is valid and gives a null `estimatedAge`. */
+export function parseEstimatedAge(text) {
+  if (text.trim() === "") return { estimatedAge: null, isValid: true };
+  const isValid = /^\d+$/.test(text.trim()) && Number(text) <= MAX_AGE_YEARS;
+  return { estimatedAge: isValid ? Number(text) : null, isValid };
+}
+
 /** Returns `dob` as MM/DD/YYYY, or an empty string if it is null. */
 export function formatDateOfBirth(dob) {
   return dob ? moment.utc(dob, ISO_FORMAT).format(DISPLAY_FORMAT) : "";

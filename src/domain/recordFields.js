@@ -7,12 +7,14 @@ export const DEFAULT_RECORD_FIELDS = {
   firstName: null,
   lastName: null,
   dob: null,
+  estimatedAge: null,
   sex: "unknown",
   address: null,
   chiefComplaint: "",
   triage: "none",
   vitals: null,
   notes: "",
+  ownerId: null,
 };
 
 /** The fields that a record's `version` covers. */
@@ -20,10 +22,10 @@ export const EDITABLE_FIELDS = Object.keys(DEFAULT_RECORD_FIELDS);
 
 // For a pet or property, firstName holds the name or item, and chiefComplaint the description.
 const EXCLUDED_FIELDS_BY_KIND = {
-  person: [],
-  patient: [],
-  pet: ["lastName", "dob", "sex", "vitals"],
-  property: ["lastName", "dob", "sex", "vitals", "triage"],
+  person: ["ownerId"],
+  patient: ["ownerId"],
+  pet: ["lastName", "dob", "estimatedAge", "sex", "vitals"],
+  property: ["lastName", "dob", "estimatedAge", "sex", "vitals", "triage"],
 };
 
 /** Returns every editable field of `record`, with the default value for each missing one. */

@@ -1,3 +1,4 @@
+import { getAge } from "~/domain/dateOfBirth";
 import { getFullName } from "~/domain/recordFields";
 
 import i18n from "./index";
@@ -17,6 +18,23 @@ export function formatRecordName(record) {
 /** Returns the tag and the name, as in "T-1003 · Tom Okafor". */
 export function formatRecordTitle(record) {
   return joinParts(getDisplayTag(record), formatRecordName(record));
+}
+
+/** Returns the age from `dob`, as in "67 years", otherwise the estimate, or null if both are unknown. */
+export function formatAge({ dob, estimatedAge }, currentTime) {
+  if (!dob) return formatEstimatedAge(estimatedAge);
+  const { unit, value } = getAge(dob, currentTime);
+  return i18n.t(`domain:age.${unit}`, { count: value });
+}
+
+/** Returns the estimate, as in "about 40", or null if there is none. */
+export function formatEstimatedAge(estimatedAge) {
+  return Number.isInteger(estimatedAge) ? i18n.t("domain:age.estimated", { count: estimatedAge }) : null;
+}
+
+/** Returns the title of `owner`, the result of findOwner, or says that this device does not have it. */
+export function formatOwner(owner) {
+  return owner ? formatRecordTitle(owner) : i18n.t("belongings:owner.unavailable");
 }
 
 /** Returns `{name, text}` for each reading, with both pressures as "bp". `text` is null if not measured. */

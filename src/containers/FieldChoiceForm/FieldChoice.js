@@ -7,6 +7,7 @@ import Icon from "~/components/Icon";
 import SectionHeader from "~/components/SectionHeader";
 import Text from "~/components/Text";
 import TriageBadge from "~/containers/TriageBadge";
+import useRecordsStore from "~/hooks/useRecordsStore";
 import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
 import { formatFieldValue } from "./formatFieldValue";
@@ -19,12 +20,13 @@ export default function FieldChoice({ choice, labels, onSelect }) {
   const { t } = useTranslation("conflict");
   const styles = useThemedStyles(getStyles);
   const { fontScale } = useWindowDimensions();
+  const recordsById = useRecordsStore((state) => state.recordsById);
   const { field, label, localValue, serverValue, preselected, selectedSide } = choice;
 
   const options = Object.entries({ local: localValue, server: serverValue }).map(([side, value]) => ({
     side,
     value,
-    text: formatFieldValue(field, value),
+    text: formatFieldValue(field, value, recordsById),
     isSelected: side === selectedSide,
   }));
   const hasColumns =

@@ -1,9 +1,10 @@
+import { findOwner } from "~/domain/belongings";
 import { formatDateOfBirth } from "~/domain/dateOfBirth";
 import i18n from "~/i18n";
-import { formatVitals } from "~/i18n/formatRecord";
+import { formatEstimatedAge, formatOwner, formatVitals } from "~/i18n/formatRecord";
 
 /** Returns the text that users see for the `value` of an editable `field`, or "" if it has none. */
-export function formatFieldValue(field, value) {
+export function formatFieldValue(field, value, recordsById) {
   switch (field) {
     case "kind":
     case "sex":
@@ -11,6 +12,10 @@ export function formatFieldValue(field, value) {
       return i18n.t(`domain:${field}.${value}`);
     case "dob":
       return formatDateOfBirth(value);
+    case "estimatedAge":
+      return formatEstimatedAge(value) ?? "";
+    case "ownerId":
+      return value ? formatOwner(findOwner(recordsById, value)) : "";
     case "vitals":
       return formatVitals(value)
         .filter(({ text }) => text !== null)

@@ -6,12 +6,11 @@ import Text from "~/components/Text";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
 import SyncIcon from "~/containers/SyncIcon";
 import TriageSelector from "~/containers/TriageSelector";
-import { getAge } from "~/domain/dateOfBirth";
 import { getFullName, getVisibleFields } from "~/domain/recordFields";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
-import { formatRecordName } from "~/i18n/formatRecord";
+import { formatAge, formatRecordName } from "~/i18n/formatRecord";
 import { joinParts } from "~/i18n/joinParts";
 import { useThemedStyles } from "~/theme";
 
@@ -21,8 +20,7 @@ export default function IdentityCard({ record, canChangeTriage, isIncidentActive
   const currentTime = useCurrentTime();
   const updateRecord = useRecordsStore((state) => state.updateRecord);
   const { runSave, saveError } = useSaveAction();
-  const { kind, sex, dob, chiefComplaint } = record;
-  const age = dob && getAge(dob, currentTime);
+  const { kind, sex, chiefComplaint } = record;
 
   function changeTriage(triage) {
     if (triage !== record.triage) runSave(() => updateRecord(record, { triage }));
@@ -39,7 +37,7 @@ export default function IdentityCard({ record, canChangeTriage, isIncidentActive
             {joinParts(
               t(`kind.${kind}`),
               sex !== "unknown" && t(`sex.${sex}`),
-              age && t(`age.${age.unit}`, { count: age.value }),
+              formatAge(record, currentTime),
             )}
           </Text>
         </View>

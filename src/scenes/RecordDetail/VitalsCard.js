@@ -1,18 +1,26 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 
 import Card from "~/components/Card";
 import SectionHeader from "~/components/SectionHeader";
 import Text from "~/components/Text";
+import { getObservations, getVitalTrends, hasClinicalHistory } from "~/domain/clinicalHistory";
+import { getVisibleFields } from "~/domain/recordFields";
 import useCurrentTime from "~/hooks/useCurrentTime";
-import { formatVitals, MISSING_VITAL_TEXT } from "~/i18n/formatRecord";
 import { formatClockTime } from "~/i18n/formatTime";
-import { useThemedStyles } from "~/theme";
 
-export default function VitalsCard({ record: { vitals, vitalsUpdatedAt } }) {
+import HistoryButton from "./HistoryButton";
+import VitalReadings from "./VitalReadings";
+
+export default function VitalsCard({ record }) {
   const { t } = useTranslation("recordDetail");
-  const styles = useThemedStyles(getStyles);
   const currentTime = useCurrentTime();
+  const { vitals, vitalsUpdatedAt } = record;
+  const observations = getObservations(record);
+  const historyButton = hasClinicalHistory(observations) && (
+    <HistoryButton observations={observations} currentTime={currentTime} />
+  );
+  // A pet has no vitals, but its triage has a history.
+  if (!getVisibleFields(record).includes("vitals")) return historyButton;
 
   return (
     <Card>
@@ -24,32 +32,11 @@ export default function VitalsCard({ record: { vitals, vitalsUpdatedAt } }) {
         )}
       </SectionHeader>
       {vitals ? (
-        <View style={styles.readings}>
-          {formatVitals(vitals).map(({ name, text }) => (
-            <View
-              key={name}
-              accessible
-              role="group"
-              aria-label={`${t(`domain:vital.${name}`)}: ${text ?? t("notRecorded")}`}
-              style={styles.reading}
-            >
-              <Text variant="caption" color="muted">
-                {t(`domain:vitalShort.${name}`)}
-              </Text>
-              <Text variant="title" color={text ? "text" : "muted"}>
-                {text ?? MISSING_VITAL_TEXT}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <VitalReadings vitals={vitals} trends={getVitalTrends(observations)} />
       ) : (
         <Text color="muted">{t("notRecorded")}</Text>
       )}
+      {historyButton}
     </Card>
   );
 }
-
-const getStyles = ({ spacing }) => ({
-  readings: { flexDirection: "row", flexWrap: "wrap", gap: spacing.md },
-  reading: { flexGrow: 1 },
-});

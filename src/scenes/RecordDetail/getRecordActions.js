@@ -1,13 +1,12 @@
+import { PEOPLE_KINDS } from "~/domain/incidentSummary";
 import { canAssess, canNotify, canTakePhoto, getEditableFields, hasRole } from "~/domain/permissions";
-
-const HUMAN_KINDS = ["person", "patient"];
 
 // A transport crew has NextStepButton instead.
 const STATUS_SCREEN_ROLES = ["responder", "receiver", "supervisor"];
 
 /** Returns the entries of the action bar that `user` may use on `record`. */
 export function getRecordActions(user, record, incident) {
-  const isHuman = HUMAN_KINDS.includes(record.kind);
+  const isHuman = PEOPLE_KINDS.includes(record.kind);
   const params = { recordId: record.id };
   return [
     {

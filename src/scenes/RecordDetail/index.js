@@ -17,10 +17,12 @@ import { getDisplayTag } from "~/i18n/formatRecord";
 
 import ActionBar from "./ActionBar";
 import Authorship from "./Authorship";
+import BelongingsCard from "./BelongingsCard";
 import DeleteAction from "./DeleteAction";
 import DetailsCard from "./DetailsCard";
 import { getRecordActions } from "./getRecordActions";
 import IdentityCard from "./IdentityCard";
+import OwnerCard from "./OwnerCard";
 import RecordNotices from "./RecordNotices";
 import StatusCard from "./StatusCard";
 import VitalsCard from "./VitalsCard";
@@ -71,10 +73,14 @@ export default function RecordDetail() {
           incident={incident}
           canAssign={isActive && record.status !== "discharged" && canAssignUnit(user)}
         />
-        {getVisibleFields(record).includes("vitals") && <VitalsCard record={record} />}
+        {getVisibleFields(record).includes("ownerId") && (
+          <OwnerCard record={record} canChangeOwner={editableFields.includes("ownerId")} />
+        )}
+        <VitalsCard record={record} />
         {assessmentsNewestFirst.map((assessment) => (
           <AssessmentCard key={assessment.id} assessment={assessment} />
         ))}
+        <BelongingsCard record={record} />
         <PhotoStrip record={record} />
         <DetailsCard record={record} />
         <Authorship record={record} />

@@ -47,6 +47,15 @@ export default function IdentitySection() {
           {isVisible("sex") && <SexField />}
         </FormRow>
       )}
+      {isVisible("estimatedAge") && (
+        <FormRow inputNames={["estimatedAge"]}>
+          <FormTextField
+            name="estimatedAge"
+            keyboardType="number-pad"
+            placeholder={t("estimatedAgePlaceholder")}
+          />
+        </FormRow>
+      )}
     </>
   );
 }

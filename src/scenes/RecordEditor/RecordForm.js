@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Notice from "~/components/Notice";
@@ -17,6 +17,7 @@ import { getVisibleFormFields, toFormValues } from "./formValues";
 import { getEditorAccess } from "./getEditorAccess";
 import IdentitySection from "./IdentitySection";
 import KindSection from "./KindSection";
+import OwnerSection from "./OwnerSection";
 import { recordResolver } from "./recordResolver";
 import RestrictionNotice from "./RestrictionNotice";
 import SaveButton from "./SaveButton";
@@ -47,8 +48,10 @@ export default function RecordForm({ baseRecord, record, initialFields, scan }) 
   const { discardDialog, skipDiscardPrompt } = useDiscardPrompt(form.formState.isDirty);
 
   // Recomputed only when the kind changes, so that an input does not disappear while it is being cleared.
-  const computeVisibleFields = () => getVisibleFormFields(form.getValues(), currentTime);
-  const [visibleFields, setVisibleFields] = useState(computeVisibleFields);
+  const computeKindFields = () => getVisibleFormFields(form.getValues(), currentTime);
+  const [kindFields, setKindFields] = useState(computeKindFields);
+  const hasDob = useWatch({ control: form.control, name: "dob" }).trim() !== "";
+  const visibleFields = hasDob ? kindFields.filter((field) => field !== "estimatedAge") : kindFields;
 
   return (
     <FormProvider {...form}>
@@ -81,10 +84,11 @@ export default function RecordForm({ baseRecord, record, initialFields, scan }) 
                 message={t("scanner:licence.unreadableMessage")}
               />
             )}
-            <KindSection onKindChange={() => setVisibleFields(computeVisibleFields())} />
+            <KindSection onKindChange={() => setKindFields(computeKindFields())} />
             {visibleFields.includes("triage") && <TriageSection />}
             <TagSection />
             <IdentitySection />
+            {visibleFields.includes("ownerId") && <OwnerSection />}
             {visibleFields.includes("vitals") && <VitalsSection />}
             <DetailsSection />
           </ScrollPage>

@@ -1,5 +1,5 @@
 // The form holds each input's text as typed, with one input per vital.
-import { formatDateOfBirth, parseDateOfBirth } from "~/domain/dateOfBirth";
+import { formatDateOfBirth, parseDateOfBirth, parseEstimatedAge } from "~/domain/dateOfBirth";
 import { parseVital } from "~/domain/parseVital";
 import { getChangedFields, getVisibleFields, pickEditableFields } from "~/domain/recordFields";
 import { normalizeTagNumber } from "~/domain/tags";
@@ -16,6 +16,7 @@ export const TEXT_INPUT_NAMES = [
   "firstName",
   "lastName",
   "dob",
+  "estimatedAge",
   ...VITAL_ROWS.flat(),
   "chiefComplaint",
   "address",
@@ -38,11 +39,13 @@ export function toFormValues(fields) {
     firstName: record.firstName ?? "",
     lastName: record.lastName ?? "",
     dob: formatDateOfBirth(record.dob),
+    estimatedAge: String(record.estimatedAge ?? ""),
     sex: record.sex,
     address: record.address ?? "",
     chiefComplaint: record.chiefComplaint,
     ...mapVitals((name) => String(record.vitals?.[name] ?? "")),
     notes: record.notes,
+    ownerId: record.ownerId,
   };
 }
 
@@ -54,11 +57,13 @@ export function toRecordFields(values, referenceDate) {
     firstName: values.firstName.trim() || null,
     lastName: values.lastName.trim() || null,
     dob: parseDateOfBirth(values.dob, referenceDate).dob,
+    estimatedAge: parseEstimatedAge(values.estimatedAge).estimatedAge,
     sex: values.sex,
     address: values.address.trim() || null,
     chiefComplaint: values.chiefComplaint.trim(),
     vitals: parseVitals(values),
     notes: values.notes.trim(),
+    ownerId: values.ownerId,
   };
 }
 
@@ -78,8 +83,12 @@ export function getEditedFields(record, values, referenceDate) {
 
 /** Returns the fields of the selected kind, and every other field whose input is not empty. */
 export function getVisibleFormFields(values, referenceDate) {
-  // An invalid dob parses to null, but its text and error must stay visible.
-  return getVisibleFields({ ...toRecordFields(values, referenceDate), dob: values.dob.trim() || null });
+  // An invalid dob or estimatedAge parses to null, but its text and error must stay visible.
+  return getVisibleFields({
+    ...toRecordFields(values, referenceDate),
+    dob: values.dob.trim() || null,
+    estimatedAge: values.estimatedAge.trim() || null,
+  });
 }
 
 /** Text that is not a whole number becomes NaN, which fails validation. */

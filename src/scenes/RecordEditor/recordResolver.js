@@ -1,4 +1,4 @@
-import { MAX_AGE_YEARS, parseDateOfBirth } from "~/domain/dateOfBirth";
+import { MAX_AGE_YEARS, parseDateOfBirth, parseEstimatedAge } from "~/domain/dateOfBirth";
 import { MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TAG_LENGTH, MAX_TEXT_LENGTH } from "~/domain/limits";
 import { getInvalidVitals, VITAL_RANGES } from "~/domain/vitals";
 import createFormResolver from "~/hooks/createFormResolver";
@@ -20,6 +20,7 @@ const RECORD_SCHEMA = {
 
 export const recordResolver = createFormResolver(RECORD_SCHEMA, (values, context) => ({
   ...getDateOfBirthErrors(values.dob, context),
+  ...getEstimatedAgeErrors(values),
   ...getVitalErrors(parseVitals(values)),
 }));
 
@@ -30,6 +31,14 @@ function getDateOfBirthErrors(text, { savedDobText, currentTime }) {
   }
   const { error } = parseDateOfBirth(text, currentTime);
   return error ? { dob: { type: `dob.${error}`, params: { maxAgeYears: MAX_AGE_YEARS } } } : {};
+}
+
+function getEstimatedAgeErrors({ dob, estimatedAge }) {
+  // The input is hidden while dob has text, so its error could not be corrected.
+  if (dob.trim() !== "" || parseEstimatedAge(estimatedAge).isValid) {
+    return {};
+  }
+  return { estimatedAge: { type: "estimatedAgeRange", params: { maxAgeYears: MAX_AGE_YEARS } } };
 }
 
 function getVitalErrors(vitals) {

@@ -8,7 +8,7 @@ import SummaryRow from "~/components/SummaryRow";
 import TriageChip from "~/containers/TriageChip";
 import { formatDateOfBirth } from "~/domain/dateOfBirth";
 import { formatAttachmentCounts } from "~/i18n/formatAttachmentCounts";
-import { formatRecordName } from "~/i18n/formatRecord";
+import { formatEstimatedAge, formatRecordName } from "~/i18n/formatRecord";
 import { formatClockTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
 
@@ -21,7 +21,7 @@ export default function CandidateCard({ label, record, currentTime, onPress }) {
     joinParts(
       t(`domain:kind.${record.kind}`),
       record.sex !== "unknown" && t(`domain:sex.${record.sex}`),
-      formatDateOfBirth(record.dob),
+      formatDateOfBirth(record.dob) || formatEstimatedAge(record.estimatedAge),
     ),
     record.chiefComplaint,
     formatAttachmentCounts(record),

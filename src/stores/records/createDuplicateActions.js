@@ -1,15 +1,19 @@
+import { getBelongings } from "~/domain/belongings";
 import { getChangedFields } from "~/domain/recordFields";
 import { DUPLICATE_DISPOSITION } from "~/domain/status";
 import { queueStatusEvent } from "~/sync/handlers/statusEvent";
 import { queueRecordEdit } from "~/sync/outbox/recordWrites";
 
 /** Each record argument is the view that was displayed, so a concurrent edit becomes a conflict. */
-export function createDuplicateActions({ localStore }) {
+export function createDuplicateActions({ localStore, viewCache }) {
   return {
-    /** Gives `survivor` the tag and `chosenFields`, and discharges `duplicate`, or does neither. */
+    /** Atomically gives `survivor` the tag, `chosenFields` and the belongings, and discharges `duplicate`. */
     mergeDuplicate: ({ survivor, duplicate }, chosenFields) =>
       localStore.runTransaction(async (transaction) => {
         await queueSurvivorEdit(transaction, { survivor, duplicate }, chosenFields);
+        for (const belonging of getBelongings(viewCache.getState().recordsById, duplicate.id)) {
+          await queueRecordEdit(transaction, belonging, { ownerId: survivor.id });
+        }
         await queueDischarge(transaction, duplicate.id);
       }),
 

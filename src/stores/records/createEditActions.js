@@ -1,3 +1,4 @@
+import { getDischargedDuplicates } from "~/domain/duplicates";
 import { normalizeTagNumber } from "~/domain/tags";
 import { generateId } from "~/storage/generateId";
 import { queueRecordDeletion } from "~/sync/handlers/recordDeletion";
@@ -6,6 +7,17 @@ import { queueConflictResolution, queueRecordCreation, queueRecordEdit } from "~
 import { DuplicateTagError } from "../errors";
 
 export function createEditActions({ localStore, viewCache, random, getRecentLocation }) {
+  /** A discharged duplicate is linked to its survivor by tag, so it follows the survivor's `tagNumber`. */
+  async function queueDuplicateRetags(transaction, survivorId, tagNumber) {
+    // The cache changes on commit, so it still has the survivor's previous tag.
+    const { recordsById } = viewCache.getState();
+    const survivor = recordsById.get(survivorId);
+    if (!tagNumber || !survivor?.tagNumber || tagNumber === survivor.tagNumber) return;
+    for (const duplicate of getDischargedDuplicates(recordsById, survivor)) {
+      await queueRecordEdit(transaction, duplicate, { duplicateTagNumber: tagNumber });
+    }
+  }
+
   return {
     /** Resolves with the open incident's record that has the tag, or with null. */
     async findRecordByTag(text) {
@@ -34,6 +46,7 @@ export function createEditActions({ localStore, viewCache, random, getRecentLoca
       await localStore.runTransaction(async (transaction) => {
         await assertTagAvailable(transaction, displayedRecord, fields.tagNumber);
         await queueRecordEdit(transaction, displayedRecord, fields);
+        await queueDuplicateRetags(transaction, displayedRecord.id, fields.tagNumber);
       });
     },
 
@@ -46,9 +59,10 @@ export function createEditActions({ localStore, viewCache, random, getRecentLoca
       // The choice refers to the displayed server copy. If a newer one exists, the conflict appears again.
       const conflict = viewCache.getState().recordsById.get(recordId)?.conflict;
       if (!conflict) throw new Error(`Record ${recordId} has no conflict.`);
-      await localStore.runTransaction((transaction) =>
-        queueConflictResolution(transaction, conflict, chosenFields),
-      );
+      await localStore.runTransaction(async (transaction) => {
+        await queueConflictResolution(transaction, conflict, chosenFields);
+        await queueDuplicateRetags(transaction, recordId, chosenFields.tagNumber);
+      });
     },
   };
 }

@@ -1,3 +1,4 @@
+import { appendObservation } from "~/domain/clinicalHistory";
 import { DEFAULT_RECORD_FIELDS, getChangedFields } from "~/domain/recordFields";
 
 import { saveRecordResponse } from "../outbox/acknowledgedWrites";
@@ -26,7 +27,15 @@ export const recordUpsertHandler = {
     const { fields, updatedAt } = item.payload;
     const record = view ?? buildEmptyRecord(item, user);
     const vitalsUpdatedAt = "vitals" in getChangedFields(record, fields) ? updatedAt : record.vitalsUpdatedAt;
-    return { ...record, ...fields, updatedAt, updatedByName: user.displayName, vitalsUpdatedAt };
+    const observations = appendObservation(record, fields, { at: updatedAt, byName: user.displayName });
+    return {
+      ...record,
+      ...fields,
+      updatedAt,
+      updatedByName: user.displayName,
+      vitalsUpdatedAt,
+      observations,
+    };
   },
 
   sendItem: (api, item) => api.putRecord(buildWrite(item)),
