@@ -3,6 +3,55 @@ info:
   title: Tagtrail API
   version: 1.0.0
 paths:
+  /arrival-reports/{id}/resolution:
+    post:
+      operationId: resolveArrivalReport
+      description: Confirm or dismiss a report without changing a record. A resolved
+        report keeps its status.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - arrival-reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArrivalResolutionRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/authorize:
     get:
       operationId: authorizeDevice
@@ -148,8 +197,8 @@ paths:
   /changes:
     get:
       operationId: getChanges
-      description: List the incidents in which a notification, destination or unit
-        that concerns the user has changed.
+      description: List the incidents with a changed notification, destination, unit
+        or arrival report for the user.
       parameters:
       - in: query
         name: since
@@ -295,6 +344,104 @@ paths:
       - bearerAuth: []
       responses:
         '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /incidents/{id}/arrival-reports:
+    post:
+      operationId: createArrivalReport
+      description: Report a tag at the receiver's facility. The response is the same
+        whether or not a record has the tag.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ArrivalReportRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Incident'
+          description: ''
+        4XX:
+          description: Refused request
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /incidents/{id}/capacity:
+    put:
+      operationId: setCapacity
+      description: State the capacity of the receiver's facility. An older statement
+        never replaces a newer one.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 128
+        description: A retry with the same key and body gets the first successful
+          response again.
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - incidents
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CapacityRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
           content:
             application/json:
               schema:
@@ -1061,6 +1208,64 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    ArrivalReport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        facilityId:
+          type: string
+          format: uuid
+        tagNumber:
+          type: string
+        reportedAt:
+          type: string
+          format: date-time
+        reportedByName:
+          type: string
+        status:
+          enum:
+          - open
+          - confirmed
+          - dismissed
+          type: string
+          x-spec-enum-id: 09d38c62917e07fe
+      required:
+      - facilityId
+      - id
+      - reportedAt
+      - reportedByName
+      - status
+      - tagNumber
+    ArrivalReportRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        tagNumber:
+          type: string
+          minLength: 1
+          maxLength: 64
+        reportedAt:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+      required:
+      - id
+      - tagNumber
+    ArrivalResolutionRequest:
+      type: object
+      properties:
+        status:
+          enum:
+          - confirmed
+          - dismissed
+          type: string
+          x-spec-enum-id: e4766cc582f502a8
+      required:
+      - status
     Assessment:
       type: object
       properties:
@@ -1261,6 +1466,59 @@ components:
       required:
       - body
       - status
+    Capacity:
+      type: object
+      properties:
+        facilityId:
+          type: string
+          format: uuid
+        immediate:
+          type: integer
+        delayed:
+          type: integer
+        minor:
+          type: integer
+        load:
+          allOf:
+          - $ref: '#/components/schemas/FacilityLoad'
+          description: The incident's people with this destination, including discharged
+            ones.
+        statedAt:
+          type: string
+          format: date-time
+        statedByName:
+          type: string
+      required:
+      - delayed
+      - facilityId
+      - immediate
+      - load
+      - minor
+      - statedAt
+      - statedByName
+    CapacityRequest:
+      type: object
+      properties:
+        immediate:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        delayed:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        minor:
+          type: integer
+          maximum: 9999
+          minimum: 0
+        statedAt:
+          type: string
+          format: date-time
+          description: 'The device''s time. Default and upper bound: now.'
+      required:
+      - delayed
+      - immediate
+      - minor
     Changes:
       type: object
       properties:
@@ -1340,6 +1598,19 @@ components:
       - byTriage
       - facilityId
       - total
+    FacilityLoad:
+      type: object
+      properties:
+        immediate:
+          type: integer
+        delayed:
+          type: integer
+        minor:
+          type: integer
+      required:
+      - delayed
+      - immediate
+      - minor
     GrantRequest:
       oneOf:
       - $ref: '#/components/schemas/AuthorizationCodeGrantRequest'
@@ -1384,7 +1655,19 @@ components:
           items:
             type: string
             format: uuid
+        capacities:
+          type: array
+          items:
+            $ref: '#/components/schemas/Capacity'
+        arrivalReports:
+          type: array
+          items:
+            $ref: '#/components/schemas/ArrivalReport'
+          description: Oldest first. All for a supervisor, the own facility's for
+            a receiver, otherwise none.
       required:
+      - arrivalReports
+      - capacities
       - closedAt
       - id
       - locationText
@@ -1564,9 +1847,10 @@ components:
           - redirected
           - arrived_elsewhere
           - superseded
+          - corrected
           - null
           type: string
-          x-spec-enum-id: 5fc3f4589fd8d926
+          x-spec-enum-id: 757a7126d83078bc
           nullable: true
       required:
       - assessmentIds
@@ -1742,9 +2026,10 @@ components:
           - redirected
           - arrived_elsewhere
           - superseded
+          - corrected
           - null
           type: string
-          x-spec-enum-id: 5fc3f4589fd8d926
+          x-spec-enum-id: 757a7126d83078bc
           nullable: true
         tagNumber:
           type: string
@@ -1782,6 +2067,33 @@ components:
       required:
       - error
       - error_description
+    Observation:
+      type: object
+      properties:
+        at:
+          type: string
+          format: date-time
+        byName:
+          type: string
+        triage:
+          enum:
+          - immediate
+          - delayed
+          - minor
+          - expectant
+          - deceased
+          - none
+          type: string
+          x-spec-enum-id: d756fff03a9e5ede
+        vitals:
+          allOf:
+          - $ref: '#/components/schemas/Vitals'
+          nullable: true
+      required:
+      - at
+      - byName
+      - triage
+      - vitals
     PeopleCounts:
       type: object
       properties:
@@ -1937,6 +2249,9 @@ components:
           type: string
           format: date
           nullable: true
+        estimatedAge:
+          type: integer
+          nullable: true
         sex:
           enum:
           - m
@@ -1969,6 +2284,10 @@ components:
         location:
           allOf:
           - $ref: '#/components/schemas/Location'
+          nullable: true
+        ownerId:
+          type: string
+          format: uuid
           nullable: true
         status:
           enum:
@@ -2014,6 +2333,11 @@ components:
           items:
             $ref: '#/components/schemas/Assessment'
           description: Oldest first.
+        observations:
+          type: array
+          items:
+            $ref: '#/components/schemas/Observation'
+          description: Oldest first.
         photos:
           type: array
           items:
@@ -2039,6 +2363,7 @@ components:
       - destinationFacilityId
       - dob
       - duplicateTagNumber
+      - estimatedAge
       - firstName
       - id
       - incidentId
@@ -2047,6 +2372,8 @@ components:
       - location
       - notes
       - notifications
+      - observations
+      - ownerId
       - photos
       - revision
       - sex
@@ -2126,6 +2453,12 @@ components:
           type: string
           format: date
           nullable: true
+        estimatedAge:
+          type: integer
+          maximum: 120
+          minimum: 0
+          nullable: true
+          description: In years. Applies while `dob` is null.
         sex:
           enum:
           - m
@@ -2158,6 +2491,12 @@ components:
         notes:
           type: string
           maxLength: 10000
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The record of a pet's or an item's owner. It need not exist
+            yet.
         location:
           allOf:
           - $ref: '#/components/schemas/LocationRequest'
@@ -2210,6 +2549,12 @@ components:
           type: string
           format: date
           nullable: true
+        estimatedAge:
+          type: integer
+          maximum: 120
+          minimum: 0
+          nullable: true
+          description: In years. Applies while `dob` is null.
         sex:
           enum:
           - m
@@ -2242,6 +2587,12 @@ components:
         notes:
           type: string
           maxLength: 10000
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The record of a pet's or an item's owner. It need not exist
+            yet.
         location:
           allOf:
           - $ref: '#/components/schemas/LocationRequest'
@@ -2352,6 +2703,17 @@ components:
         disposition:
           type: string
           nullable: true
+        voidedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: A voided event no longer counts.
+        voidedByName:
+          type: string
+          nullable: true
+        voidReason:
+          type: string
+          nullable: true
       required:
       - at
       - by
@@ -2363,6 +2725,9 @@ components:
       - recordId
       - to
       - unitId
+      - voidReason
+      - voidedAt
+      - voidedByName
     StatusEventRequest:
       type: object
       properties:

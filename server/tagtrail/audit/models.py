@@ -15,6 +15,7 @@ class AuditAction(models.TextChoices):
     RECORD_RESTORED = "record_restored"
     UNIT_ASSIGNED = "unit_assigned"
     STATUS_CHANGED = "status_changed"
+    STATUS_EVENT_VOIDED = "status_event_voided"
     NOTIFICATION_SENT = "notification_sent"
     NOTIFICATION_CONFIRMED = "notification_confirmed"
     NOTIFICATION_DIVERTED = "notification_diverted"
@@ -28,6 +29,10 @@ class AuditAction(models.TextChoices):
     INCIDENT_EXPORTED = "incident_exported"
     PERSON_SEARCHED = "person_searched"
     DIVERSION_CHANGED = "diversion_changed"
+    CAPACITY_STATED = "capacity_stated"
+    ARRIVAL_REPORTED = "arrival_reported"
+    ARRIVAL_CONFIRMED = "arrival_confirmed"
+    ARRIVAL_DISMISSED = "arrival_dismissed"
     ADMINISTRATION_CHANGED = "administration_changed"
     SESSION_REVOKED = "session_revoked"
 

@@ -22,7 +22,7 @@ def publish_incident_change(incident_id: UUID) -> None:
 
 
 def publish_handover_change(audience_ids: Iterable[UUID | None]) -> None:
-    """On commit, wake the `/changes` requests of the users, units and facilities in `audience_ids`."""
+    """On commit, wake the `/changes` requests of the users, units, facilities and organisations in `audience_ids`."""
     _publish_on_commit([str(audience_id) for audience_id in audience_ids if audience_id])
 
 

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from tagtrail.accounts.models import Role, User
 from tagtrail.incidents.models import Incident
 
@@ -13,3 +15,16 @@ def can_close_incident(user: User, incident: Incident) -> bool:
 
 def can_view_summary(user: User) -> bool:
     return Role.SUPERVISOR in user.roles
+
+
+def get_receiver_facility_id(user: User) -> UUID | None:
+    """Return the facility for which `user` states capacity and reports arrivals."""
+    return user.facility_id if Role.RECEIVER in user.roles else None
+
+
+def can_resolve_arrival_report(user: User) -> bool:
+    return Role.SUPERVISOR in user.roles
+
+
+def can_view_arrival_reports(user: User) -> bool:
+    return can_resolve_arrival_report(user) or get_receiver_facility_id(user) is not None

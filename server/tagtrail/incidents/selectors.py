@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
@@ -7,7 +8,8 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from tagtrail.accounts.models import User
-from tagtrail.incidents.models import Incident, IncidentStatus
+from tagtrail.incidents.models import ArrivalReport, FacilityCapacity, Incident, IncidentStatus
+from tagtrail.incidents.permissions import can_resolve_arrival_report, can_view_arrival_reports
 from tagtrail.organisations.models import Facility, Organisation, Unit
 
 CLOSED_INCIDENT_LISTING_PERIOD = timedelta(days=7)
@@ -30,6 +32,32 @@ def get_recent_incidents(user: User) -> QuerySet[Incident]:
     closed_after = timezone.now() - CLOSED_INCIDENT_LISTING_PERIOD
     is_recent = Q(status=IncidentStatus.ACTIVE) | Q(closed_at__gte=closed_after)
     return _get_annotated_incidents(user).filter(is_recent).order_by("-started_at")
+
+
+def get_visible_arrival_reports(user: User) -> QuerySet[ArrivalReport]:
+    if not can_view_arrival_reports(user):
+        return ArrivalReport.objects.none()
+    reports = ArrivalReport.objects.filter(incident__in=get_visible_incidents(user))
+    return reports if can_resolve_arrival_report(user) else reports.filter(facility=user.facility_id)
+
+
+def get_facility_statement_revision(user: User, incident: Incident) -> int:
+    """Return the revision of the last change to the capacities or, if `user` sees any, the arrival reports."""
+    return max(incident.capacity_revision, incident.arrival_report_revision if can_view_arrival_reports(user) else 0)
+
+
+def preload_facility_statements(user: User, incidents: Sequence[Incident]) -> None:
+    """Load the capacities and the arrival reports that `user` sees. Incidents without any cost no query."""
+    for incident in incidents:
+        incident.preloaded_capacities, incident.preloaded_arrival_reports = [], []
+
+    if incidents_by_id := {incident.id: incident for incident in incidents if incident.capacity_revision}:
+        for capacity in FacilityCapacity.objects.filter(incident__in=incidents_by_id).select_related("stated_by"):
+            incidents_by_id[capacity.incident_id].preloaded_capacities.append(capacity)
+    if incidents_by_id := {incident.id: incident for incident in incidents if incident.arrival_report_revision}:
+        reports = get_visible_arrival_reports(user).filter(incident__in=incidents_by_id)
+        for report in reports.select_related("reported_by"):
+            incidents_by_id[report.incident_id].preloaded_arrival_reports.append(report)
 
 
 def get_visible_facilities(user: User) -> QuerySet[Facility]:

@@ -47,7 +47,7 @@ def create_incident(
         raise PermissionDenied(f"Incident {incident_id} belongs to another organisation.")
     if is_created:
         incident.participants.add(organisation, *organisation.partners.all())
-        _audit_incident(user, incident, AuditAction.INCIDENT_CREATED)
+        audit_incident(user, incident, AuditAction.INCIDENT_CREATED)
     return incident
 
 
@@ -66,7 +66,7 @@ def set_incident_status(*, user: User, incident_id: UUID, status: IncidentStatus
     incident.save(update_fields=["status", "closed_at"])
     # The new revision makes a waiting feed request return the changed incident.
     allocate_revisions(incident, 1)
-    _audit_incident(user, incident, AuditAction.INCIDENT_CLOSED if is_closed else AuditAction.INCIDENT_REOPENED)
+    audit_incident(user, incident, AuditAction.INCIDENT_CLOSED if is_closed else AuditAction.INCIDENT_REOPENED)
 
 
 @transaction.atomic
@@ -102,5 +102,5 @@ def allocate_revisions(incident: Incident, count: int) -> range:
     return range(first_revision, first_revision + count)
 
 
-def _audit_incident(user: User, incident: Incident, action: AuditAction) -> None:
+def audit_incident(user: User, incident: Incident, action: AuditAction) -> None:
     create_audit_event(user_id=user.id, organisation_id=user.organisation_id, action=action, incident_id=incident.id)

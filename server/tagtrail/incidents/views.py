@@ -10,7 +10,12 @@ from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, run_idempotent_request
 from tagtrail.incidents import selectors
 from tagtrail.incidents.models import IncidentStatus
-from tagtrail.incidents.serializers import IncidentCreationSerializer, IncidentSerializer
+from tagtrail.incidents.serializers import (
+    IncidentCreationSerializer,
+    IncidentSerializer,
+    get_serialized_incident,
+    serialize_incidents,
+)
 from tagtrail.incidents.services import create_incident, set_incident_status
 from tagtrail.organisations.serializers import FacilitySerializer, UnitSerializer
 
@@ -19,7 +24,7 @@ class IncidentListView(APIView):
     @extend_schema(operation_id="listIncidents", responses=IncidentSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the user's active incidents and those closed within 7 days, newest first."""
-        return Response(ListSerializer(selectors.get_recent_incidents(request.user), child=IncidentSerializer()).data)
+        return Response(serialize_incidents(request.user, list(selectors.get_recent_incidents(request.user))))
 
     @extend_schema(
         operation_id="createIncident", request=IncidentCreationSerializer, responses={201: IncidentSerializer}
@@ -30,8 +35,7 @@ class IncidentListView(APIView):
         def execute() -> WriteResult:
             arguments = IncidentCreationSerializer().run_validation(request.data)
             incident = create_incident(user=request.user, **arguments)
-            body = IncidentSerializer(selectors.get_incident(request.user, incident.id)).data
-            return WriteResult(status.HTTP_201_CREATED, body)
+            return WriteResult(status.HTTP_201_CREATED, get_serialized_incident(request.user, incident.id))
 
         return run_idempotent_request(
             request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)
@@ -47,7 +51,7 @@ class IncidentStatusView(APIView):
 
         def execute() -> WriteResult:
             set_incident_status(user=request.user, incident_id=id, status=self.incident_status)
-            return WriteResult(status.HTTP_200_OK, IncidentSerializer(selectors.get_incident(request.user, id)).data)
+            return WriteResult(status.HTTP_200_OK, get_serialized_incident(request.user, id))
 
         return run_idempotent_request(
             request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)

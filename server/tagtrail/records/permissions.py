@@ -16,6 +16,8 @@ EDITABLE_FIELDS = TRANSPORT_EDITABLE_FIELDS | {
     "first_name",
     "last_name",
     "dob",
+    "estimated_age",
+    "owner_id",
     "sex",
     "address",
     "chief_complaint",
@@ -63,6 +65,10 @@ def get_editable_fields(user: User, record: TrackingRecord) -> frozenset[str]:
 def can_delete_record(user: User, record: TrackingRecord) -> bool:
     is_own_record = Role.RESPONDER in user.roles and record.created_by_id == user.id
     return record.status == RecordStatus.REGISTERED and (is_own_record or Role.SUPERVISOR in user.roles)
+
+
+def can_void_status_event(user: User) -> bool:
+    return Role.SUPERVISOR in user.roles
 
 
 def can_assign_unit(user: User) -> bool:

@@ -1,14 +1,14 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, QuerySet
+from django.db.models import Count, QuerySet
 from rest_framework.exceptions import NotFound
 
 from tagtrail.accounts.models import User
 from tagtrail.incidents.permissions import can_view_summary
 from tagtrail.incidents.selectors import get_visible_incidents
-from tagtrail.records.models import DUPLICATE_DISPOSITION, RecordKind, RecordStatus, StatusEvent, TrackingRecord, Triage
-from tagtrail.records.selectors import get_visible_records
+from tagtrail.records.models import RecordKind, RecordStatus, TrackingRecord, Triage
+from tagtrail.records.selectors import IS_DISCHARGED_DUPLICATE, get_visible_records
 
 ON_SCENE_STATUSES = (RecordStatus.REGISTERED, RecordStatus.AWAITING_TRANSPORT)
 
@@ -38,8 +38,7 @@ class IncidentSummary:
 
 def get_counted_records(user: User, incident_id: UUID) -> QuerySet[TrackingRecord]:
     """Return an incident's visible records, except those discharged as duplicates."""
-    duplicate_discharges = StatusEvent.objects.filter(record=OuterRef("id"), disposition=DUPLICATE_DISPOSITION)
-    return get_visible_records(user).filter(~Exists(duplicate_discharges), incident_id=incident_id)
+    return get_visible_records(user).filter(~IS_DISCHARGED_DUPLICATE, incident_id=incident_id)
 
 
 def get_incident_summary(user: User, incident_id: UUID) -> IncidentSummary:

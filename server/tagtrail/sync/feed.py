@@ -6,8 +6,8 @@ from uuid import UUID
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.incidents.models import IncidentStatus
-from tagtrail.incidents.selectors import get_incident
-from tagtrail.incidents.serializers import IncidentSerializer
+from tagtrail.incidents.selectors import get_facility_statement_revision, get_incident
+from tagtrail.incidents.serializers import serialize_incidents
 from tagtrail.records.selectors import get_record_changes
 from tagtrail.records.services.revision import audit_records
 from tagtrail.sync.cursor import Cursor, compute_scope, decode_cursor, encode_cursor
@@ -18,9 +18,6 @@ from tagtrail.sync.selectors import get_current_epoch
 # The first page is small so that rows appear early on a slow link.
 FIRST_PAGE_SIZE = 100
 PAGE_SIZE = 1000
-
-# Shared between requests because building a serializer's fields costs more than using them.
-incident_serializer = IncidentSerializer()
 
 
 def read_feed_page(
@@ -38,7 +35,8 @@ def read_feed_page(
     page_size = PAGE_SIZE if since else FIRST_PAGE_SIZE
     changes = get_record_changes(user=user, incident=incident, after_revision=cursor.revision, limit=page_size + 1)
     is_incident_closed = incident.status == IncidentStatus.CLOSED
-    if omit_empty and not changes and is_incident_closed == cursor.is_incident_closed:
+    has_new_statement = get_facility_statement_revision(user, incident) > cursor.revision
+    if omit_empty and not changes and not has_new_statement and is_incident_closed == cursor.is_incident_closed:
         return None
 
     has_more = len(changes) > page_size
@@ -49,7 +47,7 @@ def read_feed_page(
     records = get_serialized_records(user=user, epoch=cursor.epoch, changes=visible_changes)
     audit_records(user=user, action=AuditAction.RECORD_READ, incident_id=incident.id, record_ids=list(records))
     return {
-        "incident": incident_serializer.to_representation(incident),
+        "incident": serialize_incidents(user, [incident])[0],
         "records": list(records.values()),
         "removedIds": [str(change.record_id) for change in changes if not change.is_visible],
         "cursor": encode_cursor(cursor._replace(revision=last_revision, is_incident_closed=is_incident_closed)),

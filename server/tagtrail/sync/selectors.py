@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db.models import Max, Q
 
 from tagtrail.accounts.models import User
+from tagtrail.incidents.permissions import can_resolve_arrival_report
 from tagtrail.incidents.selectors import get_recent_incidents
 from tagtrail.records.models import TrackingRecord
 from tagtrail.records.permissions import get_assignment_ids
@@ -16,7 +17,10 @@ def get_current_epoch() -> str:
 
 
 def get_handover_revisions(user: User) -> dict[UUID, int]:
-    """Return, by incident id, the latest handover that concerns `user` as a current or former party."""
+    """Return, by incident id, the latest handover that concerns `user` as a current or former party.
+
+    Arrival reports count as handovers that concern every supervisor.
+    """
     assignment_ids = get_assignment_ids(user)
     records = TrackingRecord.objects.filter(
         Q(assignment_history__overlap=assignment_ids)
@@ -25,4 +29,9 @@ def get_handover_revisions(user: User) -> dict[UUID, int]:
         incident__in=get_recent_incidents(user).values("id"),
         handover_revision__gt=0,
     )
-    return dict(records.values_list("incident_id").annotate(Max("handover_revision")))
+    revisions: dict[UUID, int] = dict(records.values_list("incident_id").annotate(Max("handover_revision")))
+    if can_resolve_arrival_report(user):
+        incidents = get_recent_incidents(user).filter(arrival_report_revision__gt=0)
+        for incident_id, report_revision in incidents.values_list("id", "arrival_report_revision"):
+            revisions[incident_id] = max(report_revision, revisions.get(incident_id, 0))
+    return revisions

@@ -10,6 +10,7 @@ from rest_framework.views import APIView
 from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import IDEMPOTENCY_HEADER
 from tagtrail.core.limits import MAX_BATCH_SIZE
+from tagtrail.incidents.permissions import can_resolve_arrival_report
 from tagtrail.records.api.upsert import build_upsert_write, run_upsert_writes
 from tagtrail.records.permissions import get_assignment_ids
 from tagtrail.sync.changes import read_changes
@@ -62,10 +63,13 @@ class ChangesView(APIView):
         responses={200: ChangesSerializer, 204: NO_CHANGE_RESPONSE},
     )
     def get(self, request: AuthenticatedRequest) -> Response:
-        """List the incidents in which a notification, destination or unit that concerns the user has changed."""
+        """List the incidents with a changed notification, destination, unit or arrival report for the user."""
         changes = read_changes(user=request.user, since=request.query_params.get("since"))
         if is_long_poll(request) and not changes["incidentIds"]:
-            return build_wait_response([request.user.id, *get_assignment_ids(request.user)])
+            topics = [request.user.id, *get_assignment_ids(request.user)]
+            if can_resolve_arrival_report(request.user):
+                topics.append(request.user.organisation_id)
+            return build_wait_response(topics)
         return Response(changes)
 
 

@@ -17,13 +17,17 @@ class NullableTextField(serializers.CharField):
         return super().run_validation(data) or None
 
 
-class TagNumberField(NullableTextField):
+class RequiredTagNumberField(serializers.CharField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(max_length=MAX_TAG_LENGTH, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
         # Upper-casing can lengthen a string, so it precedes the max_length validator.
         return super().to_internal_value(data).upper()
+
+
+class TagNumberField(RequiredTagNumberField, NullableTextField):
+    pass
 
 
 class VitalField(serializers.IntegerField):

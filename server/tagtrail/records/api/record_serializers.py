@@ -8,7 +8,15 @@ from tagtrail.records.api.fields import LocationSerializer, NullableTextField, T
 from tagtrail.records.api.notification_serializers import NotificationSerializer
 from tagtrail.records.api.photo_serializers import PhotoSerializer
 from tagtrail.records.api.status_event_serializers import StatusEventSerializer
-from tagtrail.records.models import RecordKind, RecordStatus, Sex, TrackingRecord, Triage
+from tagtrail.records.models import Observation, RecordKind, RecordStatus, Sex, TrackingRecord, Triage
+from tagtrail.records.validators import MAX_AGE_YEARS
+
+
+class ObservationSerializer(serializers.Serializer[Observation]):
+    at = serializers.DateTimeField(source="observed_at")
+    byName = serializers.CharField(source="created_by.display_name")
+    triage = serializers.ChoiceField(Triage.values)
+    vitals = VitalsSerializer(allow_null=True)
 
 
 # The feed caches this representation per revision for all users, so it must not depend on the caller.
@@ -21,6 +29,7 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     firstName = serializers.CharField(source="first_name", allow_null=True)
     lastName = serializers.CharField(source="last_name", allow_null=True)
     dob = serializers.DateField(allow_null=True)
+    estimatedAge = serializers.IntegerField(source="estimated_age", allow_null=True)
     sex = serializers.ChoiceField(Sex.values)
     address = serializers.CharField(allow_null=True)
     chiefComplaint = serializers.CharField(source="chief_complaint")
@@ -28,6 +37,7 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     vitals = VitalsSerializer(allow_null=True)
     notes = serializers.CharField()
     location = LocationSerializer(allow_null=True)
+    ownerId = serializers.UUIDField(source="owner_id", allow_null=True)
     status = serializers.ChoiceField(RecordStatus.values)
     destinationFacilityId = serializers.UUIDField(source="destination_facility_id", allow_null=True)
     unitId = serializers.UUIDField(source="unit_id", allow_null=True)
@@ -40,6 +50,7 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     version = serializers.IntegerField()
     revision = serializers.IntegerField()
     assessments = AssessmentSerializer(source="preloaded_assessments", many=True, help_text="Oldest first.")
+    observations = ObservationSerializer(source="preloaded_observations", many=True, help_text="Oldest first.")
     photos = PhotoSerializer(source="preloaded_photos", many=True, help_text="Oldest first.")
     statusEvents = StatusEventSerializer(source="preloaded_status_events", many=True, help_text="Oldest first.")
     notifications = NotificationSerializer(source="preloaded_notifications", many=True, help_text="Oldest first.")
@@ -56,6 +67,14 @@ class RecordUpsertSerializer(serializers.Serializer[None]):
     firstName = NullableTextField(source="first_name", max_length=MAX_TEXT_LENGTH)
     lastName = NullableTextField(source="last_name", max_length=MAX_TEXT_LENGTH)
     dob = serializers.DateField(required=False, allow_null=True)
+    estimatedAge = serializers.IntegerField(
+        source="estimated_age",
+        min_value=0,
+        max_value=MAX_AGE_YEARS,
+        required=False,
+        allow_null=True,
+        help_text="In years. Applies while `dob` is null.",
+    )
     sex = serializers.ChoiceField(Sex.values, required=False)
     address = NullableTextField(max_length=MAX_ADDRESS_LENGTH)
     chiefComplaint = serializers.CharField(
@@ -64,6 +83,12 @@ class RecordUpsertSerializer(serializers.Serializer[None]):
     triage = serializers.ChoiceField(Triage.values, required=False)
     vitals = VitalsSerializer(required=False, allow_null=True)
     notes = serializers.CharField(max_length=MAX_NOTES_LENGTH, required=False, allow_blank=True)
+    ownerId = serializers.UUIDField(
+        source="owner_id",
+        required=False,
+        allow_null=True,
+        help_text="The record of a pet's or an item's owner. It need not exist yet.",
+    )
     location = LocationSerializer(required=False, allow_null=True, help_text="Stored on creation only.")
     updatedAt = serializers.DateTimeField(
         source="updated_at", required=False, help_text="The device's time of the edit. Default and upper bound: now."

@@ -24,6 +24,11 @@ class StatusEventSerializer(TransitionSerializer):
     unitId = serializers.UUIDField(source="unit_id", allow_null=True)
     facilityId = serializers.UUIDField(source="facility_id", allow_null=True)
     disposition = serializers.CharField(allow_null=True)
+    voidedAt = serializers.DateTimeField(
+        source="correction.created_at", allow_null=True, help_text="A voided event no longer counts."
+    )
+    voidedByName = serializers.CharField(source="correction.created_by.display_name", allow_null=True)
+    voidReason = serializers.CharField(source="correction.reason", allow_null=True)
 
 
 class StatusEventCreationSerializer(TransitionSerializer):

@@ -1,10 +1,12 @@
 from tagtrail.records.models.assessment import Assessment, AssessmentType
+from tagtrail.records.models.correction import Correction
 from tagtrail.records.models.notification import (
     OPEN_NOTIFICATION_STATUSES,
     CancellationReason,
     Notification,
     NotificationStatus,
 )
+from tagtrail.records.models.observation import Observation
 from tagtrail.records.models.photo import Photo
 from tagtrail.records.models.record import PRE_ARRIVAL_STATUSES, RecordKind, RecordStatus, Sex, TrackingRecord, Triage
 from tagtrail.records.models.status_event import DUPLICATE_DISPOSITION, StatusEvent
@@ -16,8 +18,10 @@ __all__ = [
     "Assessment",
     "AssessmentType",
     "CancellationReason",
+    "Correction",
     "Notification",
     "NotificationStatus",
+    "Observation",
     "Photo",
     "RecordKind",
     "RecordStatus",

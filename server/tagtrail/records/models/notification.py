@@ -24,6 +24,7 @@ class CancellationReason(models.TextChoices):
     REDIRECTED = "redirected"
     ARRIVED_ELSEWHERE = "arrived_elsewhere"
     SUPERSEDED = "superseded"
+    CORRECTED = "corrected"
 
 
 OPEN_NOTIFICATION_STATUSES = (NotificationStatus.PENDING, NotificationStatus.CONFIRMED)

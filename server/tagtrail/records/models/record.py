@@ -16,7 +16,7 @@ from tagtrail.organisations.models import Facility, Unit
 from tagtrail.records.search_expressions import SEARCH_NAME, SEARCH_TAG
 
 if TYPE_CHECKING:
-    from tagtrail.records.models import Assessment, Notification, Photo, StatusEvent
+    from tagtrail.records.models import Assessment, Notification, Observation, Photo, StatusEvent
 
 
 class RecordKind(models.TextChoices):
@@ -67,6 +67,7 @@ class TrackingRecord(models.Model):
     first_name = models.CharField(max_length=MAX_TEXT_LENGTH, null=True, blank=True)
     last_name = models.CharField(max_length=MAX_TEXT_LENGTH, null=True, blank=True)
     dob = models.DateField(null=True, blank=True)
+    estimated_age = models.PositiveSmallIntegerField(null=True, blank=True)
     sex = models.CharField(max_length=16, choices=Sex, default=Sex.UNKNOWN)
     address = models.CharField(max_length=MAX_ADDRESS_LENGTH, null=True, blank=True)
     chief_complaint = models.CharField(max_length=MAX_TEXT_LENGTH, blank=True)
@@ -74,6 +75,8 @@ class TrackingRecord(models.Model):
     vitals = models.JSONField(null=True, blank=True)
     notes = models.CharField(max_length=MAX_NOTES_LENGTH, blank=True)
     location = models.JSONField(null=True, blank=True)
+    # The record of a pet's or an item's owner. Not a foreign key, because that record may upload later.
+    owner_id = models.UUIDField(null=True, blank=True, db_index=True)
 
     status = models.CharField(max_length=32, choices=RecordStatus, default=RecordStatus.REGISTERED)
     destination_facility = models.ForeignKey(Facility, models.PROTECT, null=True, blank=True, related_name="records")
@@ -94,6 +97,7 @@ class TrackingRecord(models.Model):
 
     # Set by `preload_relations`. Plain lists avoid building two related managers and querysets per record.
     preloaded_assessments: Sequence["Assessment"]
+    preloaded_observations: Sequence["Observation"]
     preloaded_photos: Sequence["Photo"]
     preloaded_status_events: Sequence["StatusEvent"]
     preloaded_notifications: Sequence["Notification"]

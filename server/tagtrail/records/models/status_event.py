@@ -1,5 +1,7 @@
 import uuid
+from typing import Self
 
+import pgtrigger
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
@@ -10,6 +12,11 @@ from tagtrail.organisations.models import Facility, Unit
 from tagtrail.records.models.record import RecordStatus, TrackingRecord
 
 DUPLICATE_DISPOSITION = "duplicate"
+
+
+class StatusEventQuerySet(models.QuerySet["StatusEvent"]):
+    def exclude_voided(self) -> Self:
+        return self.filter(correction=None)
 
 
 class StatusEvent(models.Model):
@@ -30,6 +37,8 @@ class StatusEvent(models.Model):
     logged_at = models.DateTimeField(default=timezone.now)
     revision = models.PositiveBigIntegerField()
 
+    objects = StatusEventQuerySet.as_manager()
+
     class Meta:
         ordering = ["revision"]
         constraints = [
@@ -39,6 +48,11 @@ class StatusEvent(models.Model):
                 name="discharge_has_disposition",
             ),
         ]
+        triggers = [pgtrigger.Protect(name="append_only", operation=pgtrigger.Update | pgtrigger.Delete)]
 
     def __str__(self) -> str:
         return str(self.id)
+
+    @property
+    def is_voided(self) -> bool:
+        return hasattr(self, "correction")

@@ -17,6 +17,7 @@ from tagtrail.records.models import (
     TrackingRecord,
 )
 from tagtrail.records.permissions import can_assign_unit
+from tagtrail.records.services.capacity import update_facility_loads
 from tagtrail.records.services.revision import audit_records, check_record_writable, lock_record, save_record_revisions
 
 
@@ -68,6 +69,7 @@ def save_handover_revision(record: TrackingRecord, event: StatusEvent | None = N
     if event:
         event.record, event.revision, event.unit_id = record, record.revision, record.unit_id
         event.save(force_insert=True)
+    update_facility_loads(record.incident, record.assignment_history)
     sender_ids = record.notifications.values_list("sent_by_id", flat=True)
     publish_handover_change({*record.assignment_history, *sender_ids})
 

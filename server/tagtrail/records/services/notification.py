@@ -19,6 +19,7 @@ from tagtrail.records.models import (
     TrackingRecord,
 )
 from tagtrail.records.permissions import can_notify, can_transport
+from tagtrail.records.selectors import get_effective_status_events
 from tagtrail.records.services.handover import (
     cancel_open_notification,
     check_facility_participates,
@@ -89,7 +90,7 @@ def _is_superseded(record: TrackingRecord, notification: Notification) -> bool:
         event.from_status == RecordStatus.REGISTERED
         and event.occurred_at > notification.sent_at
         and event.facility_id != notification.facility_id
-        for event in record.preloaded_status_events
+        for event in get_effective_status_events(record)
     )
 
 

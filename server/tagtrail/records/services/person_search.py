@@ -6,15 +6,16 @@ from functools import reduce
 from operator import add
 
 from django.db import connection, transaction
-from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Value, When
+from django.db.models import Case, Prefetch, Q, QuerySet, Value, When
 from rest_framework.exceptions import PermissionDenied
 
 from tagtrail.accounts.groups import ConsoleGroup, is_in_group
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
-from tagtrail.records.models import DUPLICATE_DISPOSITION, RecordKind, StatusEvent, TrackingRecord, Triage
+from tagtrail.records.models import RecordKind, StatusEvent, TrackingRecord, Triage
 from tagtrail.records.search_expressions import SEARCH_NAME, SEARCH_TAG, NameDistance
+from tagtrail.records.selectors import IS_DISCHARGED_DUPLICATE
 from tagtrail.records.services.revision import audit_records_by_incident
 
 MAX_MATCH_COUNT = 50
@@ -60,7 +61,7 @@ def search_people(*, user: User, query: str) -> PersonSearchResult:
     candidates = (
         _get_searchable_records(user)
         .select_related("incident", "destination_facility")
-        .prefetch_related("status_events")
+        .prefetch_related(Prefetch("status_events", StatusEvent.objects.exclude_voided()))
     )
     records = list(_filter_by_name_or_tag(candidates, query)[: MAX_MATCH_COUNT + 1])
     disclosed_records = records[:MAX_MATCH_COUNT]
@@ -76,7 +77,7 @@ def search_people(*, user: User, query: str) -> PersonSearchResult:
 def _get_searchable_records(user: User) -> QuerySet[TrackingRecord]:
     # get_visible_records does not apply: it grants whole records by app role, and this group needs no role.
     return TrackingRecord.objects.filter(
-        ~Exists(StatusEvent.objects.filter(record=OuterRef("id"), disposition=DUPLICATE_DISPOSITION)),
+        ~IS_DISCHARGED_DUPLICATE,
         incident__participants=user.organisation_id,
         kind__in=[RecordKind.PERSON, RecordKind.PATIENT],
         deleted_at=None,

@@ -10,6 +10,7 @@ from tagtrail.core.timestamps import clamp_device_time
 from tagtrail.records.exceptions import InvalidTransition, StaleStatus
 from tagtrail.records.models import CancellationReason, NotificationStatus, RecordStatus, StatusEvent, TrackingRecord
 from tagtrail.records.permissions import PREDICATES_BY_TRANSITION
+from tagtrail.records.selectors import get_effective_status_events
 from tagtrail.records.services.handover import (
     cancel_open_notification,
     check_facility_participates,
@@ -82,7 +83,7 @@ def check_transition(user: User, record: TrackingRecord, from_status: str, to_st
 
 
 def _is_repeat(record: TrackingRecord, event: StatusEvent) -> bool:
-    """Return whether `event` has a stored id, or equals an event logged since the last diversion."""
+    """Return whether `event` has a stored id, or equals an unvoided event logged since the last diversion."""
     if stored_event := StatusEvent.objects.filter(id=event.id).first():
         if stored_event.record_id != record.id:
             raise PermissionDenied(f"Status event {event.id} belongs to another record.")
@@ -94,13 +95,13 @@ def _is_repeat(record: TrackingRecord, event: StatusEvent) -> bool:
         logged_event.revision > diversion_revision
         and (logged_event.from_status, logged_event.to_status) == (event.from_status, event.to_status)
         and event.facility_id in (None, logged_event.facility_id)
-        for logged_event in record.preloaded_status_events
+        for logged_event in get_effective_status_events(record)
     )
 
 
 def _is_arrival_after_diversion(record: TrackingRecord, event: StatusEvent) -> bool:
     # Only a diversion returns a departed record to awaiting_transport.
-    has_departed = any(item.to_status == RecordStatus.IN_TRANSPORT for item in record.preloaded_status_events)
+    has_departed = any(item.to_status == RecordStatus.IN_TRANSPORT for item in get_effective_status_events(record))
     return event.to_status == RecordStatus.ARRIVED and record.status == RecordStatus.AWAITING_TRANSPORT and has_departed
 
 

@@ -9,7 +9,7 @@ from uuid import UUID
 
 from django.db import transaction
 from django.db.models import Q
-from rest_framework.exceptions import APIException, PermissionDenied
+from rest_framework.exceptions import APIException, PermissionDenied, ValidationError
 
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
@@ -17,9 +17,10 @@ from tagtrail.core.timestamps import clamp_device_time
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.services import check_incident_active, lock_incident
 from tagtrail.records.exceptions import DuplicateTag, RecordConflict, VersionConflict
-from tagtrail.records.models import TrackingRecord
+from tagtrail.records.models import Observation, TrackingRecord
 from tagtrail.records.permissions import can_create_record, get_editable_fields
 from tagtrail.records.selectors import preload_relations
+from tagtrail.records.services.capacity import update_facility_loads
 from tagtrail.records.services.revision import audit_records, check_record_writable, save_record_revisions
 from tagtrail.records.validators import validate_dob
 
@@ -54,6 +55,8 @@ def upsert_records(*, user: User, incident_id: UUID, upserts: Sequence[RecordUps
     }
 
     outcomes: list[UpsertOutcome] = []
+    observations: list[Observation] = []
+    affected_facility_ids: set[UUID] = set()
     for upsert in upserts:
         try:
             record = _resolve_record(user, incident, upsert, records_by_id.get(upsert.record_id))
@@ -66,8 +69,14 @@ def upsert_records(*, user: User, incident_id: UUID, upserts: Sequence[RecordUps
         else:
             _apply_changes(user, record, changes, clamp_device_time(upsert.updated_at))
             outcomes.append(record)
+            if record.version == 1 or changes.keys() & {"triage", "vitals"}:
+                observations.append(_append_observation(record))
+            if record.destination_facility_id and changes.keys() & {"triage", "kind"}:
+                affected_facility_ids.add(record.destination_facility_id)
 
     save_record_revisions(incident, [outcome for outcome in outcomes if isinstance(outcome, TrackingRecord)])
+    Observation.objects.bulk_create(observations)
+    update_facility_loads(incident, affected_facility_ids)
     _audit_outcomes(user, incident, outcomes)
     return outcomes
 
@@ -91,7 +100,7 @@ def _resolve_record(
         record = TrackingRecord(
             id=upsert.record_id, incident=incident, created_by=user, location=upsert.location, version=0
         )
-        record.preloaded_assessments = record.preloaded_photos = ()
+        record.preloaded_assessments = record.preloaded_observations = record.preloaded_photos = ()
         record.preloaded_status_events = record.preloaded_notifications = ()
         return record
 
@@ -113,6 +122,8 @@ def _check_changes(user: User, record: TrackingRecord, changes: dict[str, Any]) 
     # Only a changed dob is validated, because a stored one can age past the limit.
     if changes.get("dob"):
         validate_dob(changes["dob"])
+    if changes.get("owner_id") == record.id:
+        raise ValidationError({"ownerId": "Must be the id of another record."})
 
 
 def _reserve_tag(record: TrackingRecord, tag_number: str | None, records_by_tag: dict[str, TrackingRecord]) -> None:
@@ -135,6 +146,20 @@ def _apply_changes(user: User, record: TrackingRecord, changes: dict[str, Any], 
     record.updated_at = updated_at
     record.updated_by = user
     record.version += 1
+
+
+def _append_observation(record: TrackingRecord) -> Observation:
+    """Return an unsaved observation of the record's current values, and add it to the preloaded ones."""
+    observation = Observation(
+        record=record,
+        triage=record.triage,
+        vitals=record.vitals,
+        created_by=record.updated_by,
+        observed_at=record.updated_at,
+        version=record.version,
+    )
+    record.preloaded_observations = [*record.preloaded_observations, observation]
+    return observation
 
 
 def _audit_outcomes(user: User, incident: Incident, outcomes: Sequence[UpsertOutcome]) -> None:

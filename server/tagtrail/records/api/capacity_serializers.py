@@ -1,0 +1,15 @@
+from rest_framework import serializers
+
+from tagtrail.core.limits import MAX_CAPACITY
+
+
+class CapacityStatementSerializer(serializers.Serializer[None]):
+    immediate = serializers.IntegerField(min_value=0, max_value=MAX_CAPACITY)
+    delayed = serializers.IntegerField(min_value=0, max_value=MAX_CAPACITY)
+    minor = serializers.IntegerField(min_value=0, max_value=MAX_CAPACITY)
+    statedAt = serializers.DateTimeField(
+        source="stated_at", required=False, help_text="The device's time. Default and upper bound: now."
+    )
+
+    class Meta:
+        ref_name = "Capacity"
