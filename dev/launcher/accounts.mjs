@@ -1,6 +1,9 @@
 import { readFileSync } from "node:fs";
+import path from "node:path";
 
-export const DEMO_ACCOUNTS = JSON.parse(readFileSync(new URL("../accounts.json", import.meta.url), "utf8"));
+export const DEMO_ACCOUNTS = JSON.parse(
+  readFileSync(path.join(import.meta.dirname, "../accounts.json"), "utf8"),
+);
 
 export function getDemoAccount(username) {
   const account = DEMO_ACCOUNTS.find((candidate) => candidate.username === username);

@@ -1,14 +1,11 @@
-import { createHash, randomBytes, randomUUID } from "node:crypto";
-
-import { request } from "@playwright/test";
+import { randomUUID } from "node:crypto";
 
 import { getDemoAccount } from "./accounts.mjs";
+import { OAUTH_CLIENT, requestAuthorizationCode } from "./login.mjs";
 
-const OAUTH_CLIENT = { client_id: "tagtrail", redirect_uri: "tagtrail://auth" };
-
-/** Signs a demo account in over HTTP, for tests and benchmarks to arrange and inspect server data. */
-export async function openApiSession({ serverUrl, username }) {
-  const accessToken = await requestAccessToken(serverUrl, getDemoAccount(username));
+/** Signs `account`, or the demo account `username`, in over HTTP to arrange and inspect server data. */
+export async function openApiSession({ serverUrl, username, account = getDemoAccount(username) }) {
+  const accessToken = await requestAccessToken(serverUrl, account);
 
   async function sendRequest(method, path, body) {
     const response = await fetch(serverUrl + path, {
@@ -56,34 +53,13 @@ export async function openApiSession({ serverUrl, username }) {
   };
 }
 
-async function requestAccessToken(serverUrl, { username, password }) {
-  // Unlike fetch, this client keeps the session and CSRF cookies of the login form.
-  const client = await request.newContext({ baseURL: serverUrl, failOnStatusCode: true });
-  const codeVerifier = randomBytes(32).toString("base64url");
-  try {
-    const loginPage = await client.get("/auth/authorize", {
-      params: {
-        ...OAUTH_CLIENT,
-        response_type: "code",
-        state: randomUUID(),
-        code_challenge: createHash("sha256").update(codeVerifier).digest("base64url"),
-        code_challenge_method: "S256",
-      },
-    });
-    const [, csrfToken] = (await loginPage.text()).match(/name="csrfmiddlewaretoken" value="(\w+)"/);
-    const login = await client.post(loginPage.url(), {
-      form: { login: username, password, csrfmiddlewaretoken: csrfToken },
-      maxRedirects: 0,
-    });
-    if (!login.headers().location) throw new Error(`The login page refused username "${username}".`);
-
-    const authorization = await client.get(login.headers().location, { maxRedirects: 0 });
-    const code = new URL(authorization.headers().location).searchParams.get("code");
-    const tokens = await client.post("/auth/token", {
-      form: { ...OAUTH_CLIENT, grant_type: "authorization_code", code, code_verifier: codeVerifier },
-    });
-    return (await tokens.json()).access_token;
-  } finally {
-    await client.dispose();
-  }
+async function requestAccessToken(serverUrl, account) {
+  const { code, codeVerifier } = await requestAuthorizationCode({ serverUrl, account });
+  const grant = { ...OAUTH_CLIENT, grant_type: "authorization_code", code, code_verifier: codeVerifier };
+  const response = await fetch(`${serverUrl}/auth/token`, {
+    method: "POST",
+    body: new URLSearchParams(grant),
+  });
+  if (!response.ok) throw new Error(`POST /auth/token returned ${response.status}.`);
+  return (await response.json()).access_token;
 }

@@ -41,6 +41,15 @@ export async function readFreePort(variableName, host = LOOPBACK_ADDRESS) {
   return port;
 }
 
+/** Resolves with a loopback port that the operating system reports as free. */
+export async function findFreePort() {
+  const server = createServer().listen(0, LOOPBACK_ADDRESS);
+  await once(server, "listening");
+  const { port } = server.address();
+  await once(server.close(), "close");
+  return port;
+}
+
 function describeListenError({ code, host, port, variableName }) {
   switch (code) {
     case "EADDRINUSE":
@@ -59,7 +68,7 @@ export async function waitForUrl(url) {
   }
 }
 
-function isResponding(url) {
+export function isResponding(url) {
   return fetch(url, { method: "HEAD" }).then(
     (response) => response.ok,
     () => false,

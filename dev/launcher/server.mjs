@@ -44,10 +44,14 @@ export function createDatabase(env, { reset = false } = {}) {
   if (reset) rmSync(env.MEDIA_ROOT, { recursive: true, force: true });
 }
 
+export function migrateDatabase(env) {
+  runServerTool("python", ["manage.py", "migrate", "--verbosity", "0"], { env });
+}
+
 /** Creates and migrates the database of `env`, and loads the demo data if the database is empty. */
 export function prepareDatabase(env, { reset = false } = {}) {
   createDatabase(env, { reset });
-  runServerTool("python", ["manage.py", "migrate", "--verbosity", "0"], { env });
+  migrateDatabase(env);
   runServerTool("python", ["../dev/database/load_demo_data.py"], { env });
 }
 

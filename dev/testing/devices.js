@@ -6,6 +6,7 @@ import { createUserSession } from "~/app/createUserSession";
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { startInMemoryServer } from "../in-memory-server";
 import { buildIncident, buildUser } from "./builders";
+import { createDeviceDriver } from "./createDeviceDriver";
 
 const WAIT_TIMEOUT_MS = 10_000;
 const WAIT_INTERVAL_MS = 5;
@@ -41,29 +42,7 @@ export async function openDevice(
     ...options,
   });
   openResources.push(session);
-  const { alerts, directory, inbox, records, sync } = session.stores;
-
-  return {
-    ...pickActions(alerts),
-    ...pickActions(directory),
-    ...pickActions(inbox),
-    ...pickActions(records),
-    ...pickActions(sync),
-    adapters,
-    session,
-    getDirectory: directory.getState,
-    getAlerts: () => alerts.getState().alerts,
-    getInbox: inbox.getState,
-    getRecordsState: records.getState,
-    getSyncState: sync.getState,
-    getItems: () => sync.getState().items,
-    getView: (recordId) => records.getState().recordsById.get(recordId),
-
-    editRecord(recordId, fields) {
-      const { recordsById, updateRecord } = records.getState();
-      return updateRecord(recordsById.get(recordId), fields);
-    },
-  };
+  return createDeviceDriver({ adapters, session });
 }
 
 /** Like `openDevice`, with the default incident open and downloaded. */
@@ -125,10 +104,4 @@ export async function waitUntil(isSatisfied) {
 
 function waitUntilLoaded(device) {
   return waitUntil(() => device.getRecordsState().loadState !== "loading");
-}
-
-function pickActions(store) {
-  return Object.fromEntries(
-    Object.entries(store.getState()).filter(([, value]) => typeof value === "function"),
-  );
 }
