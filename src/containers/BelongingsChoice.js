@@ -2,7 +2,9 @@ import { useTranslation } from "react-i18next";
 
 import ChoiceCard from "~/components/ChoiceCard";
 import SectionHeader from "~/components/SectionHeader";
+import useStatusText from "~/hooks/useStatusText";
 import { formatRecordTitle } from "~/i18n/formatRecord";
+import { joinParts } from "~/i18n/joinParts";
 
 /** Takes the result of useBelongings, and renders nothing without `belongings`. */
 export default function BelongingsChoice({ belongings, selectedIds, toggle }) {
@@ -13,15 +15,19 @@ export default function BelongingsChoice({ belongings, selectedIds, toggle }) {
     <>
       <SectionHeader title={t("include")} />
       {belongings.map((belonging) => (
-        <ChoiceCard
+        <BelongingOption
           key={belonging.id}
-          role="checkbox"
-          title={formatRecordTitle(belonging)}
-          lines={[t(`domain:kind.${belonging.kind}`)]}
+          belonging={belonging}
           isSelected={selectedIds.includes(belonging.id)}
           onPress={() => toggle(belonging.id)}
         />
       ))}
     </>
   );
+}
+
+function BelongingOption({ belonging, ...props }) {
+  const { t } = useTranslation("domain");
+  const detail = joinParts(t(`kind.${belonging.kind}`), useStatusText(belonging));
+  return <ChoiceCard role="checkbox" title={formatRecordTitle(belonging)} lines={[detail]} {...props} />;
 }

@@ -2,16 +2,11 @@
 import { DEFAULT_RECORD_FIELDS } from "./recordFields";
 import { areVitalsEqual, VITAL_NAMES } from "./vitals";
 
-/** A server copy that an earlier release of the app stored has no `observations`. */
-export function getObservations(record) {
-  return record.observations ?? [];
-}
-
 /** Returns the observations of `record` after a write of `fields`, as the server will store them. */
 export function appendObservation(record, fields, { at, byName }) {
   const { triage, vitals } = { ...record, ...fields };
   const isUnchanged = triage === record.triage && areVitalsEqual(vitals, record.vitals);
-  const observations = getObservations(record);
+  const { observations } = record;
   return isUnchanged ? observations : [...observations, { at, byName, triage, vitals }];
 }
 

@@ -74,3 +74,18 @@ test("offers no choice while the incident is closed", async () => {
   expect(screen.getByRole("heading", { name: "This incident is closed" })).toBeOnTheScreen();
   expect(screen.queryByRole("radio")).toBeNull();
 });
+
+test("shows an owner by tag and name, never by id", async () => {
+  const owner = buildRecord({ tagNumber: "T-1", firstName: "Mei" });
+  const pet = buildRecord({ kind: "pet" });
+  const scene = await renderScene(Conflict, { records: [owner, pet], params: { recordId: pet.id } });
+
+  await createConflict(scene, {
+    record: pet,
+    localFields: { ownerId: owner.id },
+    serverFields: { ownerId: buildRecord().id },
+  });
+
+  expect(getRadio("Owner, Yours: T-1 · Mei")).toBeOnTheScreen();
+  expect(getRadio("Owner, Theirs: Owner not on this phone")).toBeOnTheScreen();
+});

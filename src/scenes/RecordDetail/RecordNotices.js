@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
+import ArrivalNotice from "~/containers/ArrivalNotice";
 import DuplicateNotice from "~/containers/DuplicateNotice";
 import useSyncStore from "~/hooks/useSyncStore";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
@@ -38,6 +39,7 @@ export default function RecordNotices({ record }) {
           <Button isCompact label={t("refused.action")} onPress={() => navigation.navigate("SyncQueue")} />
         </Notice>
       )}
+      <ArrivalNotice record={record} />
       <DuplicateNotice record={record} />
     </>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import Card from "~/components/Card";
 import SectionHeader from "~/components/SectionHeader";
 import Text from "~/components/Text";
-import { getObservations, getVitalTrends, hasClinicalHistory } from "~/domain/clinicalHistory";
+import { getVitalTrends, hasClinicalHistory } from "~/domain/clinicalHistory";
 import { getVisibleFields } from "~/domain/recordFields";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import { formatClockTime } from "~/i18n/formatTime";
@@ -14,8 +14,7 @@ import VitalReadings from "./VitalReadings";
 export default function VitalsCard({ record }) {
   const { t } = useTranslation("recordDetail");
   const currentTime = useCurrentTime();
-  const { vitals, vitalsUpdatedAt } = record;
-  const observations = getObservations(record);
+  const { vitals, vitalsUpdatedAt, observations } = record;
   const historyButton = hasClinicalHistory(observations) && (
     <HistoryButton observations={observations} currentTime={currentTime} />
   );

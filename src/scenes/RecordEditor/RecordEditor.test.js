@@ -347,3 +347,42 @@ describe("going back", () => {
     expect(getRecords(scene)).toEqual([]);
   });
 });
+
+describe("estimated age", () => {
+  test("is saved as a number", async () => {
+    const scene = await renderEditor();
+
+    await fillInputs({ "Estimated age": " 40 " });
+    await saveForm(scene);
+
+    expect(getRecords(scene)).toMatchObject([{ estimatedAge: 40 }]);
+  });
+
+  test.each(["121", "4.5", "forty"])("refuses %s", async (text) => {
+    await renderEditor();
+
+    await fillInputs({ "Estimated age": text });
+    await pressButton("Save");
+
+    expect(await screen.findByText("Estimated age must be in whole years, 0–120.")).toBeOnTheScreen();
+  });
+
+  test("is neither shown nor validated once a date of birth is entered", async () => {
+    const scene = await renderEditor();
+
+    await fillInputs({ "Estimated age": "400", "Date of birth": "03/14/1981" });
+
+    expect(screen.queryByLabelText("Estimated age")).toBeNull();
+    await saveForm(scene);
+    expect(getRecords(scene)).toMatchObject([{ dob: "1981-03-14", estimatedAge: null }]);
+  });
+});
+
+test("unlinks the owner of a pet", async () => {
+  const scene = await renderEditor({ record: buildRecord({ kind: "pet", ownerId: buildRecord().id }) });
+
+  await pressButton("Unlink owner");
+  await saveForm(scene);
+
+  expect(getRecords(scene)).toMatchObject([{ ownerId: null }]);
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Notice from "~/components/Notice";
 import FieldChoiceForm from "~/containers/FieldChoiceForm";
+import { getBelongings } from "~/domain/belongings";
 import { buildMergeConflict } from "~/domain/duplicates";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import { getDisplayTag } from "~/i18n/formatRecord";
@@ -12,11 +13,12 @@ export default function MergeForm({ plan }) {
   const { t } = useTranslation("resolveDuplicate");
   const navigation = useNavigation();
   const mergeDuplicate = useRecordsStore((state) => state.mergeDuplicate);
-  const { survivor } = plan;
+  const recordsById = useRecordsStore((state) => state.recordsById);
+  const { survivor, duplicate } = plan;
   const labels = { local: t("recordA"), server: t("recordB"), undecided: t("merge.undecided") };
 
   async function saveFields(chosenFields) {
-    await mergeDuplicate(plan, chosenFields);
+    await mergeDuplicate({ ...plan, belongings: getBelongings(recordsById, duplicate.id) }, chosenFields);
     navigation.popTo("RecordDetail", { recordId: survivor.id });
   }
 

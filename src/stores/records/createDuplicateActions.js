@@ -1,17 +1,16 @@
-import { getBelongings } from "~/domain/belongings";
 import { getChangedFields } from "~/domain/recordFields";
 import { DUPLICATE_DISPOSITION } from "~/domain/status";
 import { queueStatusEvent } from "~/sync/handlers/statusEvent";
 import { queueRecordEdit } from "~/sync/outbox/recordWrites";
 
 /** Each record argument is the view that was displayed, so a concurrent edit becomes a conflict. */
-export function createDuplicateActions({ localStore, viewCache }) {
+export function createDuplicateActions({ localStore }) {
   return {
-    /** Atomically gives `survivor` the tag, `chosenFields` and the belongings, and discharges `duplicate`. */
-    mergeDuplicate: ({ survivor, duplicate }, chosenFields) =>
+    /** Atomically gives `survivor` the tag, `chosenFields` and `belongings`, and discharges `duplicate`. */
+    mergeDuplicate: ({ survivor, duplicate, belongings = [] }, chosenFields) =>
       localStore.runTransaction(async (transaction) => {
         await queueSurvivorEdit(transaction, { survivor, duplicate }, chosenFields);
-        for (const belonging of getBelongings(viewCache.getState().recordsById, duplicate.id)) {
+        for (const belonging of belongings) {
           await queueRecordEdit(transaction, belonging, { ownerId: survivor.id });
         }
         await queueDischarge(transaction, duplicate.id);

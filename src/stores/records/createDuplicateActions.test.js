@@ -1,6 +1,7 @@
 import { planMerge } from "~/domain/duplicates";
 import { isDischargedDuplicate } from "~/domain/status";
 
+import { buildRecord } from "../../../dev/testing/builders";
 import { startServerAndDevice } from "../../../dev/testing/devices";
 import { buildDischargedDuplicate, buildDuplicatePair } from "../../../dev/testing/duplicateScenarios";
 
@@ -66,4 +67,16 @@ test("claims a tag that a discharged duplicate holds and that lookups skip", asy
   await device.syncNow();
 
   expect(server.getRecord(untagged.id)).toMatchObject({ tagNumber: "T-1", duplicateTagNumber: null });
+});
+
+test("links the belongings of the duplicate to the survivor", async () => {
+  const { server, device, plan } = await startWithPair();
+  const pet = buildRecord({ kind: "pet", ownerId: plan.duplicate.id });
+  server.addRecord(pet);
+  await device.syncNow();
+
+  await device.mergeDuplicate({ ...plan, belongings: [device.getView(pet.id)] }, {});
+  await device.syncNow();
+
+  expect(server.getRecord(pet.id).ownerId).toBe(plan.survivor.id);
 });

@@ -73,6 +73,7 @@ function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
     createdByName: user.displayName,
     createdAt,
     vitalsUpdatedAt: null,
+    observations: [],
     assessments: [],
     photos: [],
     statusEvents: [],

@@ -1,0 +1,37 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { buildRecord } from "../../../dev/testing/builders";
+import { renderScene } from "../../../dev/testing/renderScene";
+import { scanBarcode } from "../../../dev/testing/scanBarcode";
+import OwnerScanner from ".";
+
+const owner = buildRecord({ tagNumber: "T-1" });
+const pet = buildRecord({ kind: "pet", tagNumber: "T-2" });
+const property = buildRecord({ kind: "property", tagNumber: "T-3" });
+
+const renderScanner = () =>
+  renderScene(OwnerScanner, { records: [owner, pet, property], params: { recordId: pet.id } });
+const getOwnerId = ({ session }) => session.stores.records.getState().recordsById.get(pet.id).ownerId;
+
+test("links the scanned owner offline and goes back", async () => {
+  const scene = await renderScanner();
+  scene.server.setMode("offline");
+
+  await scanBarcode(scene.adapters.camera, "t-1");
+
+  await waitFor(() => expect(scene.getCurrentRoute().name).toBe("Incident"));
+  expect(getOwnerId(scene)).toBe(owner.id);
+});
+
+test.each([
+  ["T-9", "No record has tag T-9"],
+  ["T-2", "T-2 is this record’s own tag"],
+  ["T-3", "T-3 is not a person’s tag"],
+])("refuses tag %s with its reason", async (tagNumber, expectedTitle) => {
+  const scene = await renderScanner();
+
+  await scanBarcode(scene.adapters.camera, tagNumber);
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+  expect(getOwnerId(scene)).toBeNull();
+});
