@@ -1655,6 +1655,9 @@ components:
           items:
             type: string
             format: uuid
+        revision:
+          type: integer
+          description: A copy with a lower value is stale.
         capacities:
           type: array
           items:
@@ -1674,6 +1677,7 @@ components:
       - name
       - organisationId
       - participantIds
+      - revision
       - startedAt
       - status
       - type

@@ -52,6 +52,7 @@ class IncidentSerializer(serializers.Serializer[Incident]):
     closedAt = serializers.DateTimeField(source="closed_at", allow_null=True)
     organisationId = serializers.UUIDField(source="organisation_id")
     participantIds = serializers.ListField(source="participant_ids", child=serializers.UUIDField())
+    revision = serializers.IntegerField(help_text="A copy with a lower value is stale.")
     capacities = CapacitySerializer(source="preloaded_capacities", many=True)
     arrivalReports = ArrivalReportSerializer(
         source="preloaded_arrival_reports",
