@@ -1,15 +1,14 @@
 from functools import cache
+from typing import Any
 
 from django.contrib.auth.hashers import make_password
 from django.contrib.auth.models import Group
 
-from demo_files import read_json_rows
 from tagtrail.accounts.models import User
 from tagtrail.organisations.models import Organisation
 
 
-def create_organisations() -> None:
-    rows = read_json_rows("demo-data/organisations.json")
+def create_organisations(rows: list[dict[str, Any]]) -> None:
     organisations = {row["name"]: Organisation.objects.create(name=row["name"], requires_totp=False) for row in rows}
     for row in rows:
         organisation = organisations[row["name"]]
@@ -20,10 +19,10 @@ def create_organisations() -> None:
             organisation.units.create(name=unit_name)
 
 
-def create_users() -> None:
+def create_users(rows: list[dict[str, Any]]) -> None:
     # Hashing is slow by design, and the demo accounts share a password.
     hash_password = cache(make_password)
-    for row in read_json_rows("accounts.json"):
+    for row in rows:
         organisation = Organisation.objects.get(name=row["organisation"])
         user = User.objects.create(
             username=row["username"],
