@@ -25,6 +25,7 @@ const STUB_ROUTE_NAMES = [
   "IncidentPicker",
   "NewIncident",
   "NotifyFacility",
+  "OwnerScanner",
   "PhotoCapture",
   "PhotoViewer",
   "RecordDetail",

@@ -14,23 +14,24 @@ const MARKERS = {
   upcoming: { name: "circle-outline", color: "outline" },
   warning: { name: "alert-circle", color: "warning" },
   failed: { name: "close-circle", color: "error" },
+  voided: { name: "minus-circle-outline", color: "muted" },
 };
 
-/** `steps` are `{key, title, detail, state}`, oldest first. `state` is a key of MARKERS. */
+/** `steps` are `{key, title, detail, note, state}`, oldest first. `state` is a key of MARKERS. */
 export default function Timeline({ steps }) {
   const { t } = useTranslation("recordStatus", { keyPrefix: "stepState" });
   const styles = useThemedStyles(getStyles);
 
   return (
     <View role="list">
-      {steps.map(({ key, title, detail, state }, index) => {
+      {steps.map(({ key, title, detail, note, state }, index) => {
         const hasSuccessor = index < steps.length - 1;
         return (
           <View
             key={key}
             accessible
             role="listitem"
-            aria-label={[title, detail, t(state)].filter(Boolean).join(", ")}
+            aria-label={[title, detail, note, t(state)].filter(Boolean).join(", ")}
             style={styles.step}
           >
             <View style={styles.markerColumn}>
@@ -38,12 +39,21 @@ export default function Timeline({ steps }) {
               {hasSuccessor && <View style={styles.connector} />}
             </View>
             <View style={[styles.content, hasSuccessor && styles.spacedContent]}>
-              <Text weight="bold" color={state === "upcoming" ? "muted" : "text"}>
+              <Text
+                weight="bold"
+                color={state === "upcoming" || state === "voided" ? "muted" : "text"}
+                style={state === "voided" && styles.voidedTitle}
+              >
                 {title}
               </Text>
               {detail ? (
                 <Text variant="secondary" color="muted">
                   {detail}
+                </Text>
+              ) : null}
+              {note ? (
+                <Text variant="secondary" color="warning">
+                  {note}
                 </Text>
               ) : null}
             </View>
@@ -59,5 +69,6 @@ const getStyles = ({ colors, spacing }) => ({
   markerColumn: { alignItems: "center" },
   connector: { flex: 1, width: 2, backgroundColor: colors.divider },
   content: { flex: 1, paddingTop: 3 },
+  voidedTitle: { textDecorationLine: "line-through" },
   spacedContent: { minHeight: 52, paddingBottom: spacing.md },
 });

@@ -7,13 +7,14 @@ import Button from "~/components/Button";
 import { needsDestination } from "~/domain/notifications";
 import { isAssignedCrew } from "~/domain/permissions";
 import { getUpcomingStatuses, isEnRoute } from "~/domain/transportProgress";
-import useChangeStatus from "~/hooks/useChangeStatus";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
+import useTransportStep from "~/hooks/useTransportStep";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 import { useThemedStyles } from "~/theme";
 import { STATUS_ICONS } from "~/theme/statusIcons";
 
 import ArrivalSheet from "./ArrivalSheet";
+import BelongingsSheet from "./BelongingsSheet";
 import SaveErrorNotice from "./SaveErrorNotice";
 
 /**
@@ -36,7 +37,7 @@ function CrewActions({ record, isCompact = false, style }) {
   const { t } = useTranslation("recordStatus");
   const styles = useThemedStyles(getStyles);
   const navigation = useNavigation();
-  const { changeStatus, isBlocked, saveError } = useChangeStatus(record.id);
+  const { changeStatus, isBlocked, saveError, belongingsPrompt } = useTransportStep(record);
   const [nextStatus] = getUpcomingStatuses(record);
 
   const step = needsDestination(record)
@@ -69,6 +70,7 @@ function CrewActions({ record, isCompact = false, style }) {
           onConfirm={changeStatus}
         />
       )}
+      {belongingsPrompt && <BelongingsSheet {...belongingsPrompt} />}
     </View>
   );
 }

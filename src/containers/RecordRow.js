@@ -9,6 +9,7 @@ import { getReplyState } from "~/domain/notifications";
 import { getFullName } from "~/domain/recordFields";
 import { getCurrentNotification } from "~/domain/transportProgress";
 import useCurrentTime from "~/hooks/useCurrentTime";
+import useKindText from "~/hooks/useKindText";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useStatusText from "~/hooks/useStatusText";
 import { formatRecordName, getDisplayTag } from "~/i18n/formatRecord";
@@ -33,7 +34,7 @@ function RecordRow({ record, onPress }) {
 
   const tag = getDisplayTag(record);
   const name = formatRecordName(record);
-  const kindText = t(`domain:kind.${record.kind}`);
+  const kindText = useKindText(record);
   const duplicateText = isDuplicate ? t("possibleDuplicate") : null;
   const notification = getCurrentNotification(record);
   const replyState = notification && getReplyState(notification, currentTime);

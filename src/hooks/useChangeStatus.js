@@ -1,5 +1,7 @@
 import { useEffect, useState } from "react";
 
+import { getTransitionAction } from "~/domain/groupActions";
+
 import useRecordsStore from "./useRecordsStore";
 import useSaveAction from "./useSaveAction";
 
@@ -11,6 +13,7 @@ const COOLDOWN_MS = 1_000;
  */
 export default function useChangeStatus(recordId) {
   const changeRecordStatus = useRecordsStore((state) => state.changeStatus);
+  const runGroupAction = useRecordsStore((state) => state.runGroupAction);
   const { runSave, isSaving, saveError } = useSaveAction();
   const [isInCooldown, setIsInCooldown] = useState(false);
 
@@ -20,9 +23,10 @@ export default function useChangeStatus(recordId) {
     return () => clearTimeout(timeoutId);
   }, [isInCooldown]);
 
-  function changeStatus(change) {
+  function changeStatus(change, belongingIds = []) {
     return runSave(async () => {
-      await changeRecordStatus(recordId, change);
+      if (belongingIds.length === 0) await changeRecordStatus(recordId, change);
+      else await runGroupAction(getTransitionAction(change.to), [recordId, ...belongingIds], change);
       setIsInCooldown(true);
     });
   }

@@ -1,8 +1,10 @@
 import { createDerivedStore } from "./createDerivedStore";
+import { createArrivalActions } from "./records/createArrivalActions";
 import { createAssessmentActions } from "./records/createAssessmentActions";
 import { createAssignmentActions } from "./records/createAssignmentActions";
 import { createDuplicateActions } from "./records/createDuplicateActions";
 import { createEditActions } from "./records/createEditActions";
+import { createGroupActions } from "./records/createGroupActions";
 import { createHandoverActions } from "./records/createHandoverActions";
 import { createViewCache } from "./records/createViewCache";
 
@@ -36,7 +38,9 @@ export function createRecordsStore({ localStore, coordinator, photoLibrary, getR
       ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
       ...createAssessmentActions({ localStore, random }),
       ...createAssignmentActions({ localStore }),
-      ...createDuplicateActions({ localStore }),
+      ...createDuplicateActions({ localStore, viewCache }),
+      ...createGroupActions({ localStore, random }),
+      ...createArrivalActions({ localStore, random }),
       ...createHandoverActions({ localStore, random }),
     },
   });

@@ -1,6 +1,10 @@
 export { default as alerts } from "./alerts.json";
 export { default as app } from "./app.json";
+export { default as arrivals } from "./arrivals.json";
 export { default as assessment } from "./assessment.json";
+export { default as belongings } from "./belongings.json";
+export { default as capacity } from "./capacity.json";
+export { default as clinicalHistory } from "./clinicalHistory.json";
 export { default as common } from "./common.json";
 export { default as conflict } from "./conflict.json";
 export { default as domain } from "./domain.json";
@@ -8,6 +12,7 @@ export { default as drawer } from "./drawer.json";
 export { default as errors } from "./errors.json";
 export { default as facilityInbox } from "./facilityInbox.json";
 export { default as facilityReply } from "./facilityReply.json";
+export { default as groupTransport } from "./groupTransport.json";
 export { default as incident } from "./incident.json";
 export { default as incidentPicker } from "./incidentPicker.json";
 export { default as incidentSummary } from "./incidentSummary.json";

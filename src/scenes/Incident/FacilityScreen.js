@@ -8,6 +8,7 @@ import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useInboxStore from "~/hooks/useInboxStore";
 
 import IncidentTabs from "./IncidentTabs";
+import useGroupHeaderAction from "./useGroupHeaderAction";
 
 export default function FacilityScreen({ facilityId }) {
   const { t } = useTranslation("facilityInbox");
@@ -15,6 +16,7 @@ export default function FacilityScreen({ facilityId }) {
   const facilityName = useDirectoryNames().getFacilityName(facilityId);
   const { records, loadState } = useInboxStore();
   const incidents = useDirectoryStore((state) => state.incidents);
+  const groupAction = useGroupHeaderAction();
   const scanAction = {
     icon: "barcode-scan",
     label: t("recordList:scan"),
@@ -25,7 +27,7 @@ export default function FacilityScreen({ facilityId }) {
     <Screen
       title={facilityName ?? t("title")}
       subtitle={loadState === "ready" && t("counts", countInboxRecords(records, incidents))}
-      headerActions={[scanAction]}
+      headerActions={[groupAction, scanAction]}
       hasBottomInset={false}
     >
       <IncidentTabs />

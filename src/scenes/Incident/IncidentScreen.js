@@ -6,11 +6,13 @@ import useRecordsStore from "~/hooks/useRecordsStore";
 import { joinParts } from "~/i18n/joinParts";
 
 import IncidentTabs from "./IncidentTabs";
+import useGroupHeaderAction from "./useGroupHeaderAction";
 
 export default function IncidentScreen({ incident }) {
   const { t } = useTranslation("recordList");
   const recordCount = useRecordsStore((state) => getCountedRecords(state.recordsById).length);
   const loadState = useRecordsStore((state) => state.loadState);
+  const groupAction = useGroupHeaderAction();
   return (
     <Screen
       title={incident.name}
@@ -19,6 +21,7 @@ export default function IncidentScreen({ incident }) {
         loadState === "loading" && t("loading"),
         loadState === "ready" && t("recordCount", { count: recordCount }),
       )}
+      headerActions={[incident.status === "active" && groupAction]}
       hasBottomInset={false}
     >
       <IncidentTabs />

@@ -1,50 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { useCallback, useEffect, useRef } from "react";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
-import Button from "~/components/Button";
-import EmptyState from "~/components/EmptyState";
 import ScrollPage from "~/components/ScrollPage";
+import QueryList from "~/containers/QueryList";
 import RecordRow from "~/containers/RecordRow";
+import { getCountedRecords } from "~/domain/duplicates";
 import usePullToRefresh from "~/hooks/usePullToRefresh";
+import useRecordQuery from "~/hooks/useRecordQuery";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSyncStore from "~/hooks/useSyncStore";
 
 import DischargedDuplicates from "./DischargedDuplicates";
 import NoRecords from "./NoRecords";
-import QueryControls from "./QueryControls";
-import useRecordQuery from "./useRecordQuery";
-
-// By default FlashList follows its first visible row, which would hide a new record above that row
-// and scroll the list whenever that row is triaged again.
-const SCROLL_ANCHORING = { disabled: true };
-
-const getRecordKey = (record) => record.id;
 
 export default function RecordListBody({ incident, requestedFilters }) {
   const { t } = useTranslation("recordList");
   const navigation = useNavigation();
-  const query = useRecordQuery(requestedFilters);
+  const allRecords = useRecordsStore((state) => getCountedRecords(state.recordsById));
+  const query = useRecordQuery(allRecords, requestedFilters);
   const refreshControl = usePullToRefresh(useSyncStore((state) => state.syncNow));
   const isIncomplete = useRecordsStore((state) => state.loadState === "notDownloaded");
-  const listRef = useRef(null);
 
   const openRecord = useCallback(
     (recordId) => navigation.navigate("RecordDetail", { recordId }),
     [navigation],
   );
   const renderRow = useCallback(({ item }) => <RecordRow record={item} onPress={openRecord} />, [openRecord]);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query.searchText, query.filters]);
-
-  function clearQuery() {
-    query.setSearchText("");
-    query.clearFilters();
-  }
 
   if (query.allRecords.length === 0) {
     return (
@@ -65,26 +48,15 @@ export default function RecordListBody({ incident, requestedFilters }) {
           message={t("notDownloaded.incompleteMessage")}
         />
       )}
-      <QueryControls query={query} />
-      <FlashList
-        ref={listRef}
+      <QueryList
         testID="record-list"
-        data={query.records}
-        keyExtractor={getRecordKey}
+        query={query}
         renderItem={renderRow}
         refreshControl={refreshControl}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         ListFooterComponent={
           query.records.length === query.allRecords.length ? (
             <DischargedDuplicates onOpen={openRecord} />
           ) : null
-        }
-        ListEmptyComponent={
-          <EmptyState icon="magnify" title={t("noMatch.title")} message={t("noMatch.message")}>
-            <Button variant="tonal" isCompact label={t("noMatch.action")} onPress={clearQuery} />
-          </EmptyState>
         }
       />
     </>

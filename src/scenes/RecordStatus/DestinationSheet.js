@@ -39,7 +39,7 @@ export default function DestinationSheet({ record, saveError, onConfirm, onClose
       }
     >
       <Text color="muted">{t("destination.message")}</Text>
-      <FacilityPicker record={record} incident={incident} value={facilityId} onChange={setFacilityId} />
+      <FacilityPicker records={[record]} incident={incident} value={facilityId} onChange={setFacilityId} />
       {!record.unitId && <UnitField incident={incident} value={unitId} onChange={setUnitId} />}
     </Sheet>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
 import Timeline from "~/components/Timeline";
+import { getEffectiveStatusEvents } from "~/domain/status";
 import { getHistoryEntries, getUpcomingStatuses } from "~/domain/transportProgress";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
@@ -15,7 +16,7 @@ export default function HistoryCard({ record }) {
   const { getFacilityName, getUnitName } = useDirectoryNames();
   // Creating a record logs no status event.
   const creation = { id: record.id, to: "registered", at: record.createdAt, byName: record.createdByName };
-  const currentEvent = record.statusEvents.at(-1) ?? creation;
+  const currentEvent = getEffectiveStatusEvents(record).at(-1) ?? creation;
 
   function createEventStep(event) {
     const status = t(`domain:status.${event.to}`);
@@ -30,7 +31,16 @@ export default function HistoryCard({ record }) {
         event.disposition && formatDisposition(event.disposition),
       ),
       state: event === currentEvent && event.to !== "discharged" ? "current" : "done",
+      ...(event.voidedAt && { state: "voided", note: formatCorrection(event) }),
     };
+  }
+
+  function formatCorrection({ voidedAt, voidedByName, voidReason }) {
+    return t("correctedBy", {
+      name: voidedByName,
+      time: formatClockTime(voidedAt, currentTime),
+      reason: voidReason,
+    });
   }
 
   function createDiversionStep({ id, facilityId, repliedAt, repliedByName, reply }) {

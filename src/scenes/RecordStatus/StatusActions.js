@@ -4,8 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import ArrivalSheet from "~/containers/ArrivalSheet";
+import BelongingsSheet from "~/containers/BelongingsSheet";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
-import useChangeStatus from "~/hooks/useChangeStatus";
+import useTransportStep from "~/hooks/useTransportStep";
 
 import DestinationSheet from "./DestinationSheet";
 import DispositionSheet from "./DispositionSheet";
@@ -21,7 +22,7 @@ const SHEETS = {
 export default function StatusActions({ record, actions }) {
   const { t } = useTranslation("recordStatus");
   const navigation = useNavigation();
-  const { changeStatus, isBlocked, saveError } = useChangeStatus(record.id);
+  const { changeStatus, isBlocked, saveError, belongingsPrompt } = useTransportStep(record);
   const [openSheet, setOpenSheet] = useState(null);
   // Another user's transition makes the open sheet's transition invalid.
   if (openSheet && openSheet.status !== record.status) setOpenSheet(null);
@@ -59,6 +60,7 @@ export default function StatusActions({ record, actions }) {
           onClose={() => setOpenSheet(null)}
         />
       )}
+      {belongingsPrompt && <BelongingsSheet {...belongingsPrompt} />}
     </>
   );
 }

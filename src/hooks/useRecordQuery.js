@@ -1,6 +1,5 @@
 import { useMemo, useState } from "react";
 
-import { getCountedRecords } from "~/domain/duplicates";
 import {
   countRecordsByTriage,
   EMPTY_FILTERS,
@@ -9,11 +8,9 @@ import {
   sortRecords,
   toggleFilterValue,
 } from "~/domain/recordQuery";
-import useRecordsStore from "~/hooks/useRecordsStore";
 
-/** Holds the search text and the filters, and returns the open incident's records that match them. */
-export default function useRecordQuery(requestedFilters) {
-  const allRecords = useRecordsStore((state) => getCountedRecords(state.recordsById));
+/** Holds the search text and the filters, and returns those of `allRecords` that match them. */
+export default function useRecordQuery(allRecords, requestedFilters) {
   const [searchText, setSearchText] = useState("");
   const [filters, setFilters] = useState(EMPTY_FILTERS);
   const [appliedRequest, setAppliedRequest] = useState(null);
