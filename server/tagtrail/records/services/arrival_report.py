@@ -102,6 +102,8 @@ def _create_arrival_transitions(user: User, record: TrackingRecord, report: Arri
             to_status=to_status,
             facility_id=report.facility_id,
         )
+    # Each transition advanced the revision through its own instance of the incident.
+    report.incident.refresh_from_db()
 
 
 def _save_resolution(user: User, report: ArrivalReport, status: str) -> None:
