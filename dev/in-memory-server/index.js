@@ -2,7 +2,7 @@ import { setTimeout as delay } from "node:timers/promises";
 
 import { readRequest, startHttpServer, writeResponse } from "./http";
 import { routeRequest } from "./routeRequest";
-import { createState, removeRecord, restoreBackup, saveRecord } from "./state";
+import { createState, removeRecord, restoreBackup, saveIncident, saveRecord } from "./state";
 import { createAuthorizationCode, createDeviceSession } from "./tokens";
 
 const SLOW_RESPONSE_DELAY_MS = 500;
@@ -62,7 +62,7 @@ export async function startInMemoryServer() {
     expireAccessTokens: () => state.sessionIdsByAccessToken.clear(),
     revokeSessions: () => state.userIdsBySessionId.clear(),
 
-    addIncident: (incident) => addEntity(state.incidents, incident),
+    addIncident: (incident) => saveIncident(state, incident),
     addFacility: (facility) => addEntity(state.facilities, facility),
     addUnit: (unit) => addEntity(state.units, unit),
     /** Adds or replaces a record, as another device's write would. */
@@ -71,6 +71,7 @@ export async function startInMemoryServer() {
     removeRecord: (recordId) => removeRecord(state, state.records.get(recordId)),
     /** Keeps only `records` and starts a new epoch. Device sessions stay valid. */
     restoreBackup: (records) => restoreBackup(state, records),
+    getIncident: (incidentId) => state.incidents.get(incidentId),
     getRecord: (recordId) => state.records.get(recordId),
     getRecords: () => [...state.records.values()],
   };

@@ -1,5 +1,6 @@
 import { assertValidResponse } from "./assertValidResponse";
 import { createErrorResponse } from "./http";
+import { arrivalReportRoutes } from "./routes/arrivalReports";
 import { assessmentRoutes } from "./routes/assessments";
 import { authRoutes } from "./routes/auth";
 import { changeRoutes } from "./routes/changes";
@@ -13,6 +14,7 @@ import { findAuthenticatedUser } from "./tokens";
 
 // The first match wins. A route's path has at most one parameter, `{id}`.
 const ROUTES = [
+  ...arrivalReportRoutes,
   ...assessmentRoutes,
   ...authRoutes,
   ...changeRoutes,

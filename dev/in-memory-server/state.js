@@ -17,6 +17,13 @@ export function createState() {
   };
 }
 
+/** The stored `revision` counts only the changes of the incident itself. */
+export function saveIncident(state, incident) {
+  const savedIncident = { ...incident, revision: (state.incidents.get(incident.id)?.revision ?? 0) + 1 };
+  state.incidents.set(incident.id, savedIncident);
+  return savedIncident;
+}
+
 export function saveRecord(state, record) {
   const savedRecord = { ...record, revision: ++state.revision };
   state.records.set(record.id, savedRecord);

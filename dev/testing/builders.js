@@ -37,6 +37,34 @@ export function buildIncident(overrides) {
     closedAt: null,
     organisationId: ORGANISATION_ID,
     participantIds: [ORGANISATION_ID],
+    revision: 1,
+    capacities: [],
+    arrivalReports: [],
+    ...overrides,
+  };
+}
+
+export function buildCapacity(overrides) {
+  return {
+    facilityId: FACILITY_ID,
+    immediate: 3,
+    delayed: 5,
+    minor: 10,
+    load: { immediate: 0, delayed: 0, minor: 0 },
+    statedAt: new Date().toISOString(),
+    statedByName: USER_NAME,
+    ...overrides,
+  };
+}
+
+export function buildArrivalReport(overrides) {
+  return {
+    id: randomUUID(),
+    facilityId: FACILITY_ID,
+    tagNumber: "T-1001",
+    reportedAt: new Date().toISOString(),
+    reportedByName: USER_NAME,
+    status: "open",
     ...overrides,
   };
 }
@@ -59,6 +87,7 @@ export function buildRecord(overrides) {
     vitalsUpdatedAt: null,
     version: 1,
     revision: 1,
+    observations: [],
     assessments: [],
     photos: [],
     statusEvents: [],
@@ -93,6 +122,9 @@ export function buildStatusEvent(overrides) {
     unitId: null,
     facilityId: null,
     disposition: null,
+    voidedAt: null,
+    voidedByName: null,
+    voidReason: null,
     ...overrides,
   };
 }

@@ -5,19 +5,25 @@ import { View } from "react-native";
 import Badge from "~/components/Badge";
 import ChoiceCard from "~/components/ChoiceCard";
 import Notice from "~/components/Notice";
+import { findCapacity, getRelevantUsages } from "~/domain/capacity";
 import { getFacilityChoices } from "~/domain/facilityChoice";
+import useCapacities from "~/hooks/useCapacities";
+import useCurrentTime from "~/hooks/useCurrentTime";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
+import { formatCapacityAge, formatCapacityUsage } from "~/i18n/formatCapacity";
 import { joinParts } from "~/i18n/joinParts";
 import { useThemedStyles } from "~/theme";
 
 import FacilityWarnings from "./FacilityWarnings";
 
-/** Lists the facilities that `record` can go to. `value` is the id of the one that shows its warnings. */
-export default function FacilityPicker({ record, incident, value, onChange }) {
+/** Lists the facilities that `records` can go to. `value` is the id of the one that shows its warnings. */
+export default function FacilityPicker({ records, incident, value, onChange }) {
   const { t } = useTranslation("notifyFacility");
   const styles = useThemedStyles(getStyles);
   const facilities = useDirectoryStore((state) => state.facilities);
-  const choices = getFacilityChoices({ facilities, incident, records: [record] });
+  const capacities = useCapacities();
+  const currentTime = useCurrentTime();
+  const choices = getFacilityChoices({ facilities, incident, records });
   if (choices.length === 0) {
     return <Notice tone="warning" title={t("noFacilities.title")} message={t("noFacilities.message")} />;
   }
@@ -27,13 +33,18 @@ export default function FacilityPicker({ record, incident, value, onChange }) {
       {choices.map((facility) => {
         const capabilities = facility.capabilities.map((capability) => t(`domain:capability.${capability}`));
         const availability = t(facility.diversion ? "availability.onDiversion" : "availability.open");
+        const capacityLines = formatCapacityLines(
+          findCapacity(capacities, facility.id),
+          records,
+          currentTime,
+        );
         const isSelected = facility.id === value;
         return (
           <Fragment key={facility.id}>
             <ChoiceCard
               title={facility.name}
-              lines={[joinParts(...capabilities)]}
-              label={[facility.name, ...capabilities, availability].join(", ")}
+              lines={[joinParts(...capabilities), ...capacityLines]}
+              label={[facility.name, ...capabilities, availability, ...capacityLines].join(", ")}
               trailing={
                 <Badge
                   label={availability}
@@ -44,12 +55,18 @@ export default function FacilityPicker({ record, incident, value, onChange }) {
               isSelected={isSelected}
               onPress={() => onChange(facility.id)}
             />
-            {isSelected && <FacilityWarnings facility={facility} records={[record]} />}
+            {isSelected && <FacilityWarnings facility={facility} records={records} />}
           </Fragment>
         );
       })}
     </View>
   );
+}
+
+function formatCapacityLines(capacity, records, currentTime) {
+  if (!capacity) return [];
+  const usages = getRelevantUsages(capacity, records).map(formatCapacityUsage);
+  return [joinParts(...usages), formatCapacityAge(capacity, currentTime)];
 }
 
 const getStyles = ({ spacing }) => ({

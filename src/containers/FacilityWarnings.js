@@ -1,10 +1,8 @@
 import Notice from "~/components/Notice";
-import { getFacilityWarnings } from "~/domain/facilityChoice";
-import { formatFacilityWarning } from "~/i18n/formatFacilityWarning";
+import useFacilityWarnings from "~/hooks/useFacilityWarnings";
 
 export default function FacilityWarnings({ facility, records }) {
-  return getFacilityWarnings(facility, records).map((warning) => {
-    const { title, message } = formatFacilityWarning(warning, facility);
-    return <Notice key={title} testID="facility-warning" tone="warning" title={title} message={message} />;
-  });
+  return useFacilityWarnings(facility, records).map(({ title, message }) => (
+    <Notice key={title} testID="facility-warning" tone="warning" title={title} message={message} />
+  ));
 }

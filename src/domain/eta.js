@@ -1,4 +1,5 @@
 import { getDueTime } from "./notifications";
+import { parseWholeNumber } from "./parseWholeNumber";
 
 export const DEFAULT_ETA_MINUTES = 10;
 export const MAX_ETA_MINUTES = 1440;
@@ -7,8 +8,7 @@ const MINUTE_MS = 60_000;
 
 /** Returns the minutes in `text`, or null unless it is a whole number from 0 to MAX_ETA_MINUTES. */
 export function parseEta(text) {
-  const digits = text.trim();
-  return /^\d+$/.test(digits) && Number(digits) <= MAX_ETA_MINUTES ? Number(digits) : null;
+  return parseWholeNumber(text, MAX_ETA_MINUTES);
 }
 
 export function incrementEta(minutes) {

@@ -1,10 +1,12 @@
 // These functions take a list of records, because one unit can carry several to the same facility.
 import { ASSESSMENT_TYPES, getAbnormalAnswerNames, isAssessmentPositive } from "./assessments";
+import { findCapacity, getExceededUsages } from "./capacity";
 
 /**
  * @typedef {object} FacilityWarning
- * @property {"positive"|"signsPresent"|"onDiversion"|"alreadyDiverted"} type
+ * @property {"positive"|"signsPresent"|"onDiversion"|"alreadyDiverted"|"overCapacity"} type
  * @property {string} [capability] The missing capability, for "positive" and "signsPresent".
+ * @property {import("./capacity").CapacityUsage} [usage] The usage after sending, for "overCapacity".
  */
 
 const CAPABILITIES_BY_KIND = {
@@ -37,11 +39,14 @@ export function getFacilityChoices({ facilities, incident, records }) {
 }
 
 /** @returns {FacilityWarning[]} The reasons to reconsider `facility`. None of them blocks the choice. */
-export function getFacilityWarnings(facility, records) {
+export function getFacilityWarnings(facility, records, capacities = []) {
+  const capacity = findCapacity(capacities, facility.id);
+  const exceededUsages = capacity ? getExceededUsages(capacity, records) : [];
   return [
     ...getCapabilityWarnings(facility, records),
     facility.diversion && { type: "onDiversion" },
     hasDivertedAny(facility, records) && { type: "alreadyDiverted" },
+    ...exceededUsages.map((usage) => ({ type: "overCapacity", usage })),
   ].filter(Boolean);
 }
 

@@ -1,6 +1,7 @@
 import { createAuthenticatedTransport } from "./createAuthenticatedTransport";
 import { createApiError, createMalformedResponseError } from "./errors";
 import { getClockOffsetMs } from "./getClockOffsetMs";
+import { createArrivalReportCalls } from "./resources/arrivalReports";
 import { createAssessmentCalls } from "./resources/assessments";
 import { createChangeCalls } from "./resources/changes";
 import { createDirectoryCalls } from "./resources/directory";
@@ -52,6 +53,7 @@ export function createApiClient({ signal, onClockOffset, ...transportOptions }) 
   }
 
   return {
+    ...createArrivalReportCalls(callApi),
     ...createAssessmentCalls(callApi),
     ...createChangeCalls(callApi),
     ...createDirectoryCalls(callApi),

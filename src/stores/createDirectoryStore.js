@@ -1,4 +1,5 @@
 import { generateId } from "~/storage/generateId";
+import { queueCapacity } from "~/sync/handlers/capacity";
 import { queueIncidentCreation } from "~/sync/handlers/incidentCreation";
 import { queueIncidentClosure, queueIncidentReopening } from "~/sync/handlers/incidentStatus";
 import { buildIncidentViews } from "~/sync/local/views";
@@ -29,9 +30,9 @@ export function createDirectoryStore({ localStore, coordinator, random }) {
     return id;
   }
 
-  function queueIncidentItem(queueItem, incidentId) {
+  function queueIncidentItem(queueItem, incidentId, payload) {
     const incident = incidents.find(({ id }) => id === incidentId);
-    return localStore.runTransaction((transaction) => queueItem(transaction, incident));
+    return localStore.runTransaction((transaction) => queueItem(transaction, incident, payload));
   }
 
   return createDerivedStore({
@@ -41,6 +42,7 @@ export function createDirectoryStore({ localStore, coordinator, random }) {
       createIncident,
       closeIncident: (incidentId) => queueIncidentItem(queueIncidentClosure, incidentId),
       reopenIncident: (incidentId) => queueIncidentItem(queueIncidentReopening, incidentId),
+      stateCapacity: (incidentId, limits) => queueIncidentItem(queueCapacity, incidentId, limits),
       refreshDirectory: coordinator.refreshDirectory,
     },
   });

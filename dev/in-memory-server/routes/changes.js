@@ -1,5 +1,5 @@
 import { getUserAudienceIds, hasAudienceMember } from "~/domain/audience";
-import { canViewRecord } from "~/domain/permissions";
+import { canViewRecord, hasRole } from "~/domain/permissions";
 
 export const changeRoutes = [
   { method: "GET", path: "/changes", handle: getChanges },
@@ -7,13 +7,26 @@ export const changeRoutes = [
 ];
 
 function getChanges({ state, user, query: { since, wait } }) {
+  const [sinceRevision, sinceReportCount] = (since ?? "0.0").split(".").map(Number);
   const records = [...state.records.values()].filter(
-    (record) => record.revision > Number(since ?? 0) && hasAudienceMember(record, getUserAudienceIds(user)),
+    (record) => record.revision > sinceRevision && hasAudienceMember(record, getUserAudienceIds(user)),
   );
-  if (wait && since && records.length === 0) return { status: 204 };
+  const reportIncidentIds = getReportIncidentIds(state, user);
+  const incidentIds = [
+    ...new Set([
+      ...records.map((record) => record.incidentId),
+      ...(reportIncidentIds.length > sinceReportCount ? reportIncidentIds : []),
+    ]),
+  ];
+  if (wait && since && incidentIds.length === 0) return { status: 204 };
 
-  const incidentIds = [...new Set(records.map((record) => record.incidentId))];
-  return { status: 200, body: { cursor: String(state.revision), incidentIds } };
+  return { status: 200, body: { cursor: `${state.revision}.${reportIncidentIds.length}`, incidentIds } };
+}
+
+/** Returns the incident id of each arrival report that alerts `user`. */
+function getReportIncidentIds(state, user) {
+  if (!hasRole(user, "supervisor")) return [];
+  return [...state.incidents.values()].flatMap(({ id, arrivalReports }) => arrivalReports.map(() => id));
 }
 
 function listNotifications({ state, user, query: { facilityId, recordId } }) {

@@ -1,6 +1,7 @@
 import { canViewRecord } from "~/domain/permissions";
 
 import { createErrorResponse } from "../http";
+import { serializeIncident } from "../serializeIncident";
 import { canViewIncident } from "./incidents";
 
 const FIRST_PAGE_SIZE = 100;
@@ -24,10 +25,10 @@ function getRecordFeed({ state, user, id, query: { since, wait } }) {
   const isVisible = (record) => state.records.has(record.id) && canViewRecord(user, record);
 
   const body = {
-    incident,
+    incident: serializeIncident(state, user, incident),
     records: page.filter(isVisible),
     removedIds: page.filter((record) => !isVisible(record)).map((record) => record.id),
-    cursor: `${page.at(-1)?.revision ?? sinceRevision}.${scope}.${state.epoch}.${incident.status}`,
+    cursor: `${page.at(-1)?.revision ?? sinceRevision}.${scope}.${state.epoch}.${incident.revision}`,
     hasMore: changes.length > page.length,
   };
   // Like the real server without Redis, this one holds no request.

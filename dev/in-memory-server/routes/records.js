@@ -1,3 +1,4 @@
+import { appendObservation } from "~/domain/clinicalHistory";
 import {
   canAssignUnit,
   canCreateRecord,
@@ -52,6 +53,7 @@ function upsertRecord({ state, user, id, body }) {
     ...changedRecord,
     tagNumber: normalizeTagNumber(changedRecord.tagNumber),
     vitals: normalizeVitals(changedRecord.vitals),
+    observations: appendObservation(record, changes, { at: updatedAt, byName: user.displayName }),
     vitalsUpdatedAt: "vitals" in changes ? updatedAt : record.vitalsUpdatedAt,
     updatedByName: user.displayName,
     updatedAt,
@@ -89,6 +91,7 @@ function buildEmptyRecord({ user, id, body, createdAt }) {
     createdByName: user.displayName,
     createdAt,
     vitalsUpdatedAt: null,
+    observations: [],
     assessments: [],
     photos: [],
     statusEvents: [],

@@ -29,6 +29,16 @@ export function createIncidentCalls(callApi) {
         isExpected: (body) => body?.id === incident.id,
       }),
 
+    /** @returns {Promise<Schemas["Incident"]>} */
+    putCapacity: ({ incidentId, capacity, idempotencyKey }) =>
+      callApi({
+        method: "put",
+        url: `/incidents/${incidentId}/capacity`,
+        data: capacity,
+        idempotencyKey,
+        isExpected: (body) => body?.id === incidentId,
+      }),
+
     closeIncident: (options) => postAction("close", options),
     reopenIncident: (options) => postAction("reopen", options),
   };

@@ -4,7 +4,13 @@ import { screen } from "@testing-library/react-native";
 
 import { filterRecords } from "~/domain/recordQuery";
 
-import { buildFacility, buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import {
+  buildCapacity,
+  buildFacility,
+  buildIncident,
+  buildRecord,
+  buildUser,
+} from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { runSync } from "../../../dev/testing/syncScenarios";
@@ -39,6 +45,16 @@ test.each([
   const { name, params } = getCurrentRoute();
   expect(name).toBe("Records");
   expect(filterRecords(records, params.filters).map((record) => record.tagNumber)).toEqual(expectedTags);
+});
+
+test("shows each facility's load against its capacity", async () => {
+  const capacities = [buildCapacity({ facilityId: facility.id, immediate: 0, delayed: 5 })];
+
+  await renderSummary({ incident: buildIncident({ capacities }) });
+
+  expect(screen.getByTestId("capacity-row")).toHaveTextContent(
+    /Mercy General.*Stated just now.*1 of 0 immediate, over capacity.*0 of 5 delayed/,
+  );
 });
 
 test("recounts only while it is focused", async () => {

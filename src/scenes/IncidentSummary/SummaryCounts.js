@@ -11,12 +11,13 @@ import useFilterLabel from "~/hooks/useFilterLabel";
 import { useTheme } from "~/theme";
 
 import BarChart from "./BarChart";
+import CapacityCard from "./CapacityCard";
 import CountTile from "./CountTile";
 
 const TRIAGE_ROWS = [TRIAGE_CATEGORIES.slice(0, 3), TRIAGE_CATEGORIES.slice(3)];
 
 /** Each count opens the Records tab with the filters that select exactly the counted records. */
-export default function SummaryCounts({ summary }) {
+export default function SummaryCounts({ summary, capacities }) {
   const { t } = useTranslation("incidentSummary");
   const { colors, triage: triageColors } = useTheme();
   const navigation = useNavigation();
@@ -63,6 +64,7 @@ export default function SummaryCounts({ summary }) {
         rows={buildRows("destinationFacilityId", summary.countsByFacilityId).sort(compareRowTotals)}
         emptyText={t("noDestinations")}
       />
+      <CapacityCard capacities={capacities} />
       <SectionHeader title={t("petsAndProperty")} />
       <Row>
         {Object.entries(summary.countByKind).map(([kind, count]) => (

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import Banner from "~/components/Banner";
 import LoadingState from "~/components/LoadingState";
 import ScrollPage from "~/components/ScrollPage";
+import ArrivalReportsLink from "~/containers/ArrivalReportsLink";
+import { replaceLoads } from "~/domain/capacity";
 import { canCloseIncident } from "~/domain/permissions";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import usePullToRefresh from "~/hooks/usePullToRefresh";
@@ -24,6 +26,7 @@ export default function IncidentSummary() {
   const refreshControl = usePullToRefresh(useSyncStore((state) => state.syncNow));
   if (!incident) return null;
 
+  const capacities = loadState === "ready" ? replaceLoads(incident.capacities, summary) : incident.capacities;
   return (
     <>
       {loadState === "notDownloaded" && (
@@ -35,10 +38,11 @@ export default function IncidentSummary() {
         />
       )}
       <ScrollPage refreshControl={refreshControl}>
+        <ArrivalReportsLink />
         {loadState === "loading" ? (
           <LoadingState label={t("recordList:loading")} />
         ) : (
-          <SummaryCounts summary={summary} />
+          <SummaryCounts summary={summary} capacities={capacities} />
         )}
       </ScrollPage>
       {canCloseIncident(user, incident) && (

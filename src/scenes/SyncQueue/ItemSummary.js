@@ -16,6 +16,9 @@ const INCIDENT_ICONS = {
   incident: "map-marker-plus-outline",
   incidentClosure: "lock-outline",
   incidentReopening: "lock-open-variant-outline",
+  capacity: "bed-outline",
+  arrivalReport: "walk",
+  arrivalResolution: "walk",
 };
 
 export default function ItemSummary({ item: { entity, op, subject, payload, incidentId, createdAt } }) {

@@ -2,7 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { act, screen, waitFor } from "@testing-library/react-native";
 
-import { buildFacility, buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import {
+  buildArrivalReport,
+  buildFacility,
+  buildIncident,
+  buildRecord,
+  buildUser,
+} from "../../../dev/testing/builders";
 import { buildCapture } from "../../../dev/testing/photoScenarios";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
@@ -10,6 +16,7 @@ import { createConflict, editRecord, runSync } from "../../../dev/testing/syncSc
 import SyncQueue from ".";
 
 const record = buildRecord({ tagNumber: "T-1003", firstName: "Tom" });
+const report = buildArrivalReport({ tagNumber: "T-8" });
 
 async function renderUnsentEdit(serverMode, options) {
   const scene = await renderScene(SyncQueue, { records: [record], ...options });
@@ -136,4 +143,32 @@ test("describes an unsent discharge and closure", async () => {
 
   expect(screen.getByText("Discharged · Refused care")).toBeOnTheScreen();
   expect(screen.getByText(/^Close incident/)).toBeOnTheScreen();
+});
+
+test("describes an unsent capacity statement", async () => {
+  const user = buildUser({ roles: ["receiver"], facilityId: randomUUID() });
+  const { server, session } = await renderScene(SyncQueue, { user });
+  const { stateCapacity } = session.stores.directory.getState();
+  server.setMode("offline");
+
+  await act(() => stateCapacity(record.incidentId, { immediate: 3, delayed: 5, minor: 20 }));
+
+  expect(screen.getByTestId("outbox-item")).toHaveTextContent(
+    /I-35 bus collision.*Capacity · now.*3 immediate · 5 delayed · 20 minor/,
+  );
+});
+
+test.each([
+  [/Walk-in report · now.*T-7/, (actions) => actions.reportArrival(record.incidentId, "T-7")],
+  [/Walk-in decision · now.*T-8 · Dismissed/, (actions) => actions.dismissArrival(report.id)],
+])("describes an arrival item as %s", async (expectedText, saveChange) => {
+  const { server, session } = await renderScene(SyncQueue, {
+    user: buildUser({ roles: ["receiver", "supervisor"], facilityId: report.facilityId }),
+    incident: buildIncident({ arrivalReports: [report] }),
+  });
+  server.setMode("offline");
+
+  await act(() => saveChange(session.stores.records.getState()));
+
+  expect(screen.getByTestId("outbox-item")).toHaveTextContent(expectedText);
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import useDirectoryNames from "~/hooks/useDirectoryNames";
+import { formatCapacityLimits } from "~/i18n/formatCapacity";
 import { formatDisposition } from "~/i18n/formatDisposition";
 import { joinParts } from "~/i18n/joinParts";
 
@@ -20,6 +21,12 @@ export default function useItemDetail({ entity, payload }) {
       return getFacilityName(payload.facilityId);
     case "reply":
       return joinParts(t(`replyState.${payload.status}`), payload.reply);
+    case "capacity":
+      return formatCapacityLimits(payload);
+    case "arrivalReport":
+      return payload.tagNumber;
+    case "arrivalResolution":
+      return joinParts(payload.tagNumber, t(`syncQueue:resolution.${payload.status}`));
     default:
       return null;
   }

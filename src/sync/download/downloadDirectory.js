@@ -3,7 +3,7 @@ import { storeDownload } from "./storeDownload";
 
 /** Replaces the stored profile, incidents, facilities and units, unless `signal` aborts first. */
 export async function downloadDirectory({ api, localStore, signal }) {
-  const { invalidationCount } = localStore.getState();
+  const { invalidationCount, values } = localStore.getState();
   const [user, incidents, facilities, units] = await Promise.all([
     api.getProfile(),
     api.listIncidents(),
@@ -13,7 +13,7 @@ export async function downloadDirectory({ api, localStore, signal }) {
 
   const isStored = await storeDownload({ localStore, signal, invalidationCount }, async (transaction) => {
     await transaction.saveValues({ user, facilities, units });
-    await saveIncidentList(transaction, incidents);
+    await saveIncidentList(transaction, incidents, values.incidents ?? []);
   });
   if (!isStored && !signal.aborted) await downloadDirectory({ api, localStore, signal });
 }

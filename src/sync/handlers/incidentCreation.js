@@ -35,14 +35,15 @@ export const incidentCreationHandler = {
       closedAt: null,
       organisationId,
       participantIds: [organisationId, ...partnerIds],
+      capacities: [],
+      arrivalReports: [],
     },
 
   sendItem: (api, { id, payload }) => api.createIncident({ incident: payload, idempotencyKey: id }),
 
   async storeResponse(transaction, _item, incident) {
-    // A replayed response must not replace a copy that was downloaded since.
-    if (transaction.getValues().incidents?.some(({ id }) => id === incident.id)) return;
     await saveIncident(transaction, incident);
+    // A list that was requested before the creation lacks the incident.
     transaction.invalidateDownloads();
   },
 };

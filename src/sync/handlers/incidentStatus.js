@@ -17,11 +17,7 @@ const incidentStatusHandler = {
   isVoidWhenFailed: true,
   permanentErrorCodes: ["not_found"],
   getPriority: () => PRIORITY.urgent,
-
-  async storeResponse(transaction, _item, incident) {
-    await saveIncident(transaction, incident);
-    transaction.invalidateDownloads();
-  },
+  storeResponse: (transaction, _item, incident) => saveIncident(transaction, incident),
 };
 
 /** @type {import(".").Handler} */

@@ -1,6 +1,9 @@
 import { hasItemType } from "../outbox/items";
+import { arrivalReportHandler } from "./arrivalReport";
+import { arrivalResolutionHandler } from "./arrivalResolution";
 import { assessmentHandler } from "./assessment";
 import { assignmentHandler } from "./assignment";
+import { capacityHandler } from "./capacity";
 import { incidentCreationHandler } from "./incidentCreation";
 import { incidentClosureHandler, incidentReopeningHandler } from "./incidentStatus";
 import { notificationHandler } from "./notification";
@@ -38,8 +41,11 @@ import { statusEventHandler } from "./statusEvent";
 
 /** @type {Handler[]} */
 const HANDLERS = [
+  arrivalReportHandler,
+  arrivalResolutionHandler,
   assessmentHandler,
   assignmentHandler,
+  capacityHandler,
   incidentCreationHandler,
   incidentClosureHandler,
   incidentReopeningHandler,

@@ -11,12 +11,17 @@ import { getConflict } from "../outbox/upserts";
  * }} RecordView `syncState` is "local" if the server refused a change.
  */
 
+// A copy that an earlier release stored lacks these fields until the server next sends it.
+const RECORD_DEFAULTS = { estimatedAge: null, ownerId: null, observations: [] };
+const INCIDENT_DEFAULTS = { capacities: [], arrivalReports: [] };
+
 /**
- * Returns `serverRecord` with the record's outbox items applied.
+ * Returns `storedRecord` with the record's outbox items applied.
  *
  * @returns {RecordView | null} Null if the record does not exist or its deletion is pending.
  */
-export function buildRecordView(state, recordId, serverRecord) {
+export function buildRecordView(state, recordId, storedRecord) {
+  const serverRecord = storedRecord && { ...RECORD_DEFAULTS, ...storedRecord };
   const items = getOwnerItems(state, recordId);
   const record = applyItems(serverRecord ? addUploadStates(serverRecord) : null, items, state.values.user);
   return record && { ...record, syncState: getSyncState(items), conflict: getConflict(items, serverRecord) };
@@ -25,7 +30,9 @@ export function buildRecordView(state, recordId, serverRecord) {
 /** Returns the downloaded and the locally created incidents, with their outbox items applied. */
 export function buildIncidentViews(state) {
   const { incidents, user } = state.values;
-  const incidentsById = new Map(incidents?.map((incident) => [incident.id, incident]));
+  const incidentsById = new Map(
+    incidents?.map((incident) => [incident.id, { ...INCIDENT_DEFAULTS, ...incident }]),
+  );
   const pendingIds = state.items.filter((item) => item.recordId === null).map((item) => item.incidentId);
   return [...new Set([...pendingIds, ...incidentsById.keys()])]
     .map((id) => applyItems(incidentsById.get(id) ?? null, getOwnerItems(state, id), user))
