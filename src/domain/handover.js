@@ -2,7 +2,7 @@
 // `record` itself for a write that is stale or already applied, so an echoed outbox item changes nothing.
 import { PRE_ARRIVAL_STATUSES } from "./enums";
 import { getOpenNotification, isNotificationOpen } from "./notifications";
-import { isValidTransition } from "./status";
+import { getEffectiveStatusEvents, isValidTransition } from "./status";
 
 export function isStatusEventStale(record, event) {
   return !isEventLogged(record, event) && !isEventApplicable(record, event);
@@ -83,31 +83,35 @@ export function findNotification({ notifications }, notificationId) {
 }
 
 /** Tells whether someone sent a notification, or chose another destination, after `sentAt`. */
-function isNotificationSuperseded({ notifications, statusEvents }, { sentAt, facilityId }) {
+function isNotificationSuperseded(record, { sentAt, facilityId }) {
   const isLater = (timestamp) => Date.parse(timestamp) > Date.parse(sentAt);
   return (
-    notifications.some((other) => isLater(other.sentAt)) ||
-    statusEvents.some(
+    record.notifications.some((other) => isLater(other.sentAt)) ||
+    getEffectiveStatusEvents(record).some(
       (event) => event.from === "registered" && event.facilityId !== facilityId && isLater(event.at),
     )
   );
 }
 
-/** Tells whether the record has `event` itself, or the same transition since the last diversion. */
-function isEventLogged({ statusEvents }, { id, from, to, facilityId }) {
-  const recentEvents = statusEvents.slice(statusEvents.findLastIndex(isDiversionEvent) + 1);
+/** Tells whether the record has `event` itself, even voided, or the same transition since the last diversion. */
+function isEventLogged(record, { id, from, to, facilityId }) {
+  const effectiveEvents = getEffectiveStatusEvents(record);
+  const recentEvents = effectiveEvents.slice(effectiveEvents.findLastIndex(isDiversionEvent) + 1);
   return (
-    statusEvents.some((logged) => logged.id === id) ||
+    record.statusEvents.some((logged) => logged.id === id) ||
     recentEvents.some(
       (logged) => logged.from === from && logged.to === to && [null, logged.facilityId].includes(facilityId),
     )
   );
 }
 
-function isEventApplicable({ status, statusEvents }, event) {
+function isEventApplicable(record, event) {
+  const { status } = record;
   // A crew that never saw the diversion arrives from in_transport, which the record has since left.
   const isArrivalAfterDiversion =
-    event.to === "arrived" && status === "awaiting_transport" && statusEvents.some(isDiversionEvent);
+    event.to === "arrived" &&
+    status === "awaiting_transport" &&
+    getEffectiveStatusEvents(record).some(isDiversionEvent);
   return isValidTransition(event) && (event.from === status || isArrivalAfterDiversion);
 }
 
@@ -119,6 +123,9 @@ function logStatusEvent(record, fields) {
   const event = {
     from: record.status,
     disposition: null,
+    voidedAt: null,
+    voidedByName: null,
+    voidReason: null,
     ...fields,
     recordId: record.id,
     unitId: record.unitId,

@@ -1,5 +1,6 @@
 import { TRANSPORT_STATUSES } from "./enums";
 import { getOpenNotification } from "./notifications";
+import { getEffectiveStatusEvents } from "./status";
 
 const STATUSES_BY_SECTION = {
   incoming: TRANSPORT_STATUSES,
@@ -42,7 +43,7 @@ export function isInClosedIncident(record, incidents) {
 
 /** Returns when `record` entered its section, in milliseconds. A pickup does not change it. */
 export function getSectionEntryTime(record) {
-  const getEventTime = (status) => record.statusEvents.findLast(({ to }) => to === status)?.at;
+  const getEventTime = (status) => getEffectiveStatusEvents(record).findLast(({ to }) => to === status)?.at;
   const entryTime = isIncoming(record)
     ? (getOpenNotification(record)?.sentAt ?? getEventTime("awaiting_transport"))
     : getEventTime(record.status);

@@ -25,9 +25,11 @@ export function getEditableFields(user, record) {
   return isAssignedCrew(user, record) ? TRANSPORT_EDITABLE_FIELDS : [];
 }
 
+/** A voided status event also prevents deletion, because the record once left registered. */
 export function canDeleteRecord(user, record) {
   const isCreator = hasRole(user, "responder") && record.createdBy === user.id;
-  return record.status === "registered" && (isCreator || hasRole(user, "supervisor"));
+  const hasNoHistory = record.status === "registered" && record.statusEvents.length === 0;
+  return hasNoHistory && (isCreator || hasRole(user, "supervisor"));
 }
 
 export function canAssignUnit(user) {
@@ -56,6 +58,14 @@ export function canNotify(user, record) {
 
 export function canReply(user, record) {
   return isDestinationReceiver(user, record);
+}
+
+export function canReportArrival(user) {
+  return hasRole(user, "receiver") && Boolean(user.facilityId);
+}
+
+export function canResolveArrivalReport(user) {
+  return hasRole(user, "supervisor");
 }
 
 export function canCreateIncident(user) {

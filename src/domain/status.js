@@ -24,7 +24,15 @@ export function getAllowedTransitions(user, record) {
   );
 }
 
+/** Returns the status events of `record` that count: a voided one only stays in the history. */
+export function getEffectiveStatusEvents({ statusEvents }) {
+  return statusEvents.filter(({ voidedAt }) => !voidedAt);
+}
+
 /** Tells whether `record` was closed as a second record of the same patient. */
-export function isDischargedDuplicate({ status, statusEvents }) {
-  return status === "discharged" && statusEvents.at(-1)?.disposition === DUPLICATE_DISPOSITION;
+export function isDischargedDuplicate(record) {
+  return (
+    record.status === "discharged" &&
+    getEffectiveStatusEvents(record).at(-1)?.disposition === DUPLICATE_DISPOSITION
+  );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { getEffectiveStatusEvents } from "~/domain/status";
 import { getDueTime } from "~/domain/notifications";
 import { getCurrentNotification } from "~/domain/transportProgress";
 import { formatDisposition } from "~/i18n/formatDisposition";
@@ -14,7 +15,7 @@ export default function useTransportText(record) {
   const { t } = useTranslation("recordStatus");
   const currentTime = useCurrentTime();
   const { getUnitName } = useDirectoryNames();
-  const disposition = record.statusEvents.at(-1)?.disposition;
+  const disposition = getEffectiveStatusEvents(record).at(-1)?.disposition;
   if (disposition) return formatDisposition(disposition);
 
   const unitText =

@@ -5,6 +5,7 @@ import { TRANSPORT_STATUSES } from "~/domain/enums";
 import { getOpenNotification } from "~/domain/notifications";
 import { getCurrentAlerts } from "~/sync/alerts/alertRules";
 import { reconcileAlerts } from "~/sync/alerts/reconcileAlerts";
+import { buildIncidentViews } from "~/sync/local/views";
 
 import { createDerivedStore } from "./createDerivedStore";
 
@@ -45,6 +46,7 @@ export function createAlertsStore({ localStore, handoverCache, inbox, onError })
       const values = transaction.getValues();
       const currentAlerts = getCurrentAlerts({
         ...context,
+        incidents: buildIncidentViews(localStore.getState()).filter(({ status }) => status === "active"),
         records: filterByActiveIncident(records),
         raisedAlerts: filterByActiveIncident(values.raisedAlerts),
       });
@@ -62,11 +64,11 @@ export function createAlertsStore({ localStore, handoverCache, inbox, onError })
     return ruleInputs.subscribe(checkRules);
   }
 
-  const acknowledgeAlert = (alertId) =>
+  const acknowledgeAlerts = (alertIds) =>
     localStore
       .runTransaction((transaction) => {
         const markAcknowledged = (alert) =>
-          alert.id === alertId ? { ...alert, isAcknowledged: true } : alert;
+          alertIds.includes(alert.id) ? { ...alert, isAcknowledged: true } : alert;
         return transaction.saveValues({
           raisedAlerts: transaction.getValues().raisedAlerts.map(markAcknowledged),
         });
@@ -76,7 +78,7 @@ export function createAlertsStore({ localStore, handoverCache, inbox, onError })
   return createDerivedStore({
     sources: [ruleInputs, localStore],
     deriveState,
-    actions: { startMonitoring, acknowledgeAlert },
+    actions: { startMonitoring, acknowledgeAlerts },
   });
 }
 

@@ -27,6 +27,12 @@ const addPlannedArrival = (record) => addArrival(record, facility);
 const addArrivalElsewhere = (record) => addArrival(record, otherFacility);
 const addArrivalAfterDiversion = (record) => addArrival(divertRecord(record), facility);
 
+function addVoidedArrivalElsewhere(record) {
+  const { statusEvents } = addArrivalElsewhere(record);
+  const arrival = { ...statusEvents.at(-1), voidedAt: new Date().toISOString() };
+  return { ...record, status: "in_transport", statusEvents: [...statusEvents.slice(0, -1), arrival] };
+}
+
 /** Transactions run in order, so an empty one ends after every queued evaluation of the rules. */
 async function getAlertTypes(device) {
   await device.openIncident(buildIncident().id);
@@ -56,6 +62,11 @@ test.each([
   ["a resend", "the receiver", ["incoming"], resendRecord, receiver],
   ["a redirection", "the former receiver", ["cancelled"], redirectRecord, receiver],
   ["a redirection", "the new receiver", ["incoming"], redirectRecord, otherReceiver],
+  ["a redirection", "the crew", ["redirected"], redirectRecord, crew],
+  ["a redirection", "the sender", [], redirectRecord, sender],
+  ["a redirection", "the crew that sent it", [], redirectRecord, { ...crew, id: sender.id }],
+  ["a resend", "the crew", [], resendRecord, crew],
+  ["a voided arrival elsewhere", "the sender", [], addVoidedArrivalElsewhere, sender],
   ["a planned arrival", "the sender", [], addPlannedArrival, sender],
   ["an arrival elsewhere", "the sender", ["unplannedArrival"], addArrivalElsewhere, sender],
   ["an arrival elsewhere", "its author", [], addArrivalElsewhere, crew],
@@ -81,6 +92,15 @@ test.each([
   const { device } = await startMonitoredDevice(user, record);
 
   expect(await getAlertTypes(device)).toEqual(expectedTypes);
+});
+
+test("alerts the crew when a patient without a notification is redirected", async () => {
+  const record = buildUnannouncedRecord({ unitId: crew.unitId });
+  const { device, downloadChange } = await startMonitoredDevice(crew, record);
+
+  await downloadChange(redirectRecord);
+
+  expect(await getAlertTypes(device)).toEqual(["redirected"]);
 });
 
 test("alerts the receiver when a patient without a notification arrives elsewhere", async () => {
@@ -156,7 +176,7 @@ test.each([
 ])("a restart with %s alert shows %j without a signal", async (_name, expectedTypes, isAcknowledged) => {
   const { server, device } = await startMonitoredDevice(receiver);
   await getAlertTypes(device);
-  if (isAcknowledged) await device.acknowledgeAlert(device.getAlerts()[0].id);
+  if (isAcknowledged) await device.acknowledgeAlerts([device.getAlerts()[0].id]);
   const onAlert = jest.fn();
 
   const restartedDevice = await restartDevice(server, device, { user: receiver });

@@ -5,7 +5,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { LOCK_TIMEOUT_MS } from "~/auth/lockPolicy";
 
 import { addReply, buildNotifiedRecord, facility, receiver } from "../../../dev/testing/alertScenarios";
-import { buildIncident } from "../../../dev/testing/builders";
+import { buildArrivalReport, buildIncident, buildUser } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderApp, renderAppInIncident } from "../../../dev/testing/renderApp";
 
@@ -55,6 +55,24 @@ test("an incoming patient opens the inbox although no incident was chosen", asyn
   await pressButton("View alert");
 
   expect(await screen.findByTestId("inbox-card")).toHaveTextContent(/T-1001/);
+});
+
+test("acknowledges all alerts of one type at once, and leaves the others", async () => {
+  const arrivalReports = Array.from({ length: 50 }, (_, index) =>
+    buildArrivalReport({ tagNumber: `T-${index}` }),
+  );
+  await renderAppInIncident({
+    user: buildUser({ roles: ["supervisor"] }),
+    incidents: [buildIncident({ arrivalReports })],
+    records: ["A", "B", "C"].map((tagNumber) => addReply(buildNotifiedRecord({ tagNumber }), "diverted")),
+    facilities: [facility],
+  });
+
+  fireEvent.press(
+    await screen.findByRole("button", { name: "Acknowledge all 3 diversions", disabled: false }),
+  );
+
+  expect(await screen.findByText("1 of 50")).toBeOnTheScreen();
 });
 
 describe("an alert of another incident", () => {

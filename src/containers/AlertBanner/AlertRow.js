@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
@@ -16,9 +16,14 @@ import useViewAlert from "./useViewAlert";
 
 // The second half of a double tap would acknowledge the next alert unread.
 const ACKNOWLEDGE_DELAY_MS = 500;
+// Fewer alerts are acknowledged one by one, which keeps the banner at one row.
+const MIN_BULK_ALERT_COUNT = 3;
 
 const PRESENTATIONS_BY_TYPE = {
   diverted: { tone: "error", icon: "directions-fork", routeName: "FacilityReply" },
+  redirected: { tone: "error", icon: "directions-fork", routeName: "FacilityReply" },
+  walkIn: { tone: "warning", icon: "walk", routeName: "ArrivalReports" },
+  walkInConfirmed: { tone: "info", icon: "walk", routeName: "Inbox" },
   incoming: { tone: "warning", icon: "bell-ring", routeName: "Inbox" },
   unannounced: { tone: "warning", icon: "bell-ring", routeName: "Inbox" },
   cancelled: { tone: "info", icon: "cancel", routeName: "Inbox" },
@@ -27,67 +32,85 @@ const PRESENTATIONS_BY_TYPE = {
   refused: { tone: "error", icon: "alert-circle", routeName: "SyncQueue" },
 };
 
-export default function AlertRow({ alert, alertCount }) {
+/** `sameTypeIds` are the ids of the unacknowledged alerts of the type of `alert`, its own included. */
+export default function AlertRow({ alert, alertCount, sameTypeIds }) {
   const { t } = useTranslation("alerts");
   const styles = useThemedStyles(getStyles);
   const { getFacilityName } = useDirectoryNames();
-  const acknowledgeAlert = useAlertsStore((state) => state.acknowledgeAlert);
+  const acknowledgeAlerts = useAlertsStore((state) => state.acknowledgeAlerts);
   const viewAlert = useViewAlert();
   const canAcknowledge = useDelayedFlag(true, ACKNOWLEDGE_DELAY_MS);
   const { type, entity, facilityId, tagNumber, triage, reason, errorCode } = alert;
   const { tone, icon, routeName } = PRESENTATIONS_BY_TYPE[type];
   const { fill, text } = useTheme().tones[tone];
   const textProps = { variant: "secondary", color: text, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
-  const detail = errorCode ? formatErrorCode(errorCode, entity) : (reason ?? t(`domain:triage.${triage}`));
+  const triageText = triage && t(`domain:triage.${triage}`);
+  const detail = errorCode ? formatErrorCode(errorCode, entity) : (reason ?? triageText);
+  const bulkLabel = t(`acknowledgeAll.${type}`, { total: sameTypeIds.length });
 
   return (
-    <View testID="alert-banner" style={[styles.row, { backgroundColor: fill, borderColor: text }]}>
-      <Icon name={icon} color={text} />
-      <View accessible role="alert" aria-live="assertive" style={styles.lines}>
-        <Text weight="bold" numberOfLines={2} {...textProps}>
-          {t(`title.${type}`, {
-            context: entity,
-            facility: getFacilityName(facilityId) ?? t("unknownFacility"),
-          })}
-        </Text>
-        <Text numberOfLines={2} {...textProps}>
-          {joinParts(tagNumber ?? t("noTag"), detail)}
-        </Text>
-      </View>
-      <Touchable
-        label={t("viewLabel", { count: alertCount })}
-        onPress={() => viewAlert(alert, routeName)}
-        style={styles.viewButton}
-      >
-        <Text weight="bold" {...textProps}>
-          {t("view")}
-        </Text>
-        {alertCount > 1 && (
-          <Text {...textProps} variant="caption">
-            {t("position", { count: alertCount })}
+    <View testID="alert-banner" style={[styles.banner, { backgroundColor: fill, borderColor: text }]}>
+      <View style={styles.row}>
+        <Icon name={icon} color={text} />
+        <View accessible role="alert" aria-live="assertive" style={styles.lines}>
+          <Text weight="bold" numberOfLines={2} {...textProps}>
+            {t(`title.${type}`, {
+              context: entity,
+              facility: getFacilityName(facilityId) ?? t("unknownFacility"),
+            })}
           </Text>
-        )}
-      </Touchable>
-      <IconButton
-        icon="check"
-        label={t("acknowledge")}
-        color={text}
-        disabled={!canAcknowledge}
-        onPress={() => acknowledgeAlert(alert.id)}
-        style={[styles.acknowledgeButton, { borderColor: text }]}
-      />
+          <Text numberOfLines={2} {...textProps}>
+            {joinParts(tagNumber ?? t("noTag"), detail)}
+          </Text>
+        </View>
+        <Touchable
+          label={t("viewLabel", { count: alertCount })}
+          onPress={() => viewAlert(alert, routeName)}
+          style={styles.viewButton}
+        >
+          <Text weight="bold" {...textProps}>
+            {t("view")}
+          </Text>
+          {alertCount > 1 && (
+            <Text {...textProps} variant="caption">
+              {t("position", { count: alertCount })}
+            </Text>
+          )}
+        </Touchable>
+        <IconButton
+          icon="check"
+          label={t("acknowledge")}
+          color={text}
+          disabled={!canAcknowledge}
+          onPress={() => acknowledgeAlerts([alert.id])}
+          style={[styles.acknowledgeButton, { borderColor: text }]}
+        />
+      </View>
+      {sameTypeIds.length >= MIN_BULK_ALERT_COUNT && (
+        <Touchable
+          label={bulkLabel}
+          disabled={!canAcknowledge}
+          onPress={() => acknowledgeAlerts(sameTypeIds)}
+          style={[styles.bulkButton, { borderColor: text }]}
+        >
+          <Icon name="check-all" size={20} color={text} />
+          <Text weight="bold" style={styles.bulkLabel} {...textProps}>
+            {bulkLabel}
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
 
 const getStyles = ({ spacing, targetSizes }) => ({
+  banner: { borderBottomWidth: 2 },
   row: {
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
-    borderBottomWidth: 2,
   },
   lines: { flex: 1, paddingLeft: spacing.sm },
   viewButton: {
@@ -98,4 +121,14 @@ const getStyles = ({ spacing, targetSizes }) => ({
     paddingHorizontal: spacing.sm,
   },
   acknowledgeButton: { borderWidth: 1.5 },
+  bulkButton: {
+    minHeight: targetSizes.control,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  bulkLabel: { flexShrink: 1 },
 });

@@ -11,6 +11,8 @@ export default function AlertBanner() {
   const isFocused = useIsFocused();
   if (!isFocused || alerts.length === 0) return null;
 
+  const [alert] = alerts;
+  const sameTypeIds = alerts.filter(({ type }) => type === alert.type).map(({ id }) => id);
   // A new key cancels a press that began on the previous alert.
-  return <AlertRow key={alerts[0].id} alert={alerts[0]} alertCount={alerts.length} />;
+  return <AlertRow key={alert.id} alert={alert} alertCount={alerts.length} sameTypeIds={sameTypeIds} />;
 }

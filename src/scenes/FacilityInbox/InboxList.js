@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import SectionHeader from "~/components/SectionHeader";
 import { isInClosedIncident } from "~/domain/inbox";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
+import useIsLayoutStable from "~/hooks/useIsLayoutStable";
 import usePullToRefresh from "~/hooks/usePullToRefresh";
 import useSyncStore from "~/hooks/useSyncStore";
 import { useTheme, useThemedStyles } from "~/theme";
@@ -13,14 +13,9 @@ import { useTheme, useThemedStyles } from "~/theme";
 import EmptySection from "./EmptySection";
 import FormerNotifications from "./FormerNotifications";
 import InboxCard from "./InboxCard";
-import useIsStable from "./useIsStable";
-
-// A tap that lands within this delay of a layout shift was aimed at the previous layout, and so possibly
-// at another patient.
-const LAYOUT_SHIFT_DELAY_MS = 700;
 
 /** `inbox` is the result of useInbox. */
-export default function InboxList({ section, inbox }) {
+export default function InboxList({ section, inbox, hasBottomInset }) {
   const { t } = useTranslation("facilityInbox");
   const styles = useThemedStyles(getStyles);
   const { spacing } = useTheme();
@@ -29,12 +24,7 @@ export default function InboxList({ section, inbox }) {
   const incidents = useDirectoryStore((state) => state.incidents);
   const records = inbox.recordsBySection[section];
   const firstClosedIndex = records.findIndex((record) => isInClosedIncident(record, incidents));
-
-  // A banner above the list changes `viewportHeight`; a card that grows changes `contentHeight`.
-  const [viewportHeight, setViewportHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const layoutKey = [viewportHeight, contentHeight, ...records.map((record) => record.id)].join();
-  const isLayoutStable = useIsStable(layoutKey, LAYOUT_SHIFT_DELAY_MS);
+  const { isLayoutStable, scrollViewProps } = useIsLayoutStable(records);
 
   // FlashList would recycle a card, with its open sheet or its press in progress, for another record.
   return (
@@ -56,9 +46,11 @@ export default function InboxList({ section, inbox }) {
         section === "incoming" ? <FormerNotifications notifications={inbox.formerNotifications} /> : null
       }
       refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
-      onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
-      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      contentContainerStyle={[
+        styles.content,
+        hasBottomInset && { paddingBottom: insets.bottom + spacing.lg },
+      ]}
+      {...scrollViewProps}
     />
   );
 }

@@ -2,7 +2,7 @@ import { getAge } from "~/domain/dateOfBirth";
 import { getSectionEntryTime } from "~/domain/inbox";
 import { getDueTime } from "~/domain/notifications";
 import i18n from "~/i18n";
-import { formatRecordName, getDisplayTag } from "~/i18n/formatRecord";
+import { formatAge, formatRecordName, getDisplayTag } from "~/i18n/formatRecord";
 import { formatClockTime, formatElapsedTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
 
@@ -15,7 +15,7 @@ export function formatCardTitle(record, currentTime) {
   const sexText = record.sex !== "unknown" && t(`sexShort.${record.sex}`);
   const age = record.dob && getAge(record.dob, currentTime);
   const isUnitImplied = sexText && age?.unit === "years";
-  const ageText = age && (isUnitImplied ? age.value : t(`domain:age.${age.unit}`, { count: age.value }));
+  const ageText = isUnitImplied ? age.value : formatAge(record, currentTime);
   return joinParts(
     getDisplayTag(record) ?? formatRecordName(record),
     [sexText, ageText].filter(Boolean).join(" "),

@@ -6,11 +6,12 @@ import Banner from "~/components/Banner";
 import EmptyState from "~/components/EmptyState";
 import TabBar from "~/components/TabBar";
 import { INBOX_SECTIONS } from "~/domain/inbox";
-import { hasRole } from "~/domain/permissions";
+import { canReportArrival, hasRole } from "~/domain/permissions";
 import useKeepAwake from "~/hooks/useKeepAwake";
 import useUser from "~/hooks/useUser";
 
 import FacilityFilter from "./FacilityFilter";
+import InboxFooter from "./InboxFooter";
 import InboxList from "./InboxList";
 import useInbox, { ALL_FACILITIES } from "./useInbox";
 
@@ -47,6 +48,7 @@ export default function FacilityInbox() {
     return total > 0 || inbox.loadState === "ready" ? t("sectionWithCount", { section: name, total }) : name;
   }
 
+  const hasFooter = canReportArrival(user);
   const hasRecords = INBOX_SECTIONS.some((section) => inbox.recordsBySection[section].length > 0);
   return (
     <>
@@ -62,10 +64,11 @@ export default function FacilityInbox() {
       <Tab.Navigator tabBar={renderTabBar} screenOptions={SCREEN_OPTIONS}>
         {INBOX_SECTIONS.map((section) => (
           <Tab.Screen key={section} name={section} options={{ title: formatSectionTitle(section) }}>
-            {() => <InboxList section={section} inbox={inbox} />}
+            {() => <InboxList section={section} inbox={inbox} hasBottomInset={!hasFooter} />}
           </Tab.Screen>
         ))}
       </Tab.Navigator>
+      {hasFooter && <InboxFooter />}
     </>
   );
 }

@@ -1,16 +1,19 @@
+import { getArrivalReports, getOpenArrivalReports, hasTagNumber } from "~/domain/arrivalReports";
 import { isSenderOrCrew } from "~/domain/audience";
 import { TRANSPORT_STATUSES } from "~/domain/enums";
 import { getLatestNotification, getOpenNotification, needsDestination } from "~/domain/notifications";
-import { hasRole } from "~/domain/permissions";
+import { canResolveArrivalReport, hasRole } from "~/domain/permissions";
+
+import { getRedirection, getUnhandledDiversion, getUnplannedArrival } from "./planChanges";
 
 /**
  * @typedef {object} Alert
  * @property {string} id Constant while the alert is true, so that it is raised once.
  * @property {string} type
- * @property {string} recordId
+ * @property {string | null} recordId Null for an arrival report, which names only a tag.
  * @property {string} incidentId
  * @property {string | null} tagNumber
- * @property {string} triage
+ * @property {string} [triage]
  * @property {string} [facilityId]
  * @property {string} [reason]
  * @property {string} [errorCode]
@@ -21,6 +24,8 @@ import { hasRole } from "~/domain/permissions";
 // Each rule returns the alerts that are true now. Of alerts raised together, the earlier rule's shows first.
 const ALERT_RULES = [
   getDiversionAlerts,
+  getRedirectionAlerts,
+  getWalkInAlerts,
   getUnplannedArrivalAlerts,
   getIncomingAlerts,
   getRefusalAlerts,
@@ -28,12 +33,12 @@ const ALERT_RULES = [
   getRerouteAlerts,
 ];
 
-const HANDOVER_ENTITIES = ["statusEvent", "notification", "reply"];
+const HANDOVER_ENTITIES = ["statusEvent", "notification", "reply", "arrivalReport", "arrivalResolution"];
 const EXPECTED_STATUSES = [...TRANSPORT_STATUSES, "arrived"];
 
 /**
- * @param {{user, records, formerNotifications, items, raisedAlerts}} context `records` are the views
- *   that concern `user` in active incidents, and `items` is the outbox.
+ * @param {{user, incidents, records, formerNotifications, items, raisedAlerts}} context `incidents` are the
+ *   views of the active incidents, `records` are their views that concern `user`, and `items` is the outbox.
  * @returns {Alert[]}
  */
 export function getCurrentAlerts(context) {
@@ -55,6 +60,29 @@ function getDiversionAlerts({ user, records }) {
   });
 }
 
+function getRedirectionAlerts({ user, records }) {
+  return records.flatMap((record) => {
+    const redirection = getRedirection(user, record);
+    if (!redirection) return [];
+    const { id, facilityId, deliveredAt: occurredAt } = redirection;
+    return { ...getSubject(record), id: `redirected:${id}`, type: "redirected", facilityId, occurredAt };
+  });
+}
+
+function getWalkInAlerts({ user, incidents }) {
+  if (!canResolveArrivalReport(user)) return [];
+  return incidents.flatMap((incident) =>
+    getOpenArrivalReports(incident).map(({ id, tagNumber, facilityId }) => ({
+      id: `walkIn:${id}`,
+      type: "walkIn",
+      recordId: null,
+      incidentId: incident.id,
+      tagNumber,
+      facilityId,
+    })),
+  );
+}
+
 function getUnplannedArrivalAlerts({ user, records }) {
   return records.flatMap((record) => {
     const arrival = getUnplannedArrival(record);
@@ -71,7 +99,7 @@ function getUnplannedArrivalAlerts({ user, records }) {
   });
 }
 
-function getIncomingAlerts({ user, records }) {
+function getIncomingAlerts({ user, incidents, records }) {
   return records.flatMap((record) => {
     const facilityId = record.destinationFacilityId;
     const isExpected = isReceiverAt(user, facilityId) && EXPECTED_STATUSES.includes(record.status);
@@ -79,7 +107,8 @@ function getIncomingAlerts({ user, records }) {
 
     const notification = getOpenNotification(record);
     if (notification === null) {
-      return { ...getSubject(record), id: `unannounced:${record.id}`, type: "unannounced", facilityId };
+      const type = isConfirmedWalkIn(record, incidents) ? "walkInConfirmed" : "unannounced";
+      return { ...getSubject(record), id: `unannounced:${record.id}`, type, facilityId };
     }
     if (notification.status !== "pending") return [];
     return { ...getSubject(record), id: `incoming:${notification.id}`, type: "incoming" };
@@ -125,24 +154,13 @@ function getRerouteAlerts({ user, records, formerNotifications, raisedAlerts }) 
     }));
 }
 
-/**
- * Returns the last diverted notification of a record in transport, unless `user` has notified since.
- * Another user's notification does not count, because the crew may still be driving to the former destination.
- */
-function getUnhandledDiversion(user, { status, destinationFacilityId, notifications }) {
-  const index = notifications.findLastIndex((notification) => notification.status === "diverted");
-  if (index === -1 || !TRANSPORT_STATUSES.includes(status)) return null;
-  const [diversion, ...laterNotifications] = notifications.slice(index);
-  const hasUserNotified = laterNotifications.some(({ sentBy }) => sentBy === user.id);
-  return hasUserNotified || diversion.facilityId === destinationFacilityId ? null : diversion;
-}
-
-/** Returns the arrival event if it overrode the destination or a diversion, and otherwise null. */
-function getUnplannedArrival(record) {
-  const arrival = record.statusEvents.findLast(({ to }) => to === "arrived");
-  if (!arrival) return null;
-  const plan = getLatestNotification(record) ?? record.statusEvents.find(({ facilityId }) => facilityId);
-  return plan && (plan.status === "diverted" || plan.facilityId !== arrival.facilityId) ? arrival : null;
+function isConfirmedWalkIn(record, incidents) {
+  return getArrivalReports(incidents.find(({ id }) => id === record.incidentId)).some(
+    ({ status, facilityId, tagNumber }) =>
+      status === "confirmed" &&
+      facilityId === record.destinationFacilityId &&
+      hasTagNumber(record, tagNumber),
+  );
 }
 
 function isReceiverAt(user, facilityId) {
