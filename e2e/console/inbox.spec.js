@@ -1,18 +1,5 @@
 import { getButton, getRecordRow, getVisibleText } from "../support/screens.js";
-import { expect, expectNoAxeViolations, test } from "./support.js";
-
-/** Notifies Mercy General of a new patient, whose tag is unique because the inbox spans incidents. */
-async function sendPatient(api, incident) {
-  const tagNumber = `D-${incident.id.slice(0, 8).toUpperCase()}`;
-  const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name === "Mercy General");
-  const { id: recordId } = await api.createRecord({
-    incidentId: incident.id,
-    tagNumber,
-    triage: "immediate",
-  });
-  await api.sendNotification({ recordId, facilityId });
-  return { tagNumber, recordId };
-}
+import { expect, expectNoAxeViolations, sendPatient, test } from "./support.js";
 
 async function findEntry(page, tagNumber) {
   await page.getByLabel("Filter by tag or name").fill(tagNumber);

@@ -46,3 +46,16 @@ export async function expectNoAxeViolations(page) {
     expect(summaries, `axe violations in the ${colorScheme} theme`).toEqual([]);
   }
 }
+
+/** Notifies Mercy General of a new patient, whose tag is unique because the inbox spans incidents. */
+export async function sendPatient(api, incident, tagSuffix = "") {
+  const tagNumber = `D-${incident.id.slice(0, 8).toUpperCase()}${tagSuffix}`;
+  const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name === "Mercy General");
+  const { id: recordId } = await api.createRecord({
+    incidentId: incident.id,
+    tagNumber,
+    triage: "immediate",
+  });
+  await api.sendNotification({ recordId, facilityId });
+  return { tagNumber, recordId };
+}

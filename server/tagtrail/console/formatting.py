@@ -64,6 +64,15 @@ def format_age(dob: date | None) -> str:
     return f"{day_count} day{pluralize(day_count)}"
 
 
+def format_record_age(record: TrackingRecord) -> str:
+    """Return the age from the date of birth, or else the estimate."""
+    if record.dob or record.estimated_age is None:
+        return format_age(record.dob)
+    if record.estimated_age == 0:
+        return "under 1 year"
+    return f"about {record.estimated_age} year{pluralize(record.estimated_age)}"
+
+
 def format_disposition(text: str | None) -> str:
     """Return the label of a disposition code, and any other `text` unchanged."""
     return DISPOSITION_LABELS.get(text, text) if text else ""

@@ -59,7 +59,7 @@ def _load_batch(record_ids: Sequence[UUID]) -> list[ExportedRecord]:
     # Events are ordered by revision, so the last one wins. The condition drops any logged since `records` was read.
     last_events = {
         event.record_id: event
-        for event in StatusEvent.objects.filter(record_id__in=record_ids)
+        for event in StatusEvent.objects.exclude_voided().filter(record_id__in=record_ids)
         if event.revision <= records[event.record_id].revision
     }
     return [ExportedRecord(records[record_id], last_events.get(record_id)) for record_id in record_ids]

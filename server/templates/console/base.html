@@ -22,6 +22,7 @@
   <link rel="stylesheet" href="{% static 'css/console/controls.css' %}">
   <link rel="stylesheet" href="{% static 'css/console/table.css' %}">
   <link rel="stylesheet" href="{% static 'css/console/status.css' %}">
+  <link rel="stylesheet" href="{% static 'css/console/actions.css' %}">
   <script src="{% static 'django_htmx/htmx-2.min.js' %}" defer></script>
   <script src="{% static 'vendor/idiomorph/idiomorph-ext-0.8.0.min.js' %}" defer></script>
   <script src="{% static 'js/console/main.js' %}" type="module"></script>

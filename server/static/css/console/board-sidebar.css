@@ -72,3 +72,22 @@
     order: -1;
   }
 }
+
+.arrival-report {
+  align-items: start;
+}
+
+.arrival-report > div {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--space-2);
+}
+
+.arrival-report p {
+  width: 100%;
+}
+
+.attention .arrival-report a {
+  color: inherit;
+  text-decoration: underline;
+}

@@ -26,20 +26,6 @@
   color: var(--color-primary);
 }
 
-.inbox-outcome {
-  position: fixed;
-  inset: var(--space-2) var(--space-4) auto;
-  width: fit-content;
-  margin-inline: auto;
-}
-
-.inbox-outcome .notice {
-  border: 1px solid currentcolor;
-  box-shadow: var(--shadow-overlay);
-  font-size: var(--font-size-body);
-  font-weight: 600;
-}
-
 .inbox-choices {
   display: flex;
   flex-wrap: wrap;
@@ -68,16 +54,16 @@
   background: var(--color-primary-container);
 }
 
-.inbox-dialog-actions {
-  display: flex;
-  justify-content: end;
-  gap: var(--space-3);
-}
-
 dialog:has(.inbox-details) {
   width: min(100% - var(--space-8), 54rem);
 }
 
-#inbox-dialog .inbox-details {
+#action-dialog .inbox-details {
   grid-template-columns: minmax(0, 1fr);
+}
+
+.capacity-fields {
+  display: grid;
+  grid-template-columns: repeat(3, 1fr);
+  gap: var(--space-3);
 }

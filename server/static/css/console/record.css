@@ -123,6 +123,16 @@
   border-color: transparent;
 }
 
+.history-action {
+  float: right;
+  margin-left: var(--space-2);
+}
+
+.history-voided {
+  color: var(--color-text-muted);
+  text-decoration: line-through;
+}
+
 .history-marker {
   --icon-size: 18px;
 

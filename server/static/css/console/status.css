@@ -117,3 +117,12 @@
 .request-error:not(:popover-open) {
   display: none;
 }
+
+.capacity-figures span {
+  white-space: nowrap;
+}
+
+.capacity-warning {
+  margin-block: var(--space-1);
+  white-space: normal;
+}

@@ -1,9 +1,4 @@
-const SUCCESS_DISPLAY_MS = 4_000;
-
 const filterForm = document.getElementById("inbox-filter");
-const dialog = document.getElementById("inbox-dialog");
-const dialogContent = document.getElementById("inbox-dialog-content");
-const outcome = document.getElementById("inbox-outcome");
 
 function setFilterValue(name, value) {
   filterForm.querySelector(`input[name=${name}]`).value = value;
@@ -33,33 +28,8 @@ filterForm.addEventListener("keydown", (event) => {
   if (event.key === "Enter") event.preventDefault();
 });
 
-dialogContent.addEventListener("htmx:afterSwap", () => {
-  dialog.showModal();
-  dialog.querySelector("[aria-invalid]")?.focus();
-});
-
-dialog.addEventListener("close", () => dialogContent.replaceChildren());
-
-dialog.addEventListener("click", ({ target }) => {
-  if (target.closest("[data-close-dialog]")) dialog.close();
-});
-
-dialog.addEventListener("input", ({ target }) => {
+document.getElementById("action-dialog").addEventListener("input", ({ target }) => {
   const { choice, text } = target.form.elements;
   if (target === text) choice.forEach((radio) => (radio.checked = false));
-  else text.value = "";
-});
-
-outcome.addEventListener("htmx:afterSwap", () => {
-  const successNotice = outcome.querySelector(".notice-success");
-  if (successNotice) setTimeout(() => successNotice.remove(), SUCCESS_DISPLAY_MS);
-});
-
-// The server retargets a finished form's response. An invalid or failed one leaves the dialog open.
-dialog.addEventListener("htmx:afterRequest", ({ detail }) => {
-  if (detail.target === outcome) dialog.close();
-});
-
-outcome.addEventListener("click", ({ target }) => {
-  if (target.closest("button")) outcome.replaceChildren();
+  if (target.name === "choice") text.value = "";
 });

@@ -18,6 +18,7 @@ COLUMN_HEADERS = {
     "last_name": "Last name",
     "first_name": "First name",
     "dob": "Date of birth",
+    "estimated_age": "Estimated age",
     "sex": "Sex",
     "address": "Address",
     "chief_complaint": "Chief complaint",
@@ -40,6 +41,7 @@ COLUMN_HEADERS = {
     "created_at": "Registered time",
     "time_zone": "Time zone",
     "id": "Record ID",
+    "owner_id": "Owner record ID",
 }
 
 
@@ -67,10 +69,11 @@ def _build_cells(exported_record: ExportedRecord, time_zone: tzinfo) -> dict[str
         "last_name": record.last_name,
         "first_name": record.first_name,
         "dob": record.dob,
+        "estimated_age": None if record.dob else record.estimated_age,
         "sex": Sex(record.sex).label,
         "address": record.address,
         "chief_complaint": record.chief_complaint,
-        "status": RecordStatus(record.status).label.capitalize(),
+        "status": RecordStatus(record.status).label,
         "status_time": _convert_to_local_time(event.occurred_at, time_zone) if event else None,
         "unit": record.unit.name if record.unit else None,
         "destination": record.destination_facility.name if record.destination_facility else None,
@@ -81,6 +84,7 @@ def _build_cells(exported_record: ExportedRecord, time_zone: tzinfo) -> dict[str
         "created_at": _convert_to_local_time(record.created_at, time_zone),
         "time_zone": str(time_zone),
         "id": str(record.id),
+        "owner_id": str(record.owner_id) if record.owner_id else None,
     }
 
 

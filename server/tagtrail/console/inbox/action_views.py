@@ -1,51 +1,22 @@
-from collections.abc import Callable
-from functools import wraps
-from typing import Any
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from django.http import HttpResponse
 from django.shortcuts import get_object_or_404, render
 from django.views.decorators.http import require_http_methods, require_POST
 
 from tagtrail.console.access import ConsoleRequest, is_receiver, require_console_access
+from tagtrail.console.actions import render_outcome, report_refusal
 from tagtrail.console.inbox.forms import DischargeForm, DivertForm
-from tagtrail.console.inbox.responses import NO_LONGER_COMING_MESSAGE, render_outcome
-from tagtrail.console.inbox.selectors import get_facility_records
-from tagtrail.incidents.exceptions import IncidentClosed
+from tagtrail.console.inbox.handover import apply_transition, check_notification_current, send_reply
+from tagtrail.console.inbox.selectors import get_facility_notifications, get_facility_records
 from tagtrail.organisations.models import Facility
-from tagtrail.records.exceptions import StaleStatus
 from tagtrail.records.models import (
-    OPEN_NOTIFICATION_STATUSES,
-    PRE_ARRIVAL_STATUSES,
     Notification,
     NotificationStatus,
     RecordStatus,
     TrackingRecord,
 )
-from tagtrail.records.selectors import get_visible_notifications
 from tagtrail.records.services.facility import set_facility_diversion
-from tagtrail.records.services.reply import reply_to_notification
-from tagtrail.records.services.status_event import create_status_event
-
-
-class StaleAction(Exception):
-    """The page was out of date. The message is shown to the user."""
-
-
-def report_refusal(view: Callable[..., HttpResponse]) -> Callable[..., HttpResponse]:
-    @wraps(view)
-    def call_view(request: ConsoleRequest, **kwargs: Any) -> HttpResponse:
-        try:
-            return view(request, **kwargs)
-        except StaleAction as error:
-            reason = str(error)
-        except StaleStatus:
-            reason = "The status of this patient has changed."
-        except IncidentClosed:
-            reason = "The incident is closed."
-        return render_outcome(request, f"Not saved. {reason}", is_success=False)
-
-    return call_view
 
 
 @require_POST
@@ -53,7 +24,7 @@ def report_refusal(view: Callable[..., HttpResponse]) -> Callable[..., HttpRespo
 @report_refusal
 def confirm_notification(request: ConsoleRequest, notification_id: UUID) -> HttpResponse:
     notification = _get_notification(request, notification_id)
-    _send_reply(request, notification, NotificationStatus.CONFIRMED)
+    send_reply(request.user, notification, NotificationStatus.CONFIRMED)
     return _render_success(request, notification.record, "confirmed")
 
 
@@ -67,7 +38,7 @@ def divert_notification(request: ConsoleRequest, notification_id: UUID) -> HttpR
         return render(
             request, "console/inbox/action_form.html", {"form": form, "record": notification.record, "action": "Divert"}
         )
-    _send_reply(request, notification, NotificationStatus.DIVERTED, form.cleaned_data["value"])
+    send_reply(request.user, notification, NotificationStatus.DIVERTED, form.cleaned_data["value"])
     return _render_success(request, notification.record, "diverted")
 
 
@@ -76,7 +47,7 @@ def divert_notification(request: ConsoleRequest, notification_id: UUID) -> HttpR
 @report_refusal
 def receive_record(request: ConsoleRequest, record_id: UUID) -> HttpResponse:
     record = get_object_or_404(get_facility_records(request.user), id=record_id)
-    _apply_transition(request, record, RecordStatus.ARRIVED, RecordStatus.RECEIVED)
+    apply_transition(request.user, record, RecordStatus.ARRIVED, RecordStatus.RECEIVED)
     return _render_success(request, record, "received")
 
 
@@ -90,7 +61,7 @@ def discharge_record(request: ConsoleRequest, record_id: UUID) -> HttpResponse:
         return render(
             request, "console/inbox/action_form.html", {"form": form, "record": record, "action": "Discharge"}
         )
-    _apply_transition(request, record, RecordStatus.RECEIVED, RecordStatus.DISCHARGED, form.cleaned_data["value"])
+    apply_transition(request.user, record, RecordStatus.RECEIVED, RecordStatus.DISCHARGED, form.cleaned_data["value"])
     return _render_success(request, record, "discharged")
 
 
@@ -105,37 +76,9 @@ def set_diversion(request: ConsoleRequest) -> HttpResponse:
 
 def _get_notification(request: ConsoleRequest, notification_id: UUID) -> Notification:
     """Refuse a former destination before any template can read the record."""
-    notifications = get_visible_notifications(request.user).select_related("record")
-    notification = get_object_or_404(notifications, id=notification_id, facility=request.user.facility_id)
-    if notification.record.destination_facility_id != notification.facility_id:
-        raise StaleAction(NO_LONGER_COMING_MESSAGE)
-    if notification.status not in OPEN_NOTIFICATION_STATUSES:
-        raise StaleAction("This notification was replaced. Check the patient in the list.")
+    notification = get_object_or_404(get_facility_notifications(request.user), id=notification_id)
+    check_notification_current(notification)
     return notification
-
-
-def _send_reply(request: ConsoleRequest, notification: Notification, status: str, reply: str | None = None) -> None:
-    try:
-        reply_to_notification(user=request.user, notification_id=notification.id, status=status, reply=reply)
-    except StaleStatus as error:
-        if notification.record.status not in PRE_ARRIVAL_STATUSES:
-            raise StaleAction("This patient has already arrived.") from error
-        raise
-
-
-def _apply_transition(
-    request: ConsoleRequest, record: TrackingRecord, from_status: str, to_status: str, disposition: str | None = None
-) -> None:
-    event = create_status_event(
-        user=request.user,
-        record_id=record.id,
-        event_id=uuid4(),
-        from_status=from_status,
-        to_status=to_status,
-        disposition=disposition,
-    )
-    if event is None:
-        raise StaleAction(f"This patient was already {to_status}.")
 
 
 def _render_success(request: ConsoleRequest, record: TrackingRecord, outcome: str) -> HttpResponse:

@@ -23,7 +23,7 @@ class InboxAlert:
 
 def get_inbox_alert(user: User, since: datetime) -> InboxAlert | None:
     """Count the patients who were routed to the user's facility, or away from it by a sender, after `since`."""
-    routing_events = StatusEvent.objects.filter(
+    routing_events = StatusEvent.objects.exclude_voided().filter(
         record=OuterRef("id"), to_status__in=[RecordStatus.AWAITING_TRANSPORT, RecordStatus.ARRIVED]
     )
     # Both are server times, so an upload that waited in an outbox still alerts.

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from uuid import UUID
 
 from django.db.models import (
     Count,
@@ -15,11 +16,19 @@ from django.db.models import (
 from django.utils import timezone
 
 from tagtrail.accounts.models import User
-from tagtrail.incidents.models import IncidentStatus
-from tagtrail.incidents.selectors import get_recent_incidents
-from tagtrail.records.models import OPEN_NOTIFICATION_STATUSES, Assessment, Notification, RecordStatus, TrackingRecord
+from tagtrail.console.capacity import CapacityUsage, build_capacity_usage
+from tagtrail.incidents.models import ArrivalReport, FacilityCapacity, Incident, IncidentStatus
+from tagtrail.incidents.selectors import get_recent_incidents, get_visible_arrival_reports, get_visible_incidents
+from tagtrail.records.models import (
+    OPEN_NOTIFICATION_STATUSES,
+    Assessment,
+    Notification,
+    NotificationStatus,
+    RecordStatus,
+    TrackingRecord,
+)
 from tagtrail.records.search_expressions import SEARCH_NAME, SEARCH_TAG, NormalizeSearchText, remove_spaces
-from tagtrail.records.selectors import get_visible_records
+from tagtrail.records.selectors import get_visible_notifications, get_visible_records
 
 
 class Section(TextChoices):
@@ -45,12 +54,47 @@ class InboxEntry:
     # The latest of each type.
     assessments: list[Assessment]
 
+    @property
+    def selection_id(self) -> UUID | None:
+        """The id of the record to receive or of the notification to confirm in a group action."""
+        if self.record.incident.status != IncidentStatus.ACTIVE or self.record.status == RecordStatus.RECEIVED:
+            return None
+        if self.record.status == RecordStatus.ARRIVED:
+            return self.record.id
+        if self.notification and self.notification.status == NotificationStatus.PENDING:
+            return self.notification.id
+        return None
+
 
 def get_facility_records(user: User) -> QuerySet[TrackingRecord]:
     """Filter by destination too, because another role of `user` can make more records visible."""
     return get_visible_records(user).filter(
         destination_facility__in=[user.facility_id], incident__in=get_recent_incidents(user).values("id")
     )
+
+
+def get_facility_notifications(user: User) -> QuerySet[Notification]:
+    """Also returns those of former patients, of whose records the caller may show only the tag."""
+    return get_visible_notifications(user).filter(facility__in=[user.facility_id]).select_related("record")
+
+
+def get_active_incidents(user: User) -> QuerySet[Incident]:
+    return get_visible_incidents(user).filter(status=IncidentStatus.ACTIVE).order_by("-started_at", "id")
+
+
+def get_facility_capacities(user: User) -> QuerySet[FacilityCapacity]:
+    return FacilityCapacity.objects.filter(facility__in=[user.facility_id], incident__in=get_active_incidents(user))
+
+
+def get_incident_capacities(user: User) -> list[tuple[Incident, CapacityUsage | None]]:
+    usages = {capacity.incident_id: build_capacity_usage(capacity) for capacity in get_facility_capacities(user)}
+    return [(incident, usages.get(incident.id)) for incident in get_active_incidents(user)]
+
+
+def get_facility_arrival_reports(user: User) -> QuerySet[ArrivalReport]:
+    """Return the facility's reports in active incidents, newest first."""
+    reports = get_visible_arrival_reports(user).filter(facility__in=[user.facility_id])
+    return reports.filter(incident__status=IncidentStatus.ACTIVE).reverse()
 
 
 def join_open_notification() -> FilteredRelation:

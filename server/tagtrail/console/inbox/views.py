@@ -9,16 +9,18 @@ from django.utils import timezone
 from django.views.decorators.http import require_GET, require_http_methods
 
 from tagtrail.console.access import ConsoleRequest, is_receiver, require_console_access
+from tagtrail.console.actions import render_outcome
 from tagtrail.console.inbox import selectors
 from tagtrail.console.inbox.alerts import get_inbox_alert
 from tagtrail.console.inbox.former_patients import MAX_LISTED_COUNT, read_former_patients
 from tagtrail.console.inbox.forms import InboxFilterForm
-from tagtrail.console.inbox.responses import NO_LONGER_COMING_MESSAGE, render_outcome
+from tagtrail.console.inbox.handover import NO_LONGER_COMING_MESSAGE
 from tagtrail.console.read_audit import audit_displayed_records
 from tagtrail.incidents.selectors import get_recent_incidents
 from tagtrail.records.selectors import preload_relations
 
 PAGE_SIZE = 25
+MAX_ARRIVAL_REPORT_COUNT = 10
 DEFAULT_FILTERS = {"section": selectors.Section.INCOMING, "page": 1, "query": ""}
 
 
@@ -46,12 +48,17 @@ def _build_inbox_context(request: ConsoleRequest, filters: dict[str, Any]) -> di
     counts = selectors.count_records_by_section(records)
     page = Paginator(selectors.get_section_records(records, filters["section"]), PAGE_SIZE).get_page(filters["page"])
     audit_displayed_records(request, page)
+    entries = [selectors.build_inbox_entry(record) for record in page]
     return {
         **filters,
         "facility": user.facility,
         "section_counts": [(section, counts[section]) for section in selectors.Section],
         "page": page,
-        "entries": [selectors.build_inbox_entry(record) for record in page],
+        "entries": entries,
+        "can_select": not request.is_idle and any(entry.selection_id for entry in entries),
+        "incident_capacities": selectors.get_incident_capacities(user),
+        "arrival_reports": selectors.get_facility_arrival_reports(user)[:MAX_ARRIVAL_REPORT_COUNT],
+        "arrival_report_limit": MAX_ARRIVAL_REPORT_COUNT,
         "former_patients": read_former_patients(request),
         "former_patient_limit": MAX_LISTED_COUNT,
         "alert": get_inbox_alert(user, filters["alerts_since"]),

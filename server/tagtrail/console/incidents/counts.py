@@ -3,6 +3,8 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 
+from tagtrail.console.capacity import CapacityUsage, build_capacity_usage
+from tagtrail.incidents.models import CAPACITY_CATEGORIES, FacilityCapacity
 from tagtrail.organisations.models import Facility
 from tagtrail.records.models import PRE_ARRIVAL_STATUSES, RecordStatus, Triage
 from tagtrail.reports.selectors import IncidentSummary, PeopleCounts
@@ -40,6 +42,11 @@ class FacilityLoad:
     incoming_count: int
     present_count: int
     discharged_count: int
+    capacity: CapacityUsage | None
+
+    @property
+    def segments_without_limit(self) -> list[BarSegment]:
+        return [segment for segment in self.segments if not (self.capacity and segment.triage in CAPACITY_CATEGORIES)]
 
 
 def build_triage_tiles(people: PeopleCounts) -> list[TriageTile]:
@@ -49,9 +56,12 @@ def build_triage_tiles(people: PeopleCounts) -> list[TriageTile]:
     ]
 
 
-def build_facility_loads(summary: IncidentSummary, facilities: Iterable[Facility]) -> list[FacilityLoad]:
+def build_facility_loads(
+    summary: IncidentSummary, facilities: Iterable[Facility], capacities: Iterable[FacilityCapacity]
+) -> list[FacilityLoad]:
     """Return one load per facility. All bars share one scale, on which the largest total is 100%."""
     max_total = max((counts.total for counts in summary.people_by_facility.values()), default=0)
+    usages = {capacity.facility_id: build_capacity_usage(capacity) for capacity in capacities}
     loads = []
     for facility in facilities:
         counts = summary.people_by_facility.get(facility.id, PeopleCounts())
@@ -62,6 +72,7 @@ def build_facility_loads(summary: IncidentSummary, facilities: Iterable[Facility
                 incoming_count=sum(counts.by_status[status] for status in PRE_ARRIVAL_STATUSES),
                 present_count=counts.by_status[RecordStatus.ARRIVED] + counts.by_status[RecordStatus.RECEIVED],
                 discharged_count=counts.by_status[RecordStatus.DISCHARGED],
+                capacity=usages.get(facility.id),
             )
         )
     return sorted(loads, key=lambda load: (not load.segments, load.facility.name))

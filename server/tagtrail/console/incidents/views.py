@@ -9,6 +9,7 @@ from django.views.decorators.http import require_GET, require_http_methods
 from django_htmx.http import replace_url
 
 from tagtrail.console.access import ConsoleRequest, is_supervisor, require_console_access
+from tagtrail.console.arrival_reports.selectors import get_open_arrival_reports
 from tagtrail.console.incidents.counts import build_facility_loads, build_triage_tiles
 from tagtrail.console.incidents.forms import RecordFilterForm
 from tagtrail.console.incidents.selectors import (
@@ -26,6 +27,7 @@ from tagtrail.reports.selectors import get_counted_records, get_incident_summary
 
 INCIDENT_PAGE_SIZE = 20
 RECORD_PAGE_SIZE = 25
+MAX_ARRIVAL_REPORT_COUNT = 10
 
 
 @require_console_access(is_supervisor)
@@ -53,7 +55,10 @@ def show_incident_board(request: ConsoleRequest, incident_id: UUID) -> HttpRespo
     rows = get_record_rows(page.object_list)
     attention_groups = get_attention_groups(records)
     attention_rows = [row for group in attention_groups for row in group.rows]
-    audit_displayed_records(request, [row.record for row in rows + attention_rows])
+    open_reports = get_open_arrival_reports(request.user, incident.id)
+    listed_reports = open_reports[:MAX_ARRIVAL_REPORT_COUNT]
+    reported_records = [match.record for open_report in listed_reports for match in open_report.matches]
+    audit_displayed_records(request, [row.record for row in rows + attention_rows] + reported_records)
 
     summary = get_incident_summary(request.user, incident.id)
     context = {
@@ -62,10 +67,13 @@ def show_incident_board(request: ConsoleRequest, incident_id: UUID) -> HttpRespo
         "page": page,
         "rows": rows,
         "attention_groups": attention_groups,
+        "open_reports": listed_reports,
+        "unlisted_report_count": len(open_reports) - len(listed_reports),
+        "can_resolve_reports": incident.status == IncidentStatus.ACTIVE and not request.is_idle,
         "summary": summary,
         "tiles": build_triage_tiles(summary.people),
         "status_counts": [(status.label, summary.people.by_status[status]) for status in RecordStatus],
-        "facility_loads": build_facility_loads(summary, facilities),
+        "facility_loads": build_facility_loads(summary, facilities, incident.capacities.all()),
     }
     response = render(request, "console/incidents/board.html", context)
     board_url = _build_board_url(request.path, form, page.number)

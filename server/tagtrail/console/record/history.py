@@ -15,6 +15,7 @@ CANCELLATION_LABELS: dict[str, str] = {
     CancellationReason.REDIRECTED: "Another facility was chosen",
     CancellationReason.ARRIVED_ELSEWHERE: "Arrived at another facility",
     CancellationReason.SUPERSEDED: "A newer notification replaced it",
+    CancellationReason.CORRECTED: "A supervisor voided the status",
 }
 
 
@@ -32,7 +33,7 @@ def get_record_history(record: TrackingRecord) -> list[HistoryEntry]:
     """Return the entries oldest first. Transitions keep revision order, because device clocks disagree."""
     transitions = [
         HistoryEntry("transition", event.occurred_at, event.created_by, status_event=event)
-        for event in record.status_events.select_related("created_by", "facility", "unit")
+        for event in record.status_events.select_related("created_by", "facility", "unit", "correction__created_by")
     ]
     notifications = record.notifications.select_related("facility", "unit", "sent_by", "replied_by")
     get_time = attrgetter("occurred_at")

@@ -32,7 +32,7 @@ RESULT_TONES = {
 }
 
 register = template.Library()
-register.filter("age", formatting.format_age)
+register.filter("age", formatting.format_record_age)
 register.filter("clock_time", formatting.format_clock_time)
 register.filter("disposition", formatting.format_disposition)
 register.filter("elapsed", formatting.format_elapsed_time)

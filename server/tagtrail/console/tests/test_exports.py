@@ -11,6 +11,7 @@ from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.console.middleware import TIME_ZONE_COOKIE
 from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory
+from tagtrail.records.services.correction import void_latest_status_event
 from tagtrail.records.tests.factories import RecordFactory, StatusEventFactory
 from tagtrail.reports import exports
 
@@ -21,11 +22,6 @@ ROUTES = ["export-csv", "export-hics"]
 @pytest.fixture(autouse=True)
 def sign_in_supervisor(client, supervisor):
     client.force_login(supervisor)
-
-
-@pytest.fixture
-def incident(organisation):
-    return IncidentFactory(organisation=organisation)
 
 
 def request_export(client, route, incident, **query):
@@ -176,3 +172,21 @@ def test_hics_limits_receiver_to_own_facility(client, incident, receiver, roles)
 def test_hics_refuses_facility_outside_incident(client, incident):
     assert request_export(client, "export-hics", incident, facility=FacilityFactory().id).status_code == 404
     assert request_export(client, "export-hics", incident, facility="invalid").status_code == 404
+
+
+def test_exports_estimated_age(client, incident):
+    RecordFactory(incident=incident, estimated_age=40)
+
+    assert download_csv_rows(client, incident)[0]["Estimated age"] == "40"
+    assert "about 40 years" in request_export(client, "export-hics", incident).text
+
+
+def test_exports_ignore_voided_event(client, supervisor, incident):
+    event = StatusEventFactory(record__incident=incident, disposition="duplicate")
+    void_latest_status_event(user=supervisor, record_id=event.record_id, status_event_id=event.id, reason="Error")
+
+    [row] = download_csv_rows(client, incident)
+    [hics_row] = request_export(client, "export-hics", incident).context["rows"]
+
+    assert (row["Status"], row["Status time"], row["Disposition"]) == ("Registered", "", "")
+    assert hics_row.disposition == "Registered"

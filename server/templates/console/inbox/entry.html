@@ -1,5 +1,10 @@
 {% load console inbox %}
 <article id="entry-{{ record.id }}" class="inbox-entry" aria-labelledby="entry-title-{{ record.id }}">
+  {% if can_select and entry.selection_id %}
+    <label class="inbox-checkbox">
+      <input id="select-{{ entry.selection_id }}" type="checkbox" form="selection-{{ section }}" name="selected" value="{{ entry.selection_id }}" aria-label="Select {{ record|record_tag }}">
+    </label>
+  {% endif %}
   {% triage_badge record.triage %}
   <div class="inbox-summary">
     <h2 id="entry-title-{{ record.id }}">
@@ -10,7 +15,7 @@
       {% if record.kind != "patient" %}{{ record.get_kind_display }} ·{% endif %}
       {% if not request.is_idle %}
         {% if record.sex != "unknown" %}{{ record.get_sex_display }} ·{% endif %}
-        {% if record.dob %}{{ record.dob|age }} ·{% endif %}
+        {% if record|age %}{{ record|age }} ·{% endif %}
       {% endif %}
       {% if section == "incoming" %}{{ record.get_status_display }} ·{% endif %}
       {% if record.unit %}{{ record.unit.name }} ·{% endif %}

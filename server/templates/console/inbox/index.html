@@ -7,8 +7,10 @@
 {% block head %}
   <link rel="stylesheet" href="{% static 'css/console/record.css' %}">
   <link rel="stylesheet" href="{% static 'css/console/inbox.css' %}">
+  <link rel="stylesheet" href="{% static 'css/console/inbox-selection.css' %}">
   <link rel="stylesheet" href="{% static 'css/console/inbox-overlays.css' %}">
   <script src="{% static 'js/console/inbox.js' %}" type="module"></script>
+  <script src="{% static 'js/console/inbox-selection.js' %}" type="module"></script>
   <script src="{% static 'js/console/inbox-alert.js' %}" type="module"></script>
 {% endblock %}
 
@@ -31,7 +33,5 @@
     </form>
   </div>
   {% include "console/inbox/live.html" %}
-  <div id="inbox-outcome" class="inbox-outcome" role="status"></div>
-  {# Outside the live region, so that no refresh touches a form. #}
-  <dialog id="inbox-dialog" aria-labelledby="inbox-dialog-title"><div id="inbox-dialog-content"></div></dialog>
+  {% include "console/partials/actions.html" %}
 {% endblock %}

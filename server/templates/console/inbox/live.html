@@ -1,5 +1,5 @@
 {% load console humanize %}
-<div id="inbox-live" class="inbox" hx-target="#inbox-dialog-content">
+<div id="inbox-live" class="inbox" hx-target="#action-dialog-content">
   <div class="inbox-columns">
     <section class="card inbox-patients" aria-label="Patients">
       <div class="inbox-tabs">
@@ -7,6 +7,7 @@
           <button form="inbox-filter" name="section" value="{{ item }}" aria-pressed="{% if item == section %}true{% else %}false{% endif %}"{% if request.is_idle %} disabled{% endif %}>{{ item.label }} ({{ count|intcomma }})</button>
         {% endfor %}
       </div>
+      {% if can_select %}{% include "console/inbox/selection.html" %}{% endif %}
       {% for entry in entries %}
         {% include "console/inbox/entry.html" with record=entry.record notification=entry.notification %}
       {% empty %}

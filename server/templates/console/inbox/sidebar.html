@@ -11,6 +11,10 @@
               name="diversion" value="{{ facility.diversion|yesno:'off,on' }}" hx-post="{% url 'console:inbox-diversion' %}">Diversion</button>
     {% endif %}
   </section>
+  {% if incident_capacities %}
+    {% include "console/inbox/arrival_reports.html" %}
+    {% include "console/inbox/capacity.html" %}
+  {% endif %}
   <section class="card" aria-labelledby="former-title">
     <h2 id="former-title">No longer coming</h2>
     {% for patient in former_patients %}
@@ -21,6 +25,7 @@
         </p>
         <p class="muted">
           {% if patient.cancellation_reason == "arrived_elsewhere" %}Arrived at another facility
+          {% elif patient.cancellation_reason == "corrected" %}Withdrawn by a supervisor
           {% elif patient.cancellation_reason %}Going to another facility
           {% else %}Diverted{% if not request.is_idle %}: {{ patient.reply }}{% endif %}{% endif %}
           · {{ patient.ended_at|elapsed }}

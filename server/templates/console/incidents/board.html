@@ -66,4 +66,5 @@
       {% include "console/incidents/totals.html" %}
     </div>
   </div>
+  {% include "console/partials/actions.html" %}
 {% endblock %}

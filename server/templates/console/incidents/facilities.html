@@ -17,8 +17,11 @@
             <rect class="triage-{{ segment.triage }}" x="{{ segment.offset_percent|floatformat:'2u' }}%" width="{{ segment.width_percent|floatformat:'2u' }}%" height="100%" rx="3"/>
           {% endfor %}
         </svg>
+      {% endif %}
+      {% if load.capacity %}{% include "console/partials/capacity.html" with capacity=load.capacity %}{% endif %}
+      {% if load.segments %}
         <p>
-          {% for segment in load.segments %}
+          {% for segment in load.segments_without_limit %}
             <span>{{ segment.triage|triage_label }} {{ segment.people_count|intcomma }}{% if not forloop.last %} ·{% endif %}</span>
           {% endfor %}
         </p>

@@ -3,7 +3,7 @@
   <h2 id="details-heading">Details</h2>
   <dl class="record-fields">
     {% if record.kind != "property" %}
-      <div><dt>Date of birth</dt><dd>{% if record.dob %}{{ record.dob|date:"M j, Y" }} ({{ record.dob|age }}){% else %}Unknown{% endif %}</dd></div>
+      <div><dt>Date of birth</dt><dd>{% if record.dob %}{{ record.dob|date:"M j, Y" }} ({{ record|age }}){% else %}Unknown{% if record|age %} ({{ record|age }}){% endif %}{% endif %}</dd></div>
       <div><dt>Sex</dt><dd>{{ record.get_sex_display }}</dd></div>
     {% endif %}
     <div><dt>Address</dt><dd>{{ record.address|default:"Unknown"|linebreaksbr }}</dd></div>
@@ -35,4 +35,5 @@
   {% else %}
     <p class="muted">No vitals recorded.</p>
   {% endif %}
+  {% if observations|length > 1 %}{% include "console/record/trend.html" %}{% endif %}
 </section>

@@ -10,7 +10,10 @@
             <strong>Registered</strong>
           {% elif entry.type == "transition" %}
             <span class="history-marker badge-neutral">{% icon "arrow-right" %}</span>
-            <strong>{{ event.get_to_status_display }}{% if event.disposition %}: {{ event.disposition|disposition }}{% endif %}</strong>
+            {% if event == voidable_event %}
+              <button id="void-{{ event.id }}" class="button button-outlined button-compact history-action" hx-get="{% url 'console:status-event-void' event.id %}" hx-target="#action-dialog-content">Void</button>
+            {% endif %}
+            <strong{% if event.is_voided %} class="history-voided"{% endif %}>{{ event.get_to_status_display }}{% if event.disposition %}: {{ event.disposition|disposition }}{% endif %}</strong>
             {% if event.facility or event.unit %}
               <p>{{ event.facility|default:"" }}{% if event.facility and event.unit %} · {% endif %}{{ event.unit|default:"" }}</p>
             {% endif %}
@@ -38,6 +41,10 @@
             <p>{{ entry.cancellation_label }}</p>
           {% endif %}
           <p class="muted">{{ entry.occurred_at|clock_time }}{% if entry.author %} · {{ entry.author.display_name }}{% endif %}</p>
+          {% if event.is_voided %}
+            <p><span class="badge badge-warning">Voided</span> {{ event.correction.reason }}</p>
+            <p class="muted">{{ event.correction.created_at|clock_time }} · {{ event.correction.created_by.display_name }}</p>
+          {% endif %}
         </li>
       {% endwith %}
     {% endfor %}

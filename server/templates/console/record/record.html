@@ -16,7 +16,7 @@
     {% include "console/partials/live_status.html" %}
   </div>
 
-  <div id="record" class="stack" hx-get="{{ request.path }}" hx-trigger="refresh from:body" hx-select="#record" hx-swap="morph">
+  <div id="record" class="stack" hx-get="{{ request.path }}" hx-trigger="refresh from:body" hx-select="#record" hx-swap="morph" hx-disinherit="*">
     <div>
       <div class="toolbar">
         <h1>{{ record|record_name }}</h1>
@@ -42,12 +42,28 @@
       </div>
     {% endfor %}
 
+    {% for report in arrival_reports %}
+      <div class="notice notice-{% if report.status == 'open' %}warning{% else %}neutral{% endif %}">
+        {% icon "map-marker" %}
+        <p>
+          <strong>Reported as a walk-in at {{ report.facility }}</strong>
+          · {{ report.reported_at|clock_time }} · {{ report.reported_by.display_name }}
+          {% include "console/partials/arrival_report_status.html" %}
+        </p>
+        {% if report.status == "open" and can_open_board %}
+          <a class="button button-outlined button-compact" href="{% url 'console:incident-board' record.incident_id %}#arrival-report-{{ report.id }}">Review</a>
+        {% endif %}
+      </div>
+    {% endfor %}
+
     <div class="record-columns">
       <div class="stack">
         {% include "console/record/details.html" %}
+        {% if record.owner_id or linked_records %}{% include "console/record/ownership.html" %}{% endif %}
         {% include "console/record/attachments.html" %}
       </div>
       {% include "console/record/history.html" %}
     </div>
   </div>
+  {% include "console/partials/actions.html" %}
 {% endblock %}
