@@ -38,7 +38,7 @@ export function createRecordsStore({ localStore, coordinator, photoLibrary, getR
       ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
       ...createAssessmentActions({ localStore, random }),
       ...createAssignmentActions({ localStore }),
-      ...createDuplicateActions({ localStore, viewCache }),
+      ...createDuplicateActions({ localStore }),
       ...createGroupActions({ localStore, random }),
       ...createArrivalActions({ localStore, random }),
       ...createHandoverActions({ localStore, random }),

@@ -21,25 +21,32 @@ export function createGroupActions({ localStore, random }) {
     return queueStatusEvent(transaction, record, { ...fields, to: STATUS_BY_ACTION[action] });
   }
 
+  async function queueGroupWrites(transaction, { action, recordIds, groupUnitId, ...fields }) {
+    const candidates = [];
+    for (const recordId of new Set(recordIds)) candidates.push(await transaction.getView(recordId));
+
+    const { user } = transaction.getValues();
+    const incidents = buildIncidentViews(localStore.getState());
+    const plan = planGroupAction(action, candidates, { user, incidents, groupUnitId });
+
+    const initialItemCount = transaction.getItems().length;
+    for (const record of plan.records) await queueWrite(transaction, record, { ...fields, action });
+    const queuedItems = transaction.getItems().slice(initialItemCount);
+    return { ...plan, itemIds: queuedItems.map(({ id }) => id) };
+  }
+
   return {
     /**
      * Queues `action` for each eligible record in one transaction, and resolves with planGroupAction's
      * result and the outbox `itemIds`. `fields` is `{facilityId?, etaMinutes?, unitId?, excludedAssessmentIds?}`.
      * See getSkipReason for `groupUnitId`.
      */
-    runGroupAction: (action, recordIds, { groupUnitId, ...fields } = {}) =>
-      localStore.runTransaction(async (transaction) => {
-        const candidates = [];
-        for (const recordId of new Set(recordIds)) candidates.push(await transaction.getView(recordId));
-
-        const { user } = transaction.getValues();
-        const incidents = buildIncidentViews(localStore.getState());
-        const plan = planGroupAction(action, candidates, { user, incidents, groupUnitId });
-
-        const initialItemCount = transaction.getItems().length;
-        for (const record of plan.records) await queueWrite(transaction, record, { ...fields, action });
-        const queuedItems = transaction.getItems().slice(initialItemCount);
-        return { ...plan, itemIds: queuedItems.map(({ id }) => id) };
-      }),
+    async runGroupAction(action, recordIds, fields) {
+      let result;
+      await localStore.runTransaction(async (transaction) => {
+        result = await queueGroupWrites(transaction, { ...fields, action, recordIds });
+      });
+      return result;
+    },
   };
 }
