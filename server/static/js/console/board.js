@@ -25,3 +25,12 @@ form.addEventListener("input", () => {
 form.addEventListener("htmx:configRequest", ({ detail }) => {
   detail.formData.set("page", pageNumber);
 });
+
+// Resolving an arrival report moves the next one under the pointer, where a double click would resolve it too.
+document.addEventListener(
+  "click",
+  (event) => {
+    if (event.detail > 1 && event.target.closest(".arrival-report button")) event.stopPropagation();
+  },
+  { capture: true },
+);

@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory, UnitFactory
+from tagtrail.records.models import Correction
 from tagtrail.records.tests.factories import (
     AssessmentFactory,
     NotificationFactory,
@@ -30,7 +31,15 @@ def add_related_rows(record):
     duplicate = RecordFactory(incident=incident, status="awaiting_transport", duplicate_tag_number=record.tag_number)
     NotificationFactory(record=duplicate, **diversion)
     NotificationFactory(record=record, unit=unit, **diversion)
-    StatusEventFactory(record=record, facility=facility, unit=unit, revision=duplicate.revision)
+    event = StatusEventFactory(record=record, facility=facility, unit=unit, revision=duplicate.revision)
+    Correction.objects.create(status_event=event, reason="Error", created_by=record.created_by)
+    RecordFactory(incident=incident, kind="pet", owner_id=record.id, destination_facility=facility)
+    record.observations.create(
+        version=event.revision, triage="minor", created_by=record.created_by, observed_at=past_time
+    )
+    incident.arrival_reports.create(
+        facility=facility, tag_number=record.tag_number, reported_by=record.created_by, reported_at=past_time
+    )
     AssessmentFactory(record=record)
     PhotoFactory(record=record)
 
