@@ -5,7 +5,7 @@ import { View } from "react-native";
 import Badge from "~/components/Badge";
 import ChoiceCard from "~/components/ChoiceCard";
 import Notice from "~/components/Notice";
-import { findCapacity, getRelevantUsages } from "~/domain/capacity";
+import { findCapacity, getExceededUsages, getRelevantUsages } from "~/domain/capacity";
 import { getFacilityChoices } from "~/domain/facilityChoice";
 import useCapacities from "~/hooks/useCapacities";
 import useCurrentTime from "~/hooks/useCurrentTime";
@@ -32,12 +32,10 @@ export default function FacilityPicker({ records, incident, value, onChange }) {
     <View role="radiogroup" aria-label={t("destination")} style={styles.list}>
       {choices.map((facility) => {
         const capabilities = facility.capabilities.map((capability) => t(`domain:capability.${capability}`));
-        const availability = t(facility.diversion ? "availability.onDiversion" : "availability.open");
-        const capacityLines = formatCapacityLines(
-          findCapacity(capacities, facility.id),
-          records,
-          currentTime,
-        );
+        const capacity = findCapacity(capacities, facility.id);
+        const { labelKey, tone } = getAvailability(facility, capacity, records);
+        const availability = t(labelKey);
+        const capacityLines = formatCapacityLines(capacity, records, currentTime);
         const isSelected = facility.id === value;
         return (
           <Fragment key={facility.id}>
@@ -45,13 +43,7 @@ export default function FacilityPicker({ records, incident, value, onChange }) {
               title={facility.name}
               lines={[joinParts(...capabilities), ...capacityLines]}
               label={[facility.name, ...capabilities, availability, ...capacityLines].join(", ")}
-              trailing={
-                <Badge
-                  label={availability}
-                  tone={facility.diversion ? "warning" : "success"}
-                  style={styles.badge}
-                />
-              }
+              trailing={<Badge label={availability} tone={tone} style={styles.badge} />}
               isSelected={isSelected}
               onPress={() => onChange(facility.id)}
             />
@@ -61,6 +53,14 @@ export default function FacilityPicker({ records, incident, value, onChange }) {
       })}
     </View>
   );
+}
+
+function getAvailability(facility, capacity, records) {
+  if (facility.diversion) return { labelKey: "availability.onDiversion", tone: "warning" };
+  if (capacity && getExceededUsages(capacity, records).length > 0) {
+    return { labelKey: "capacity:noRoom", tone: "warning" };
+  }
+  return { labelKey: "availability.open", tone: "success" };
 }
 
 function formatCapacityLines(capacity, records, currentTime) {

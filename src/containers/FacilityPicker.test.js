@@ -49,6 +49,7 @@ test("warns when the records to send exceed the capacity together", async () => 
   await renderPicker([record, otherRecord]);
 
   expect(await screen.findByText("Over capacity: 4 of 3 immediate")).toBeOnTheScreen();
+  expect(screen.getByRole("radio", { name: /No room/ })).toBeEnabled();
 });
 
 test("counts a responder's unsent transport", async () => {
