@@ -15,6 +15,7 @@ from tagtrail.incidents.services import allocate_revisions, audit_incident, chec
 from tagtrail.records.exceptions import StaleStatus
 from tagtrail.records.models import PRE_ARRIVAL_STATUSES, RecordStatus, TrackingRecord
 from tagtrail.records.selectors import get_reported_records
+from tagtrail.records.services.record import assign_unit
 from tagtrail.records.services.status_event import create_status_event
 
 STATUSES_UNTIL_ARRIVAL: tuple[str, ...] = (*PRE_ARRIVAL_STATUSES, RecordStatus.ARRIVED)
@@ -93,6 +94,10 @@ def _lock_report(user: User, report_id: UUID) -> ArrivalReport:
 
 
 def _create_arrival_transitions(user: User, record: TrackingRecord, report: ArrivalReport) -> None:
+    # Each transition logs the record's unit, which must not be one that never carried the patient.
+    departures = record.status_events.exclude_voided().filter(to_status=RecordStatus.IN_TRANSPORT)
+    if record.unit_id and not departures.filter(unit=record.unit_id).exists():
+        assign_unit(user=user, record_id=record.id, unit_id=None)
     for from_status, to_status in pairwise(STATUSES_UNTIL_ARRIVAL[STATUSES_UNTIL_ARRIVAL.index(record.status) :]):
         create_status_event(
             user=user,
