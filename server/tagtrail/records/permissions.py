@@ -64,7 +64,9 @@ def get_editable_fields(user: User, record: TrackingRecord) -> frozenset[str]:
 
 def can_delete_record(user: User, record: TrackingRecord) -> bool:
     is_own_record = Role.RESPONDER in user.roles and record.created_by_id == user.id
-    return record.status == RecordStatus.REGISTERED and (is_own_record or Role.SUPERVISOR in user.roles)
+    # A correction can return a record to registered, but its voided events remain.
+    has_left_registered = record.status != RecordStatus.REGISTERED or bool(record.preloaded_status_events)
+    return not has_left_registered and (is_own_record or Role.SUPERVISOR in user.roles)
 
 
 def can_void_status_event(user: User) -> bool:

@@ -14,7 +14,7 @@ from tagtrail.records import permissions
 from tagtrail.records.api.fields import TagNumberField, VitalsSerializer
 from tagtrail.records.assessment_rules import get_assessment_result
 from tagtrail.records.exceptions import InvalidTransition
-from tagtrail.records.models import Assessment, TrackingRecord
+from tagtrail.records.models import Assessment, StatusEvent, TrackingRecord
 from tagtrail.records.services.status_event import check_transition
 from tagtrail.records.tests.factories import build_assessment_payload
 
@@ -52,12 +52,16 @@ def build_user(profile):
 
 
 def build_record(fields):
-    return TrackingRecord(
+    record = TrackingRecord(
         status=fields["status"],
         created_by_id=fields["createdBy"],
         unit_id=fields["unitId"],
         destination_facility_id=fields["destinationFacilityId"],
     )
+    record.preloaded_status_events = [
+        StatusEvent(from_status=event["from"], to_status=event["to"]) for event in fields.get("statusEvents", [])
+    ]
+    return record
 
 
 @pytest.mark.parametrize("case", load_cases("vitals.json"))
