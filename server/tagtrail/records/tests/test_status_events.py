@@ -28,7 +28,8 @@ def test_transition_stamps_time_user_and_unit(post_transition, responder, transp
 
     author = {"by": str(responder.id), "byName": responder.display_name}
     transition = {"recordId": str(record.id), "from": "registered", "to": "awaiting_transport", "disposition": None}
-    assert body["statusEvents"] == [fields | author | transition]
+    correction = {"voidedAt": None, "voidedByName": None, "voidReason": None}
+    assert body["statusEvents"] == [fields | author | transition | correction]
     assert (body["destinationFacilityId"], body["unitId"]) == (fields["facilityId"], fields["unitId"])
     assert (body["version"], body["revision"]) == (record.version, record.revision + 1)
 
