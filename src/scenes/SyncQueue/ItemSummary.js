@@ -28,7 +28,7 @@ export default function ItemSummary({ item: { entity, op, subject, payload, inci
     (state) => state.incidents.find(({ id }) => id === incidentId)?.name,
   );
   const isIncidentOpen = useRecordsStore((state) => state.incidentId === incidentId);
-  const detail = useItemDetail({ entity, subject, payload });
+  const detail = useItemDetail({ entity, payload });
   const isIncident = entity in INCIDENT_ICONS;
 
   return (

@@ -6,7 +6,7 @@ import { formatDisposition } from "~/i18n/formatDisposition";
 import { joinParts } from "~/i18n/joinParts";
 
 /** Returns the line that describes the outbox item's payload, or null for a type that has none. */
-export default function useItemDetail({ entity, subject, payload }) {
+export default function useItemDetail({ entity, payload }) {
   const { t } = useTranslation("domain");
   const { getFacilityName } = useDirectoryNames();
 
@@ -24,9 +24,9 @@ export default function useItemDetail({ entity, subject, payload }) {
     case "capacity":
       return formatCapacityLimits(payload);
     case "arrivalReport":
-      return subject.tagNumber;
+      return payload.tagNumber;
     case "arrivalResolution":
-      return joinParts(subject.tagNumber, t(`syncQueue:resolution.${payload.status}`));
+      return joinParts(payload.tagNumber, t(`syncQueue:resolution.${payload.status}`));
     default:
       return null;
   }

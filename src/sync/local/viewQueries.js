@@ -21,10 +21,7 @@ export async function findViewByTag(state, recordRepository, { incidentId, tagNu
   if (!tagNumber) return null;
   const storedIds = await recordRepository.findIdsByTag({ incidentId, tagNumber });
   const pendingIds = state.items
-    .filter(
-      (item) =>
-        item.incidentId === incidentId && item.recordId !== null && item.subject.tagNumber === tagNumber,
-    )
+    .filter((item) => item.incidentId === incidentId && item.subject.tagNumber === tagNumber)
     .map((item) => item.recordId);
   const candidatesById = await getViewsById(state, recordRepository, [...storedIds, ...pendingIds]);
   const isTagHolder = (view) => view?.tagNumber === tagNumber && !isDischargedDuplicate(view);
