@@ -91,11 +91,15 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.config.js", "{benchmarks,dev,e2e,scripts}/**/*.{js,mjs}", "**/*.test.js"],
+    files: ["*.config.js", "{benchmarks,dev,e2e,integration,scripts}/**/*.{js,mjs}", "**/*.test.js"],
     languageOptions: { globals: globals.node },
   },
   {
-    files: ["**/*.test.js", "dev/testing/**/*.js"],
+    files: ["**/*.test.js", "dev/testing/**/*.js", "integration/**/*.js"],
     ...jestPlugin.configs["flat/recommended"],
+  },
+  {
+    files: ["integration/**/*.test.js"],
+    rules: { "jest/expect-expect": ["warn", { assertFunctionNames: ["expect", "waitForValue"] }] },
   },
 ]);

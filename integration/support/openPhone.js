@@ -1,0 +1,67 @@
+import { setMaxListeners } from "node:events";
+
+import { createUserSession } from "~/app/createUserSession";
+import { createAuthStore } from "~/stores/createAuthStore";
+import { createLongPollGateway } from "~/sync/push/createLongPollGateway";
+
+import { createFakeAdapters } from "../../dev/fakes/createFakeAdapters";
+import { requestAuthorizationCode } from "../../dev/launcher/login.mjs";
+import { createDeviceDriver } from "../../dev/testing/createDeviceDriver";
+import { startLinkProxy } from "../../dev/testing/startLinkProxy";
+
+// A session's AbortSignal has a listener per poll loop and concurrent request. Node warns above 10.
+setMaxListeners(30);
+
+/**
+ * Signs `account` in on a phone that has its own link to `serverUrl`. Sign-in, storage, sync and push are
+ * the app's production code. The result also has the members of `createDeviceDriver`.
+ */
+export async function openPhone({ serverUrl, account }) {
+  const link = await startLinkProxy(serverUrl);
+  const adapters = {
+    ...createFakeAdapters(),
+    createPushGateway: createLongPollGateway,
+    signInBrowser: {
+      requestAuthorizationCode: (options) => requestAuthorizationCode({ ...options, account }),
+    },
+  };
+
+  const phone = {
+    account,
+    link,
+
+    setConnected(isConnected) {
+      link.setConnected(isConnected);
+      adapters.connectivity.setConnected(isConnected);
+    },
+
+    /** Discards the app's memory and starts it again from the stored credentials and data. */
+    async restartApp() {
+      await phone.session.close();
+      await launchApp((auth) => auth.restoreSession());
+    },
+
+    async close() {
+      await phone.session.close();
+      link.close();
+    },
+  };
+
+  async function launchApp(openSession) {
+    const authStore = createAuthStore({ adapters, serverUrl: link.url, createUserSession });
+    await openSession(authStore.getState());
+    const { phase, session, error } = authStore.getState();
+    if (!session) throw new Error(`The app of ${account.username} is in phase ${phase}.`, { cause: error });
+    Object.assign(phone, createDeviceDriver({ adapters, session }));
+    phone.startMonitoring(() => {});
+  }
+
+  phone.setConnected(true);
+  try {
+    await launchApp((auth) => auth.signIn());
+  } catch (error) {
+    link.close();
+    throw error;
+  }
+  return phone;
+}
