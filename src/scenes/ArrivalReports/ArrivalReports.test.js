@@ -42,7 +42,7 @@ const queryConfirmButtons = () => screen.queryAllByRole("button", { name: "Confi
 test("states the effects of a confirmation, and applies them with one tap", async () => {
   const record = buildNotifiedRecord();
   const { server } = await renderSupervisor([record]);
-  await screen.findByText(/Mercy General will be told.*Medic 12 did not pick the patient up/);
+  await screen.findByText(/Mercy General will be told.*Medic 12 logged no pickup/);
 
   await pressCardButton("Confirm arrival");
 

@@ -26,10 +26,13 @@ const getReports = (device) => device.getDirectory().incidents[0].arrivalReports
 const addPickup = (record) =>
   applyStatusEvent(record, buildStatusEvent({ from: "awaiting_transport", to: "in_transport" }));
 
-/** The server gives the diversion's status event a UUID, which the local view does not. */
+/** Completes the diversion's status event with the `id` and `by` that the API schema requires. */
 function addDiversion(record) {
   const { statusEvents, ...divertedRecord } = addReply(record, "diverted");
-  return { ...divertedRecord, statusEvents: statusEvents.map((event) => ({ ...event, id: randomUUID() })) };
+  return {
+    ...divertedRecord,
+    statusEvents: statusEvents.map((event) => ({ ...event, id: randomUUID(), by: crew.id })),
+  };
 }
 
 /** `otherFacility` has reported TAG_NUMBER, and the supervisor has downloaded the report. */

@@ -118,8 +118,8 @@ function getIncomingAlerts({ user, incidents, records }) {
 function getRefusalAlerts({ items }) {
   return items
     .filter(({ entity, state }) => state === "failed" && HANDOVER_ENTITIES.includes(entity))
-    .map(({ id, entity, recordId, incidentId, subject, lastError }) => ({
-      ...getSubject({ ...subject, id: recordId, incidentId }),
+    .map(({ id, entity, recordId, incidentId, subject, payload, lastError }) => ({
+      ...getSubject({ tagNumber: payload.tagNumber, ...subject, id: recordId, incidentId }),
       id: `refused:${id}`,
       type: "refused",
       entity,

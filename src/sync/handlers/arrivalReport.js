@@ -18,7 +18,7 @@ export function queueArrivalReport(transaction, incident, { id, tagNumber }) {
     ...ARRIVAL_REPORT,
     incidentId: incident.id,
     recordId: null,
-    subject: { name: incident.name, tagNumber },
+    subject: { name: incident.name },
     payload: { id, tagNumber, reportedAt: transaction.getTimestamp() },
   });
 }

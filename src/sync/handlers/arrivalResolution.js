@@ -10,8 +10,8 @@ export function queueArrivalResolution(transaction, { incident, report }, status
     ...ARRIVAL_RESOLUTION,
     incidentId: incident.id,
     recordId: null,
-    subject: { name: incident.name, tagNumber: report.tagNumber },
-    payload: { reportId: report.id, status },
+    subject: { name: incident.name },
+    payload: { reportId: report.id, tagNumber: report.tagNumber, status },
   });
 }
 
