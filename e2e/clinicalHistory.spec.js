@@ -29,7 +29,8 @@ test("a crew's offline vitals reach the receiver as a trend with time and author
     facilityId: receiverProfile.facilityId,
     unitId: crewProfile.unitId,
   });
-  const [crew, receiver] = await Promise.all([openDevice("transport"), openDevice("receiver")]);
+  const crew = await openDevice("transport");
+  const receiver = await openDevice("receiver");
   await getRecordRow(crew, tagNumber).click();
   await setAirplaneMode(crew, true);
 
