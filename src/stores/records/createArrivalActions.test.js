@@ -26,12 +26,17 @@ const getReports = (device) => device.getDirectory().incidents[0].arrivalReports
 const addPickup = (record) =>
   applyStatusEvent(record, buildStatusEvent({ from: "awaiting_transport", to: "in_transport" }));
 
-/** Completes the diversion's status event with the `id` and `by` that the API schema requires. */
+/** Completes the diversion's status event with the UUID and author that the API schema requires. */
 function addDiversion(record) {
   const { statusEvents, ...divertedRecord } = addReply(record, "diverted");
   return {
     ...divertedRecord,
-    statusEvents: statusEvents.map((event) => ({ ...event, id: randomUUID(), by: crew.id })),
+    statusEvents: statusEvents.map((event) => ({
+      ...event,
+      id: randomUUID(),
+      by: crew.id,
+      byName: crew.displayName,
+    })),
   };
 }
 
