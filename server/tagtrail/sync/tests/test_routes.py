@@ -14,7 +14,6 @@ from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory, UnitFactory
 from tagtrail.records.models import RecordStatus
-from tagtrail.records.services.arrival_report import create_arrival_report
 from tagtrail.records.tests.factories import (
     NotificationFactory,
     PhotoFactory,
@@ -129,7 +128,9 @@ def handover_requests_by_route(incident, responder, transport, receiver):
     )
     records = {status: create_record(status=status) for status in RecordStatus.values}
     notification = NotificationFactory(record=records["in_transport"], facility=facility)
-    report = create_arrival_report(user=receiver, incident_id=incident.id, report_id=uuid.uuid4(), tag_number="T-1")
+    report = incident.arrival_reports.create(
+        facility=facility, tag_number="T-1", reported_by=receiver, reported_at=incident.started_at
+    )
 
     def build_transition(from_status, to_status, **fields):
         payload = build_status_event_payload(from_status, to_status, **fields)
