@@ -31,6 +31,8 @@ export const test = base.extend({
       const context = await browser.newContext();
       contexts.push(context);
       context.on("weberror", (webError) => uncaughtErrors.push(webError.error()));
+      // Against the dev servers, saving a source file would reload the app in the middle of a test.
+      await context.routeWebSocket(/\/(hot|message)$/, () => {});
 
       const page = await context.newPage();
       await page.goto("/");

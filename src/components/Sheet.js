@@ -58,5 +58,5 @@ const getStyles = ({ colors, radii, spacing }) => ({
   header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.lg },
   title: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 });

@@ -11,6 +11,7 @@ import useDirectoryNames from "~/hooks/useDirectoryNames";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
 import { joinParts } from "~/i18n/joinParts";
 
+import CapabilityNotice from "./CapabilityNotice";
 import { groupItems } from "./groupItems";
 
 /** Summarises `records` for each destination: their units, and their count by triage category or kind. */
@@ -45,6 +46,7 @@ export default function DestinationCards({ records, hasWarnings = false }) {
             />
           </Card>
           {hasWarnings && facility && <FacilityWarnings facility={facility} records={members} />}
+          {hasWarnings && <CapabilityNotice facilityId={facilityId} records={members} />}
         </Fragment>
       );
     },

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import Notice from "~/components/Notice";
 import Sheet from "~/components/Sheet";
 import Text from "~/components/Text";
 import NotificationFields from "~/containers/NotificationFields";
@@ -10,7 +9,8 @@ import useNotificationForm from "~/hooks/useNotificationForm";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useSaveAction from "~/hooks/useSaveAction";
 
-import { formatRecordList } from "./formatRecordList";
+import CapabilityNotice from "./CapabilityNotice";
+import RecordsNotice from "./RecordsNotice";
 import SkippedNotices from "./SkippedNotices";
 
 const isReplaced = (currentId, chosenId) => currentId !== null && chosenId !== null && currentId !== chosenId;
@@ -25,6 +25,7 @@ export default function NotifySheet({ candidates, onSubmit, onClose }) {
     ({ destinationFacilityId, unitId }) =>
       isReplaced(destinationFacilityId, form.facilityField.value) || isReplaced(unitId, form.unitField.value),
   );
+  const redirectText = t("redirect", { count: redirectedRecords.length });
 
   function sendNotifications() {
     const request = form.validateForm();
@@ -41,7 +42,7 @@ export default function NotifySheet({ candidates, onSubmit, onClose }) {
           <SaveErrorNotice error={saveError} />
           {redirectedRecords.length > 0 && (
             <Text variant="label" color="warning" align="center">
-              {t("redirect.title", { count: redirectedRecords.length })}
+              {redirectText}
             </Text>
           )}
           <SendAction form={form} isSending={isSaving} onSend={sendNotifications} />
@@ -49,12 +50,8 @@ export default function NotifySheet({ candidates, onSubmit, onClose }) {
       }
     >
       <NotificationFields form={form} incident={incident} />
-      {redirectedRecords.length > 0 && (
-        <Notice
-          tone="warning"
-          message={t("redirect.message", { records: formatRecordList(redirectedRecords) })}
-        />
-      )}
+      <CapabilityNotice facilityId={form.facilityField.value} records={records} />
+      <RecordsNotice title={redirectText} records={redirectedRecords} />
       <SkippedNotices skipped={skipped} />
       {records.some(({ assessments }) => assessments.length > 0) && (
         <Text variant="secondary" color="muted">

@@ -1,19 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import Notice from "~/components/Notice";
-
-import { formatRecordList } from "./formatRecordList";
 import { groupItems } from "./groupItems";
+import RecordsNotice from "./RecordsNotice";
 
 /** One notice for each reason in `skipped`, which comes from planGroupAction. */
 export default function SkippedNotices({ skipped }) {
   const { t } = useTranslation("groupTransport");
   return groupItems(skipped, ({ reason }) => reason).map(([reason, entries]) => (
-    <Notice
+    <RecordsNotice
       key={reason}
-      tone="warning"
       title={t("skipped", { count: entries.length, reason: t(`skipReason.${reason}`) })}
-      message={formatRecordList(entries.map(({ record }) => record))}
+      records={entries.map(({ record }) => record)}
     />
   ));
 }

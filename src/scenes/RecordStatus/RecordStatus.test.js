@@ -197,3 +197,23 @@ test("lists the history with its diversions, then the upcoming steps", async () 
     "Discharged, still to come",
   ]);
 });
+
+test("shows a voided event as corrected, and the event before it as current", async () => {
+  const correction = {
+    voidedAt: new Date().toISOString(),
+    voidedByName: "Sam Ortiz",
+    voidReason: "Wrong tag",
+  };
+  await renderRecordStatus({
+    status: "awaiting_transport",
+    statusEvents: [
+      buildStatusEvent(),
+      buildStatusEvent({ from: "awaiting_transport", to: "in_transport", ...correction }),
+    ],
+  });
+
+  expect(screen.getByLabelText(/^Awaiting transport.*current step$/)).toBeOnTheScreen();
+  expect(
+    screen.getByLabelText(/^In transport.*Corrected by Sam Ortiz at .*: Wrong tag, no longer counts$/),
+  ).toBeOnTheScreen();
+});

@@ -72,3 +72,11 @@ test("starts a new record in the open incident for a receiver who is also a resp
 
   await waitFor(() => expect(getCurrentRoute().name).toBe("RecordEditor"));
 });
+
+test("offers a receiver the arrival report for a tag that is not in the inbox", async () => {
+  const { getCurrentRoute } = await scanInboxTag({ records: [] });
+
+  await pressButton("Report a walk-in");
+
+  expect(getCurrentRoute()).toMatchObject({ name: "ReportArrival", params: { tagNumber: "T-1001" } });
+});

@@ -1,14 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
+import { canReportArrival } from "~/domain/permissions";
 import useInboxStore from "~/hooks/useInboxStore";
 import useOpenRecord from "~/hooks/useOpenRecord";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
+import useUser from "~/hooks/useUser";
 
 /** Acts on a scanned or typed tag. `prompt` is `{type, tagNumber, onConfirm?}` when the user must respond. */
 export default function useTagLookup({ incident, record, draftFields, canCreate, openEditor }) {
   const navigation = useNavigation();
+  const user = useUser();
   const findRecordByTag = useRecordsStore((state) => state.findRecordByTag);
   const updateRecord = useRecordsStore((state) => state.updateRecord);
   const inboxRecords = useInboxStore((state) => state.records);
@@ -48,8 +51,13 @@ export default function useTagLookup({ incident, record, draftFields, canCreate,
       openRecord(records[0]);
     } else if (canCreate) {
       navigation.replace("RecordEditor", { initialFields: { tagNumber } });
+    } else if (incident?.status === "closed") {
+      setPrompt({ type: "incidentClosed", tagNumber });
+    } else if (canReportArrival(user)) {
+      const onConfirm = () => navigation.replace("ReportArrival", { tagNumber });
+      setPrompt({ type: "unannounced", tagNumber, onConfirm });
     } else {
-      setPrompt({ type: incident?.status === "closed" ? "incidentClosed" : "notFound", tagNumber });
+      setPrompt({ type: "notFound", tagNumber });
     }
   }
 
