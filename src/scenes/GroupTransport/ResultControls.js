@@ -18,8 +18,8 @@ export default function ResultControls({ onNewGroup }) {
   };
   return (
     <Row>
-      <Button icon="plus" label={t("newGroup")} onPress={onNewGroup} {...buttonProps} />
-      <Button icon="check" label={t("common:done")} onPress={() => navigation.goBack()} {...buttonProps} />
+      <Button label={t("newGroup")} onPress={onNewGroup} {...buttonProps} />
+      <Button label={t("common:done")} onPress={() => navigation.goBack()} {...buttonProps} />
     </Row>
   );
 }
