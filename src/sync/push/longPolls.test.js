@@ -88,7 +88,7 @@ describe("the long-poll gateway", () => {
 
     expect(server.requests.findLast(isWaitRequest)).toMatchObject({
       path: "/changes",
-      query: { since: "0" },
+      query: { since: "0.0" },
     });
   });
 
