@@ -45,14 +45,20 @@ export function findMatchingRecords(recordsById, { tagNumber }) {
   return getCountedRecords(recordsById).filter((record) => hasTagNumber(record, tagNumber));
 }
 
+/** A record that is arrived or beyond cannot move, so it confirms only a report of its own facility. */
+export function canConfirmArrival(record, { facilityId }) {
+  return PRE_ARRIVAL_STATUSES.includes(record.status) || record.destinationFacilityId === facilityId;
+}
+
 /** Returns the statuses that lead from that of `record` to arrived; none if it is arrived or beyond. */
 export function getStatusesToArrival({ status }) {
   const index = PRE_ARRIVAL_STATUSES.indexOf(status);
   return index === -1 ? [] : [...PRE_ARRIVAL_STATUSES.slice(index + 1), "arrived"];
 }
 
-/** Tells whether `record` is assigned to a unit that never logged its pickup. */
+/** Tells whether `record` has yet to arrive and is assigned to a unit that never logged its pickup. */
 export function hasUnitWithoutPickup(record) {
+  if (!PRE_ARRIVAL_STATUSES.includes(record.status)) return false;
   const isPickupByUnit = ({ to, unitId }) => to === "in_transport" && unitId === record.unitId;
   return record.unitId !== null && !getEffectiveStatusEvents(record).some(isPickupByUnit);
 }

@@ -71,12 +71,19 @@ test("offers each record of a duplicated tag", async () => {
   expect(queryConfirmButtons()).toHaveLength(2);
 });
 
-test.each([
-  ["the reporting facility", otherFacility, /already shows the arrival/],
-  ["another facility", facility, /cannot be moved/],
-])("a record that has arrived at %s can only be dismissed", async (_name, destination, expectedText) => {
-  await renderSupervisor([addArrival(buildNotifiedRecord(), destination)]);
-  await screen.findByText(expectedText);
+test("confirms the report of a record that has already arrived at the reporting facility", async () => {
+  await renderSupervisor([addArrival(buildNotifiedRecord(), otherFacility)]);
+  await screen.findByText(/already shows the arrival/);
+  expect(screen.queryByText(/will be unassigned/)).toBeNull();
+
+  await pressCardButton("Confirm arrival");
+
+  expect(await screen.findByTestId("arrival-report-row")).toHaveTextContent(/Confirmed/);
+});
+
+test("the report of a record that has arrived at another facility can only be dismissed", async () => {
+  await renderSupervisor([addArrival(buildNotifiedRecord(), facility)]);
+  await screen.findByText(/cannot be moved/);
   expect(queryConfirmButtons()).toEqual([]);
 
   await pressCardButton("Dismiss");

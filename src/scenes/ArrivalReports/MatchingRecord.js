@@ -5,6 +5,7 @@ import Icon from "~/components/Icon";
 import Notice from "~/components/Notice";
 import SummaryRow from "~/components/SummaryRow";
 import TriageChip from "~/containers/TriageChip";
+import { canConfirmArrival } from "~/domain/arrivalReports";
 import { PRE_ARRIVAL_STATUSES } from "~/domain/enums";
 import useOpenRecord from "~/hooks/useOpenRecord";
 import useStatusText from "~/hooks/useStatusText";
@@ -19,7 +20,7 @@ export default function MatchingRecord({ report, record, facilityName }) {
   const title = formatRecordName(record);
   const lines = [useStatusText(record), record.chiefComplaint];
   const spokenParts = [t(`domain:triage.${record.triage}`), title, ...lines];
-  const isSameFacility = record.destinationFacilityId === report.facilityId;
+  const canConfirm = canConfirmArrival(record, report);
 
   return (
     <>
@@ -31,16 +32,15 @@ export default function MatchingRecord({ report, record, facilityName }) {
           trailing={<Icon name="chevron-right" color="muted" />}
         />
       </Card>
-      {PRE_ARRIVAL_STATUSES.includes(record.status) ? (
-        <ConfirmAction report={report} record={record} />
-      ) : (
+      {!PRE_ARRIVAL_STATUSES.includes(record.status) && (
         <Notice
-          tone={isSameFacility ? "info" : "warning"}
-          message={t(isSameFacility ? "review.alreadyThere" : "review.alreadyElsewhere", {
+          tone={canConfirm ? "info" : "warning"}
+          message={t(canConfirm ? "review.alreadyThere" : "review.alreadyElsewhere", {
             facility: facilityName,
           })}
         />
       )}
+      {canConfirm && <ConfirmAction report={report} record={record} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  canConfirmArrival,
   findArrivalReport,
   getOpenArrivalReports,
   getStatusesToArrival,
@@ -36,7 +37,7 @@ export function createArrivalActions({ localStore, random }) {
         await queueArrivalReport(transaction, incident, { id: generateId(random), tagNumber });
       }),
 
-    /** Rejects if the record is arrived or beyond. */
+    /** Rejects if the record is arrived or beyond outside the report's facility. */
     confirmArrival: (reportId, recordId) =>
       resolveOpenReport(reportId, async (transaction, target) => {
         await queueWalkIn(transaction, recordId, target.report.facilityId);
@@ -52,9 +53,10 @@ export function createArrivalActions({ localStore, random }) {
 
 async function queueWalkIn(transaction, recordId, facilityId) {
   const record = await transaction.getView(recordId);
+  if (!canConfirmArrival(record, { facilityId }))
+    throw new Error(`Record ${recordId} cannot arrive at ${facilityId} from status ${record.status}.`);
   const statuses = getStatusesToArrival(record);
-  if (statuses.length === 0)
-    throw new Error(`Record ${recordId} cannot arrive from status ${record.status}.`);
+  if (statuses.length === 0) return;
 
   // Each status event is stamped with the record's unit.
   if (hasUnitWithoutPickup(record)) await queueAssignment(transaction, record, null);

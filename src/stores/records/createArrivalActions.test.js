@@ -148,7 +148,17 @@ test("a second tap queues nothing more", async () => {
   expect(supervisor.getItems().map(({ entity }) => entity)).toEqual(["statusEvent", "arrivalResolution"]);
 });
 
-test("confirming an arrived record rejects and queues nothing", async () => {
+test("confirming a record that has arrived at the reporting facility queues only the resolution", async () => {
+  const { supervisor, reportId, recordId } = await startReportedWalkIn(
+    addArrival(buildNotifiedRecord(), otherFacility),
+  );
+
+  await supervisor.confirmArrival(reportId, recordId);
+
+  expect(supervisor.getItems().map(({ entity }) => entity)).toEqual(["arrivalResolution"]);
+});
+
+test("confirming a record that has arrived elsewhere rejects and queues nothing", async () => {
   const { supervisor, reportId, recordId } = await startReportedWalkIn(
     addArrival(buildNotifiedRecord(), facility),
   );
