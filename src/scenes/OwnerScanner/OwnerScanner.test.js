@@ -8,9 +8,10 @@ import OwnerScanner from ".";
 const owner = buildRecord({ tagNumber: "T-1" });
 const pet = buildRecord({ kind: "pet", tagNumber: "T-2" });
 const property = buildRecord({ kind: "property", tagNumber: "T-3" });
+const duplicates = [buildRecord({ tagNumber: "T-4" }), buildRecord({ duplicateTagNumber: "T-4" })];
 
 const renderScanner = () =>
-  renderScene(OwnerScanner, { records: [owner, pet, property], params: { recordId: pet.id } });
+  renderScene(OwnerScanner, { records: [owner, pet, property, ...duplicates], params: { recordId: pet.id } });
 const getOwnerId = ({ session }) => session.stores.records.getState().recordsById.get(pet.id).ownerId;
 
 test("links the scanned owner offline and goes back", async () => {
@@ -27,6 +28,7 @@ test.each([
   ["T-9", "No record has tag T-9"],
   ["T-2", "T-2 is this record’s own tag"],
   ["T-3", "T-3 is not a person’s tag"],
+  ["T-4", "Several records have tag T-4"],
 ])("refuses tag %s with its reason", async (tagNumber, expectedTitle) => {
   const scene = await renderScanner();
 

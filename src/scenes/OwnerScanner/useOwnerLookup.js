@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { getOwnerError } from "~/domain/belongings";
+import { findCounterpart } from "~/domain/duplicates";
 import useAdapters from "~/hooks/useAdapters";
 import useRecordsStore from "~/hooks/useRecordsStore";
 
@@ -10,6 +11,7 @@ export default function useOwnerLookup({ belongingId, onOwner }) {
   const navigation = useNavigation();
   const { haptics } = useAdapters();
   const findRecordByTag = useRecordsStore((state) => state.findRecordByTag);
+  const recordsById = useRecordsStore((state) => state.recordsById);
   const [error, setError] = useState(null);
 
   function showError(textKey, tagNumber) {
@@ -18,7 +20,9 @@ export default function useOwnerLookup({ belongingId, onOwner }) {
   }
 
   function handleLookup(tagNumber, taggedRecord) {
-    const ownerError = getOwnerError(taggedRecord, belongingId);
+    // The lookup returns the tag's holder, who may not be the scanned person while a duplicate is unresolved.
+    const isAmbiguous = taggedRecord && findCounterpart(recordsById, taggedRecord);
+    const ownerError = isAmbiguous ? "ambiguousTag" : getOwnerError(taggedRecord, belongingId);
     if (ownerError) showError(`belongings:errors.${ownerError}`, tagNumber);
     else if (navigation.isFocused()) onOwner(taggedRecord.id);
   }
