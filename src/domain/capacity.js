@@ -1,7 +1,6 @@
 // A capacity is a facility's total for one incident. Its load counts every person with that destination.
 import { PEOPLE_KINDS } from "./incidentSummary";
 import { parseWholeNumber } from "./parseWholeNumber";
-import { hasRole } from "./permissions";
 
 /**
  * @typedef {import("~/network/api").components["schemas"]["Incident"]["capacities"][number]} Capacity
@@ -10,10 +9,6 @@ import { hasRole } from "./permissions";
 
 export const CAPACITY_CATEGORIES = ["immediate", "delayed", "minor"];
 export const MAX_CAPACITY = 9999;
-
-export function canStateCapacity(user) {
-  return hasRole(user, "receiver") && Boolean(user.facilityId);
-}
 
 /** Returns `{immediate, delayed, minor}`, each with the result of `getValue(triage)`. */
 export function mapCapacityCategories(getValue) {

@@ -60,8 +60,12 @@ export function canReply(user, record) {
   return isDestinationReceiver(user, record);
 }
 
+export function canStateCapacity(user) {
+  return isFacilityReceiver(user);
+}
+
 export function canReportArrival(user) {
-  return hasRole(user, "receiver") && Boolean(user.facilityId);
+  return isFacilityReceiver(user);
 }
 
 export function canResolveArrivalReport(user) {
@@ -89,4 +93,8 @@ export function isDestinationReceiver(user, record) {
   return (
     hasRole(user, "receiver") && Boolean(user.facilityId) && record.destinationFacilityId === user.facilityId
   );
+}
+
+function isFacilityReceiver(user) {
+  return hasRole(user, "receiver") && Boolean(user.facilityId);
 }

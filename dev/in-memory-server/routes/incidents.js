@@ -1,5 +1,5 @@
-import { applyCapacityStatement, canStateCapacity } from "~/domain/capacity";
-import { canCloseIncident, canCreateIncident } from "~/domain/permissions";
+import { applyCapacityStatement } from "~/domain/capacity";
+import { canCloseIncident, canCreateIncident, canStateCapacity } from "~/domain/permissions";
 
 import { createErrorResponse } from "../http";
 import { serializeIncident } from "../serializeIncident";

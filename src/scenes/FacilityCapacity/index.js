@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "~/components/EmptyState";
 import ScrollPage from "~/components/ScrollPage";
 import Screen from "~/containers/Screen";
-import { canStateCapacity } from "~/domain/capacity";
+import { canStateCapacity } from "~/domain/permissions";
 import useDirectoryPolling from "~/hooks/useDirectoryPolling";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useUser from "~/hooks/useUser";
