@@ -11,7 +11,7 @@ from psycopg.conninfo import conninfo_to_dict
 CONNECT_TIMEOUT_SECONDS = 5
 
 
-def create_database(*, database_url: str, reset: bool) -> None:
+def create_database(*, database_url: str, reset: bool, template_name: str = "template0") -> None:
     name = str(conninfo_to_dict(database_url)["dbname"])
     with psycopg.connect(
         database_url, dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_SECONDS
@@ -20,7 +20,9 @@ def create_database(*, database_url: str, reset: bool) -> None:
             connection.execute(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name)))
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
             connection.execute(
-                sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0").format(sql.Identifier(name))
+                sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE {}").format(
+                    sql.Identifier(name), sql.Identifier(template_name)
+                )
             )
 
 

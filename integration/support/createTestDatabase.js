@@ -1,5 +1,8 @@
-import { runServerTool } from "../../dev/launcher/processes.mjs";
-import { createDatabase, getServerEnvironment, migrateDatabase } from "../../dev/launcher/server.mjs";
+import { rmSync } from "node:fs";
+import path from "node:path";
+
+import { ROOT_DIRECTORY, runServerTool } from "../../dev/launcher/processes.mjs";
+import { getServerEnvironment } from "../../dev/launcher/server.mjs";
 
 /**
  * Recreates the database and the media directory of the suite `suiteName`, and returns the environment of
@@ -9,11 +12,17 @@ import { createDatabase, getServerEnvironment, migrateDatabase } from "../../dev
  */
 export function createTestDatabase({ suiteName, organisations, accounts }) {
   const runSuffix = process.env.INTEGRATION_DATABASE_SUFFIX || "_integration";
-  const env = getServerEnvironment({ databaseSuffix: `${runSuffix}_${suiteName}` });
+  const serverEnv = getServerEnvironment({ databaseSuffix: `${runSuffix}_${suiteName}` });
+  const env = {
+    ...serverEnv,
+    DJANGO_SETTINGS_MODULE: "integration_settings",
+    PYTHONPATH: [serverEnv.PYTHONPATH, path.join(ROOT_DIRECTORY, "dev/database")].join(path.delimiter),
+  };
+  const templateUrl = getServerEnvironment({ databaseSuffix: "_integration_template" }).DATABASE_URL;
   const directory = JSON.stringify({ organisations, accounts });
 
-  createDatabase(env, { reset: true });
-  migrateDatabase(env);
+  rmSync(env.MEDIA_ROOT, { recursive: true, force: true });
+  runServerTool("python", ["../dev/database/clone_template.py", templateUrl], { env });
   runServerTool("python", ["../dev/database/create_directory.py", directory], { env });
   return env;
 }
