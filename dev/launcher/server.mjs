@@ -28,6 +28,8 @@ export function getServerEnvironment({ host = LOOPBACK_ADDRESS, previewUrl, data
     SECRET_KEY: "insecure-development-key-that-protects-only-demo-data",
     ALLOWED_HOSTS: `localhost,${host}`,
     EMAIL_URL: process.env.EMAIL_URL || "consolemail://",
+    DEFAULT_FROM_EMAIL: "Tagtrail <no-reply@tagtrail.example>",
+    PUBLIC_URL: "https://localhost",
     HTTPS_ONLY: "false",
     ...(previewUrl && {
       CORS_ALLOWED_ORIGINS: previewUrl,

@@ -3,25 +3,34 @@
 Django's own ASGI handler starts a thread per request, so a burst would exhaust the database pool.
 """
 
+import logging
 import os
+import sys
 from typing import cast
 
 from a2wsgi import WSGIMiddleware
 from a2wsgi.wsgi_typing import WSGIApp
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
+from django.core.exceptions import ImproperlyConfigured
 from django.core.wsgi import get_wsgi_application
+from uvicorn.config import STARTUP_FAILURE
 
 from tagtrail.core.change_listener import ChangeListener
 from tagtrail.sync.long_poll import LongPollMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
-# a2wsgi and django-stubs declare different types for the same WSGI environ.
-wsgi_application = cast(WSGIApp, get_wsgi_application())
+try:
+    # a2wsgi and django-stubs declare different types for the same WSGI environ.
+    wsgi_application = cast(WSGIApp, get_wsgi_application())
+except ImproperlyConfigured as error:
+    logging.getLogger(__name__).critical("%s", error)
+    # After any other exit status, `uvicorn --workers` restarts the worker without end.
+    sys.exit(STARTUP_FAILURE)
 
 # This module imports models, which requires the django.setup() call in get_wsgi_application.
-from tagtrail.console.live.routing import create_websocket_application  # noqa: E402
+from tagtrail.console.live.routing import create_websocket_application
 
 listener = ChangeListener()
 http_application = WSGIMiddleware(wsgi_application, workers=settings.REQUEST_THREAD_COUNT)

@@ -1,5 +1,6 @@
-"""Settings from environment variables. Every default is the production value."""
+"""Settings from environment variables. Every default is the production value. docs/deployment.md lists them."""
 
+import os
 from datetime import timedelta
 from pathlib import Path
 from typing import Any
@@ -9,6 +10,14 @@ from corsheaders.defaults import default_headers
 from csp.constants import NONE, SELF
 from environ import Env
 
+from config.environment import (
+    read_email_address,
+    read_public_url,
+    read_required,
+    read_url,
+    split_list,
+    validate_secret_key,
+)
 from config.sign_in_settings import *  # noqa: F403
 from tagtrail.core.limits import MAX_PHOTO_REQUEST_BYTES
 
@@ -18,9 +27,14 @@ django_stubs_ext.monkeypatch()
 env = Env()
 BASE_DIR = Path(__file__).resolve().parent.parent
 
-SECRET_KEY = env("SECRET_KEY")
-SECRET_KEY_FALLBACKS = env.list("SECRET_KEY_FALLBACKS", default=[])
-ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+SECRET_KEY = validate_secret_key("SECRET_KEY", read_required("SECRET_KEY"))
+SECRET_KEY_FALLBACKS = [
+    validate_secret_key("SECRET_KEY_FALLBACKS", key) for key in split_list(os.environ.get("SECRET_KEY_FALLBACKS", ""))
+]
+ALLOWED_HOSTS = split_list(read_required("ALLOWED_HOSTS"))
+# env.bool would read an empty or misspelt value as false.
+HTTPS_ONLY = env("HTTPS_ONLY", default="true").lower() != "false"
+PUBLIC_URL = read_public_url(allowed_hosts=ALLOWED_HOSTS, https_only=HTTPS_ONLY)
 DEBUG = env.bool("DEBUG", default=False)
 
 INSTALLED_APPS = [
@@ -56,6 +70,7 @@ INSTALLED_APPS = [
 MIDDLEWARE = [
     "django.middleware.security.SecurityMiddleware",
     "corsheaders.middleware.CorsMiddleware",
+    "tagtrail.core.middleware.RequestLimitMiddleware",
     "whitenoise.middleware.WhiteNoiseMiddleware",
     "config.middleware.TextGZipMiddleware",
     "config.middleware.NoStoreMiddleware",
@@ -84,10 +99,18 @@ LONG_POLL_THREAD_COUNT = 2
 # Channels runs every WebSocket access check on one thread.
 WEBSOCKET_THREAD_COUNT = 1
 
-DATABASES = {"default": {**env.db("DATABASE_URL"), "CONN_HEALTH_CHECKS": True}}
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+# Equals the app's request timeout, after which nobody reads the response.
+DATABASE_TIMEOUT_SECONDS = 10
+
+DATABASES = {"default": env.db_url_config(read_url("DATABASE_URL", ["postgres", "postgresql"]))}
+DATABASES["default"]["ENGINE"] = "config.database_backend"
+DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", DATABASE_TIMEOUT_SECONDS)
+DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 2,
     "max_size": REQUEST_THREAD_COUNT + LONG_POLL_THREAD_COUNT + WEBSOCKET_THREAD_COUNT,
+    "timeout": DATABASE_TIMEOUT_SECONDS,
+    # Restarts the reconnection backoff, which by default grows to 128 s between attempts.
+    "reconnect_timeout": DATABASE_TIMEOUT_SECONDS,
 }
 DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
 
@@ -103,7 +126,7 @@ CACHES = {
 
 # Change events and jobs
 
-REDIS_URL = env("REDIS_URL")
+REDIS_URL = read_url("REDIS_URL", ["redis", "rediss"])
 # Separates deployments that share a Redis server. Pub/sub ignores the database number in REDIS_URL.
 REDIS_NAMESPACE = DATABASES["default"]["NAME"]
 
@@ -128,15 +151,14 @@ CELERY_WORKER_REDIRECT_STDOUTS = False
 # Mail
 
 # Sets EMAIL_BACKEND, EMAIL_HOST, EMAIL_PORT, the credentials and the TLS mode.
-vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+vars().update(env.email_url_config(read_url("EMAIL_URL", Env.EMAIL_SCHEMES)))
 EMAIL_TIMEOUT = 10
-DEFAULT_FROM_EMAIL = env("DEFAULT_FROM_EMAIL", default=f"Tagtrail <no-reply@{ALLOWED_HOSTS[0]}>")
-PUBLIC_URL = env("PUBLIC_URL", default=f"https://{ALLOWED_HOSTS[0]}")
+DEFAULT_FROM_EMAIL = read_email_address("DEFAULT_FROM_EMAIL")
 
 # Photos
 
 # No URL maps to this directory. Photos are served only by the authorised download views.
-MEDIA_ROOT = env("MEDIA_ROOT", default=str(BASE_DIR / "media"))
+MEDIA_ROOT = read_required("MEDIA_ROOT")
 FILE_UPLOAD_PERMISSIONS = 0o600
 FILE_UPLOAD_DIRECTORY_PERMISSIONS = 0o700
 # Keeps an upload, which still has its metadata, out of the system's temporary directory.
@@ -144,12 +166,13 @@ FILE_UPLOAD_MAX_MEMORY_SIZE = MAX_PHOTO_REQUEST_BYTES
 
 # HTTP security
 
-HTTPS_ONLY = env.bool("HTTPS_ONLY", default=True)
 TRUSTED_PROXY_COUNT = env.int("TRUSTED_PROXY_COUNT", default=0)
 
 SECURE_SSL_REDIRECT = HTTPS_ONLY
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60 if HTTPS_ONLY else 0
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https") if TRUSTED_PROXY_COUNT else None
 SECURE_CROSS_ORIGIN_OPENER_POLICY = env("CROSS_ORIGIN_OPENER_POLICY", default="same-origin")
 SESSION_COOKIE_SECURE = HTTPS_ONLY
@@ -177,7 +200,9 @@ REST_FRAMEWORK = {
     "DEFAULT_PARSER_CLASSES": ["tagtrail.core.parsers.BoundedJSONParser"],
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_SCHEMA_CLASS": "tagtrail.core.schema.AutoSchema",
+    "DEFAULT_THROTTLE_CLASSES": ["tagtrail.core.throttling.ApiThrottle"],
     "EXCEPTION_HANDLER": "tagtrail.core.exception_handler.handle_exception",
+    "NUM_PROXIES": TRUSTED_PROXY_COUNT,
     "TEST_REQUEST_DEFAULT_FORMAT": "json",
     "URL_FORMAT_OVERRIDE": None,
 }

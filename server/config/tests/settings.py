@@ -1,16 +1,21 @@
 """Settings for pytest and mypy, which run without a configured environment."""
 
 import os
+from pathlib import Path
 
 from django.core.management.utils import get_random_secret_key
 
 os.environ.setdefault("DATABASE_URL", "postgres:///tagtrail")
+os.environ.setdefault("MEDIA_ROOT", str(Path(__file__).resolve().parents[2] / "media"))
 os.environ.setdefault("REDIS_URL", "redis://127.0.0.1:6379/0")
 os.environ.update(
     ALLOWED_HOSTS="testserver",
     DEBUG="false",
+    DEFAULT_FROM_EMAIL="Tagtrail <no-reply@testserver>",
+    EMAIL_URL="memorymail://",
     HTTPS_ONLY="false",
     OAUTH_REDIRECT_URIS="tagtrail://auth",
+    PUBLIC_URL="https://testserver",
     SECRET_KEY=f"test-{get_random_secret_key()}",
 )
 

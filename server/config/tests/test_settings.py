@@ -6,12 +6,7 @@ import pytest
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
 
-REQUIRED_ENVIRONMENT = {
-    "SECRET_KEY": "test",
-    "ALLOWED_HOSTS": "testserver",
-    "DATABASE_URL": "postgres:///tagtrail",
-    "REDIS_URL": "redis://127.0.0.1:6379/0",
-}
+from config.tests.production_environment import REQUIRED_ENVIRONMENT
 
 
 def load_settings(environment):
@@ -28,14 +23,48 @@ def test_missing_variable_is_named(missing_name):
 
 
 @pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        *((name, " ") for name in REQUIRED_ENVIRONMENT),
+        ("SECRET_KEY", "changeme"),
+        ("SECRET_KEY", "ab" * 32),
+        ("SECRET_KEY", f"django-insecure-{'0123456789' * 5}"),
+        ("SECRET_KEY_FALLBACKS", "changeme"),
+        ("DATABASE_URL", "sqlite:///tagtrail.db"),
+        ("REDIS_URL", "localhost:6379"),
+        ("EMAIL_URL", "relay.example:587"),
+        ("DEFAULT_FROM_EMAIL", "Tagtrail"),
+        ("PUBLIC_URL", "http://tagtrail.example"),
+        ("PUBLIC_URL", "https://other.example"),
+        ("PUBLIC_URL", "https://tagtrail.example/app"),
+    ],
+)
+def test_invalid_variable_is_named(name, value):
+    with pytest.raises(ImproperlyConfigured, match=name):
+        load_settings(REQUIRED_ENVIRONMENT | {name: value})
+
+
+@pytest.mark.parametrize(
+    ("name", "value", "expected"),
+    [
+        ("SECRET_KEY", f"${'0123456789' * 5}", f"${'0123456789' * 5}"),
+        ("ALLOWED_HOSTS", "localhost, tagtrail.example,", ["localhost", "tagtrail.example"]),
+        ("PUBLIC_URL", "https://tagtrail.example/", "https://tagtrail.example"),
+        ("HTTPS_ONLY", "", True),
+        ("HTTPS_ONLY", "False", False),
+    ],
+)
+def test_parses_value_as_typed(name, value, expected):
+    assert load_settings(REQUIRED_ENVIRONMENT | {name: value})[name] == expected
+
+
+@pytest.mark.parametrize(
     ("name", "expected"),
     [
         ("DEBUG", False),
         ("SECURE_SSL_REDIRECT", True),
         ("SESSION_COOKIE_SECURE", True),
         ("SECURE_PROXY_SSL_HEADER", None),
-        ("EMAIL_BACKEND", "django.core.mail.backends.smtp.EmailBackend"),
-        ("PUBLIC_URL", "https://testserver"),
         ("CORS_ALLOWED_ORIGINS", []),
         ("OAUTH_REDIRECT_URIS", ["tagtrail://auth"]),
     ],
