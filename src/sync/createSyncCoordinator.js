@@ -6,6 +6,7 @@ import { createHandoverDownloader } from "./download/createHandoverDownloader";
 import { runPollLoop } from "./download/runPollLoop";
 import { saveClockOffset } from "./local/clock";
 import { retryItem } from "./outbox/itemActions";
+import { eraseExpiredIncidents } from "./retention/incidentRetention";
 import { createUploader } from "./upload/createUploader";
 
 /** Decides when uploads and downloads run. `apiOptions` are those of `createApiClient`. */
@@ -90,6 +91,10 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
     ];
     signal.addEventListener("abort", () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
     isStarted = true;
+    runPollLoop(() => eraseExpiredIncidents(localStore).catch(status.reportOutcome), {
+      signal,
+      isImmediate: true,
+    });
     runPollLoop(downloader.retryDirectory, { signal });
     runPollLoop(handovers.downloadOutdated, { signal });
     syncNow();

@@ -1,4 +1,5 @@
 import { saveIncidentList } from "../local/incidents";
+import { eraseIncidents, findUnlistedExpiredIds } from "../retention/incidentRetention";
 import { storeDownload } from "./storeDownload";
 
 /** Replaces the stored profile, incidents, facilities and units, unless `signal` aborts first. */
@@ -10,9 +11,11 @@ export async function downloadDirectory({ api, localStore, signal }) {
     api.listFacilities(),
     api.listUnits(),
   ]);
+  const expiredIds = await findUnlistedExpiredIds({ api, localStore, listedIncidents: incidents });
 
   const isStored = await storeDownload({ localStore, signal, invalidationCount }, async (transaction) => {
     await transaction.saveValues({ user, facilities, units });
+    await eraseIncidents(transaction, expiredIds);
     await saveIncidentList(transaction, incidents, values.incidents ?? []);
   });
   if (!isStored && !signal.aborted) await downloadDirectory({ api, localStore, signal });
