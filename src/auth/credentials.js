@@ -6,6 +6,7 @@ import { jwtDecode } from "jwt-decode";
  * @property {string} accessToken
  * @property {string} refreshToken
  * @property {number} refreshAt Time on the device's clock at which to replace `accessToken`.
+ * @property {boolean} [isErasurePending] The session has ended, and its synced data is not yet erased.
  */
 
 // A single item is written atomically, so one user's id is never paired with another's tokens.

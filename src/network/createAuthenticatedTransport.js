@@ -31,7 +31,7 @@ export function createAuthenticatedTransport({
     try {
       return await sendWithRefresh(config);
     } catch (error) {
-      if (error instanceof SessionEndedError) onSessionEnded?.();
+      if (error instanceof SessionEndedError) onSessionEnded?.(error);
       throw error;
     }
   };

@@ -19,7 +19,9 @@ export function createOAuthClient(serverUrl) {
   async function requestTokens(grant) {
     const response = await postForm("/auth/token", grant);
     const { status, data } = response;
-    if (status === 400 && data?.error === "invalid_grant") throw new SessionEndedError();
+    if (status === 400 && data?.error === "invalid_grant") {
+      throw new SessionEndedError({ isDeviceRevoked: data.error_reason === "device_revoked" });
+    }
     if (status !== 200 || !data?.access_token || !data.refresh_token) {
       throw createMalformedResponseError(response);
     }

@@ -20,9 +20,11 @@ export class NetworkError extends Error {
 
 /** The server explicitly rejected the credentials of the device session. */
 export class SessionEndedError extends Error {
-  constructor() {
+  constructor({ isDeviceRevoked = false } = {}) {
     super("The server rejected the device session.");
     this.name = "SessionEndedError";
+    /** Whether an administrator ended the session, as opposed to an expiry or a server restore. */
+    this.isDeviceRevoked = isDeviceRevoked;
   }
 }
 

@@ -66,7 +66,8 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
 
     const session = await openSession();
     // The iOS keychain outlives an uninstall, so credentials can exist without a cached profile.
-    if (!session.stores.directory.getState().user) return endSession(session, { erase: true });
+    const hasProfile = session.stores.directory.getState().user !== null;
+    if (credentials.isErasurePending || !hasProfile) return endSession(session, { erase: true });
     startSession(session);
   }
 
@@ -119,11 +120,13 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
       userId: credentials.userId,
       profile,
       ...createTokenProvider({ serverUrl, tokens: credentials }),
-      onSessionEnded() {
+      onSessionEnded({ isDeviceRevoked }) {
         // A late response to a closed session must not sign out the next user.
         if (store.getState().session !== session) return;
-        // A restore from backup ends every session, and this phone may hold the only copy of a record.
-        runTransition(["signedIn"], () => endSession(session, { erase: false, signInError: "sessionEnded" }));
+        // Any other cause can be a server restore, after which this phone may hold the only copy of a record.
+        runTransition(["signedIn"], () =>
+          endSession(session, { erase: isDeviceRevoked, signInError: "sessionEnded" }),
+        );
       },
     });
     return session;
@@ -136,9 +139,15 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
 
   async function endSession(session, { erase, signInError = null }) {
     setPhase("loading");
-    await closeOnFailure(session, discardCredentials);
+    if (erase) await closeOnFailure(session, markErasurePending);
     const { unsentCount } = await session.close({ erase });
+    await discardCredentials();
     setPhase("signedOut", { signInError, unsentCount });
+  }
+
+  /** If the process is killed during the erasure, `restoreSession` finishes it. */
+  function markErasurePending() {
+    return saveCredentials(keyStore, { ...credentials, isErasurePending: true });
   }
 
   async function discardCredentials() {

@@ -1,5 +1,6 @@
 import { createUserSession } from "~/app/createUserSession";
 import { loadCredentials } from "~/auth/credentials";
+import { SessionEndedError } from "~/network/errors";
 import { deleteDataKey } from "~/storage/dataKey";
 
 import { createFakeAdapters } from "../../dev/fakes/createFakeAdapters";
@@ -129,6 +130,27 @@ describe("sign-out", () => {
     expect(adapters.database.getNames()).toEqual([]);
   });
 
+  test.each([
+    ["files", "deleteDirectory"],
+    ["database", "remove"],
+    ["keyStore", "deleteItem"],
+  ])("finishes at the next start an erasure that stopped at %s.%s", async (adapterName, methodName) => {
+    await signIn();
+    server.setMode("offline");
+    // A killed process never continues after the call.
+    const methodSpy = jest
+      .spyOn(adapters[adapterName], methodName)
+      .mockReturnValueOnce(new Promise(() => {}));
+    store.getState().signOut();
+    await waitUntil(() => methodSpy.mock.calls.length > 0);
+
+    await startApp();
+
+    expect(store.getState().phase).toBe("signedOut");
+    expect(adapters.keyStore.getKeys()).toEqual([]);
+    expect(adapters.database.getNames()).toEqual([]);
+  });
+
   test("revokes the refresh token", async () => {
     await signIn();
     const { refreshToken } = await loadCredentials(adapters.keyStore);
@@ -165,7 +187,7 @@ describe("rejected tokens", () => {
     expect(getSessionState("sync").items).toEqual([]);
   });
 
-  test("returns to sign-in with the unsent count when the session is revoked", async () => {
+  test("returns to sign-in with the unsent count when the session has ended", async () => {
     await signInWithUnsentItem();
     server.revokeSessions();
     server.setMode("normal");
@@ -177,7 +199,7 @@ describe("rejected tokens", () => {
     expect(await loadCredentials(adapters.keyStore)).toBeNull();
   });
 
-  test("keeps synced records for the next sign-in when the session is revoked", async () => {
+  test("keeps synced records for the next sign-in when the session has ended", async () => {
     const record = buildRecord();
     server.addIncident(buildIncident());
     server.addRecord(record);
@@ -205,7 +227,7 @@ describe("rejected tokens", () => {
     await store.getState().signOut();
     await signIn(otherUser);
 
-    onSessionEnded();
+    onSessionEnded(new SessionEndedError({ isDeviceRevoked: true }));
 
     expect(store.getState().phase).toBe("signedIn");
   });
@@ -214,7 +236,7 @@ describe("rejected tokens", () => {
 describe("storage errors", () => {
   test.each([
     ["getItem", restartApp],
-    ["deleteItem", () => store.getState().signOut()],
+    ["setItem", () => store.getState().signOut()],
   ])("deletes nothing when the key store's %s fails once", async (methodName, runAction) => {
     await signInWithUnsentItem();
     failKeyStoreOnce(methodName);

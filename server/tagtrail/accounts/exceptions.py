@@ -12,6 +12,11 @@ class InvalidGrant(OAuthError):
     default_code = "invalid_grant"
 
 
+class DeviceRevoked(InvalidGrant):
+    default_detail = "An administrator revoked the device session of refresh_token."
+    reason = "device_revoked"
+
+
 class UnsupportedGrantType(OAuthError):
     default_code = "unsupported_grant_type"
     default_detail = "grant_type must be authorization_code or refresh_token."

@@ -56,6 +56,8 @@ class DeviceSession(models.Model):
     auth_hash = models.CharField(max_length=64)
     created_at = models.DateTimeField(auto_now_add=True)
     revoked_at = models.DateTimeField(null=True, blank=True)
+    # Set only by an administrator. After a restore, a device may hold the only copy of a record.
+    requires_erasure = models.BooleanField(db_default=False)
 
     def __str__(self) -> str:
         return str(self.id)

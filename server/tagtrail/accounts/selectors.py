@@ -3,7 +3,7 @@ from django.utils.crypto import constant_time_compare
 from rest_framework_simplejwt.tokens import Token
 
 from tagtrail.accounts.models import DeviceSession, User
-from tagtrail.accounts.tokens import decode_session_id
+from tagtrail.accounts.tokens import decode_session_id, decode_unverified_session_id
 
 
 def get_active_device_session(*, token_class: type[Token], encoded_token: str) -> DeviceSession | None:
@@ -15,6 +15,17 @@ def get_active_device_session(*, token_class: type[Token], encoded_token: str) -
     if session is None or not is_sign_in_valid(user=session.user, auth_hash=session.auth_hash):
         return None
     return session
+
+
+def is_erasure_required(*, refresh_token: str) -> bool:
+    """Return whether an administrator revoked the token's session or deactivated its user.
+
+    A lost device can reconnect after `refresh_token` expired or the signing key changed, so only its random
+    session id identifies it.
+    """
+    sessions = DeviceSession.objects.filter(Q(requires_erasure=True) | Q(user__is_active=False))
+    session_id = decode_unverified_session_id(refresh_token)
+    return session_id is not None and sessions.filter(id=session_id).exists()
 
 
 def is_sign_in_valid(*, user: User, auth_hash: str) -> bool:

@@ -70,3 +70,6 @@ class TokensSerializer(serializers.Serializer[TokenResponse]):
 class OAuthErrorSerializer(serializers.Serializer[None]):
     error = serializers.CharField(help_text="`invalid_request`, `invalid_grant` or `unsupported_grant_type`.")
     error_description = serializers.CharField()
+    error_reason = serializers.CharField(
+        required=False, help_text="`device_revoked`, with `invalid_grant`, if the device must erase its synced data."
+    )

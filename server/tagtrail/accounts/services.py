@@ -10,14 +10,16 @@ from django.utils import timezone
 from django.utils.crypto import constant_time_compare
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
-from tagtrail.accounts.exceptions import InvalidGrant
+from tagtrail.accounts.exceptions import DeviceRevoked, InvalidGrant
 from tagtrail.accounts.models import AuthorizationCode, DeviceSession, User
-from tagtrail.accounts.selectors import get_active_device_session, is_sign_in_valid
+from tagtrail.accounts.selectors import get_active_device_session, is_erasure_required, is_sign_in_valid
 from tagtrail.accounts.tokens import compute_s256_digest, encode_token
 from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
 
 AUTHORIZATION_CODE_LIFETIME = timedelta(seconds=60)
+# A session outlives its tokens, so that an administrator can still revoke a device that is reported lost later.
+DEVICE_SESSION_RETENTION_PERIOD = timedelta(days=90)
 
 
 class TokenResponse(TypedDict):
@@ -90,7 +92,9 @@ def refresh_access_token(*, refresh_token: str) -> TokenResponse:
     """Issue a new access token. `refresh_token` does not rotate, because a lost response would sign the user out."""
     device_session = get_active_device_session(token_class=RefreshToken, encoded_token=refresh_token)
     if device_session is None:
-        raise InvalidGrant("refresh_token is invalid, expired or revoked.")
+        if is_erasure_required(refresh_token=refresh_token):
+            raise DeviceRevoked
+        raise InvalidGrant("refresh_token is invalid or expired, or its device session has ended.")
     return _build_token_response(device_session, refresh_token)
 
 
@@ -107,8 +111,8 @@ def delete_expired_credentials() -> None:
     """Delete the authorization codes, device sessions and browser sessions that can no longer be used."""
     now = timezone.now()
     AuthorizationCode.objects.filter(expires_at__lte=now).delete()
-    # The last access token can be issued just before the refresh token expires.
-    DeviceSession.objects.filter(created_at__lt=now - RefreshToken.lifetime - AccessToken.lifetime).delete()
+    # A revoked device can reconnect at any time, and learns from its session that it must erase its data.
+    DeviceSession.objects.filter(created_at__lt=now - DEVICE_SESSION_RETENTION_PERIOD, requires_erasure=False).delete()
     SessionStore.clear_expired()
 
 

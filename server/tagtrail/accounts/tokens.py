@@ -1,8 +1,9 @@
 import hashlib
+from uuid import UUID
 
 from django.utils.http import urlsafe_base64_encode
 from rest_framework_simplejwt.exceptions import TokenError
-from rest_framework_simplejwt.tokens import Token
+from rest_framework_simplejwt.tokens import RefreshToken, Token
 
 from tagtrail.accounts.models import DeviceSession
 
@@ -24,6 +25,14 @@ def decode_session_id(token_class: type[Token], encoded_token: str) -> str | Non
         return None
     session_id: str | None = token.get(SESSION_ID_CLAIM)
     return session_id
+
+
+def decode_unverified_session_id(refresh_token: str) -> UUID | None:
+    """Return the device session id without checking the signature or the expiry. It must grant no access."""
+    try:
+        return UUID(str(RefreshToken(refresh_token, verify=False).get(SESSION_ID_CLAIM)))  # type: ignore[arg-type]
+    except (TokenError, ValueError):
+        return None
 
 
 def compute_s256_digest(secret: str) -> str:

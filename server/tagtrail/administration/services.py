@@ -31,6 +31,8 @@ def restore_password_sign_in(*, administrator: User) -> None:
 
 @transaction.atomic
 def revoke_device_sessions(*, administrator: User, device_sessions: QuerySet[DeviceSession]) -> None:
+    """End `device_sessions`, and make each device erase its synced data when it next connects."""
+    device_sessions.update(requires_erasure=True)
     for device_session in device_sessions.filter(revoked_at=None).select_related("user"):
         device_session.revoked_at = timezone.now()
         device_session.save(update_fields=["revoked_at"])

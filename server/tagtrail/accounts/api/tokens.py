@@ -11,7 +11,7 @@ from rest_framework.serializers import Serializer
 from rest_framework.views import APIView
 from rest_framework_simplejwt.tokens import RefreshToken
 
-from tagtrail.accounts.exceptions import OAuthError, UnsupportedGrantType
+from tagtrail.accounts.exceptions import DeviceRevoked, OAuthError, UnsupportedGrantType
 from tagtrail.accounts.models import DeviceSession
 from tagtrail.accounts.selectors import get_active_device_session
 from tagtrail.accounts.serializers import (
@@ -39,6 +39,8 @@ class OAuthView(APIView):
             response.status_code = status.HTTP_400_BAD_REQUEST
             error_code = exc.default_code if isinstance(exc, OAuthError) else "invalid_request"
             response.data = {"error": error_code, "error_description": response.data["message"]}
+        if isinstance(exc, DeviceRevoked):
+            response.data["error_reason"] = exc.reason
         return response
 
     def validate_body(self, serializer_class: type[Serializer[None]]) -> Any:

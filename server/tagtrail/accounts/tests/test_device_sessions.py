@@ -1,11 +1,14 @@
+from datetime import timedelta
+
 import pytest
 from django.test import Client
 from django.utils import timezone
+from rest_framework_simplejwt.backends import TokenBackend
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 
-from tagtrail.accounts.models import User
+from tagtrail.accounts.models import DeviceSession, User
 from tagtrail.accounts.selectors import get_active_device_session
-from tagtrail.accounts.services import create_device_session, issue_tokens
+from tagtrail.accounts.services import create_device_session, delete_expired_credentials, issue_tokens
 from tagtrail.accounts.tests.oauth import post_form
 from tagtrail.audit.models import AuditAction, AuditEvent
 
@@ -77,6 +80,58 @@ def test_account_change_ends_session(tokens, changes):
     User.objects.update(**changes)
 
     assert_session_ended(tokens)
+
+
+@pytest.mark.parametrize(
+    ("model", "changes", "expected_reason"),
+    [
+        (DeviceSession, {"revoked_at": timezone.now(), "requires_erasure": True}, "device_revoked"),
+        (User, {"is_active": False}, "device_revoked"),
+        (DeviceSession, {"revoked_at": timezone.now()}, None),
+        (User, {"password": "changed"}, None),
+    ],
+    ids=["revocation", "deactivation", "restore", "password change"],
+)
+@pytest.mark.parametrize("is_expired", [False, True])
+def test_refusal_says_whether_to_erase(tokens, model, changes, expected_reason, is_expired):
+    refresh_token = expire_token(RefreshToken, tokens["refresh_token"]) if is_expired else tokens["refresh_token"]
+    model.objects.update(**changes)
+
+    body = refresh_tokens(refresh_token).json()
+
+    assert (body["error"], body.get("error_reason")) == ("invalid_grant", expected_reason)
+
+
+@pytest.mark.parametrize(("requires_erasure", "expected_reason"), [(True, "device_revoked"), (False, None)])
+def test_signature_of_another_key_erases_only_a_revoked_device(tokens, requires_erasure, expected_reason):
+    DeviceSession.objects.update(requires_erasure=requires_erasure)
+    payload = RefreshToken(tokens["refresh_token"]).payload
+
+    body = refresh_tokens(TokenBackend("HS256", "previous-signing-key" * 2).encode(payload)).json()
+
+    assert (body["error"], body.get("error_reason")) == ("invalid_grant", expected_reason)
+
+
+@pytest.mark.parametrize("session_id", ["00000000-0000-4000-8000-000000000000", "text", None, [1]], ids=str)
+def test_unknown_session_requires_no_erasure(tokens, session_id):
+    token = RefreshToken(tokens["refresh_token"])
+    token["sid"] = session_id
+
+    body = refresh_tokens(expire_token(RefreshToken, str(token))).json()
+
+    assert (body["error"], body.get("error_reason")) == ("invalid_grant", None)
+
+
+@pytest.mark.parametrize(
+    ("age_days", "requires_erasure", "is_retained"), [(89, False, True), (91, False, False), (91, True, True)]
+)
+def test_purge_retains_recent_and_revoked_sessions(tokens, age_days, requires_erasure, is_retained):
+    created_at = timezone.now() - timedelta(days=age_days)
+    DeviceSession.objects.update(created_at=created_at, requires_erasure=requires_erasure)
+
+    delete_expired_credentials()
+
+    assert DeviceSession.objects.exists() == is_retained
 
 
 def test_user_deletion_ends_session(tokens, responder):

@@ -15,7 +15,10 @@ from tagtrail.administration.services import revoke_device_sessions
 
 class DeviceSessionAdmin(SectionAdmin[DeviceSession]):
     title = "Devices"
-    description = "Each recent sign-in to the app. Sign out a lost phone to cut it off from the server at once."
+    description = (
+        "Each recent sign-in to the app. Sign out a lost phone to cut it off from the server at once. "
+        "It erases its synced records when it next connects."
+    )
     empty_message = "A device appears here when someone signs in to the app."
     organisation_lookup = "user__organisation"
 
@@ -55,11 +58,12 @@ class DeviceSessionAdmin(SectionAdmin[DeviceSession]):
     def get_status(self, device_session: DeviceSession) -> str:
         if _is_session_active(device_session):
             return render_badge("success", "Signed in")
-        return render_badge("neutral", "Signed out")
+        return render_badge("neutral", "Signed out" if device_session.revoked_at else "Expired")
 
     @admin.display(description="Action")
     def get_revoke_button(self, device_session: DeviceSession) -> str:
-        if not _is_session_active(device_session):
+        # The device of an expired session still holds its data.
+        if device_session.revoked_at is not None:
             return ""
         return render_to_string("administration/revoke_button.html", {"device_session": device_session})
 
