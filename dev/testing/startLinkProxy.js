@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import http from "node:http";
+import { buffer } from "node:stream/consumers";
 
 /**
  * Starts a proxy between phones and `serverUrl`. It drops every request until `setConnected(true)`,
@@ -8,6 +9,7 @@ import http from "node:http";
 export async function startLinkProxy(serverUrl) {
   const errors = [];
   let isConnected = false;
+  let interceptor = null;
 
   function forwardRequest(request, response) {
     const { method, url, headers } = request;
@@ -31,9 +33,28 @@ export async function startLinkProxy(serverUrl) {
     request.pipe(upstreamRequest);
   }
 
-  const proxy = http.createServer((request, response) =>
-    isConnected ? forwardRequest(request, response) : response.destroy(),
-  );
+  async function interceptRequest(request, response) {
+    const { method, url } = request;
+    const body = await buffer(request);
+
+    async function getResponse() {
+      const headers = { ...request.headers, "accept-encoding": "identity" };
+      const [upstream] = await once(http.request(serverUrl + url, { method, headers }).end(body), "response");
+      return { status: upstream.statusCode, headers: upstream.headers, body: await buffer(upstream) };
+    }
+
+    const result = await (interceptor
+      ? interceptor({ method, path: url.split("?")[0], url }, getResponse)
+      : getResponse());
+    if (result === null) response.destroy();
+    else response.writeHead(result.status, result.headers).end(result.body);
+  }
+
+  const proxy = http.createServer((request, response) => {
+    if (!isConnected) response.destroy();
+    else if (interceptor) interceptRequest(request, response).catch((error) => response.destroy(error));
+    else forwardRequest(request, response);
+  });
   await once(proxy.listen(0, "127.0.0.1"), "listening");
 
   return {
@@ -43,6 +64,13 @@ export async function startLinkProxy(serverUrl) {
     setConnected(value) {
       isConnected = value;
       if (!isConnected) proxy.closeAllConnections();
+    },
+    /**
+     * `value({method, path, url}, getResponse)` resolves with the `{status, headers, body}` to send, or with
+     * null to drop the connection. Only `getResponse` reaches the server. A `value` of null removes it.
+     */
+    setInterceptor(value) {
+      interceptor = value;
     },
     close() {
       proxy.close();

@@ -2,6 +2,7 @@ import { setMaxListeners } from "node:events";
 
 import { createUserSession } from "~/app/createUserSession";
 import { createAuthStore } from "~/stores/createAuthStore";
+import { createLockStore } from "~/stores/createLockStore";
 import { createLongPollGateway } from "~/sync/push/createLongPollGateway";
 
 import { createFakeAdapters } from "../../dev/fakes/createFakeAdapters";
@@ -14,16 +15,18 @@ setMaxListeners(30);
 
 /**
  * Signs `account` in on a phone that has its own link to `serverUrl`. Sign-in, storage, sync and push are
- * the app's production code. The result also has the members of `createDeviceDriver`.
+ * the app's production code. The result also has the members of `createDeviceDriver` for its latest session.
  */
-export async function openPhone({ serverUrl, account }) {
+export async function openPhone({ serverUrl, account, adapterOverrides, interceptor = null }) {
   const link = await startLinkProxy(serverUrl);
+  link.setInterceptor(interceptor);
   const adapters = {
     ...createFakeAdapters(),
     createPushGateway: createLongPollGateway,
     signInBrowser: {
-      requestAuthorizationCode: (options) => requestAuthorizationCode({ ...options, account }),
+      requestAuthorizationCode: (options) => requestAuthorizationCode({ ...options, account: phone.account }),
     },
+    ...adapterOverrides,
   };
 
   const phone = {
@@ -41,6 +44,30 @@ export async function openPhone({ serverUrl, account }) {
       await launchApp((auth) => auth.restoreSession());
     },
 
+    /** Like `restartApp`, but the app can end in any phase. */
+    async attemptRestart() {
+      await phone.session.close();
+      await phone.createStores().restoreSession();
+    },
+
+    /** Replaces the app's stores without closing its session, and returns the new authentication state. */
+    createStores() {
+      const authStore = createAuthStore({ adapters, serverUrl: link.url, createUserSession });
+      phone.getAuthState = authStore.getState;
+      phone.getLockState = createLockStore({ adapters, authStore }).getState;
+      authStore.subscribe(({ session }) => {
+        if (!session || session === phone.session) return;
+        Object.assign(phone, createDeviceDriver({ adapters, session }));
+        phone.startMonitoring(() => {});
+      });
+      return authStore.getState();
+    },
+
+    signIn(nextAccount = phone.account) {
+      phone.account = nextAccount;
+      return phone.getAuthState().signIn();
+    },
+
     async close() {
       await phone.session.close();
       link.close();
@@ -48,12 +75,9 @@ export async function openPhone({ serverUrl, account }) {
   };
 
   async function launchApp(openSession) {
-    const authStore = createAuthStore({ adapters, serverUrl: link.url, createUserSession });
-    await openSession(authStore.getState());
-    const { phase, session, error } = authStore.getState();
+    await openSession(phone.createStores());
+    const { phase, session, error } = phone.getAuthState();
     if (!session) throw new Error(`The app of ${account.username} is in phase ${phase}.`, { cause: error });
-    Object.assign(phone, createDeviceDriver({ adapters, session }));
-    phone.startMonitoring(() => {});
   }
 
   phone.setConnected(true);

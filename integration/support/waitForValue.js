@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 100;
 export async function waitForValue(getValue, expectedValue) {
   const deadline = Date.now() + TIMEOUT_MS;
   // Retrying `expect` would format a diff on each poll, on the event loop that the phones share.
-  while (!isDeepStrictEqual(getValue(), expectedValue) && Date.now() < deadline)
+  while (!isDeepStrictEqual(await getValue(), expectedValue) && Date.now() < deadline)
     await delay(POLL_INTERVAL_MS);
-  expect(getValue()).toEqual(expectedValue);
+  expect(await getValue()).toEqual(expectedValue);
 }
