@@ -13,7 +13,7 @@ from tagtrail.records.services.revision import audit_records
 from tagtrail.sync.cursor import Cursor, compute_scope, decode_cursor, encode_cursor
 from tagtrail.sync.exceptions import ScopeChanged, ServerRestored
 from tagtrail.sync.record_cache import get_serialized_records
-from tagtrail.sync.selectors import get_current_epoch
+from tagtrail.sync.selectors import INITIAL_EPOCH, get_current_epoch, get_epoch_start
 
 # The first page is small so that rows appear early on a slow link.
 FIRST_PAGE_SIZE = 100
@@ -46,13 +46,16 @@ def read_feed_page(
     visible_changes = [change for change in changes if change.is_visible]
     records = get_serialized_records(user=user, epoch=cursor.epoch, changes=visible_changes)
     audit_records(user=user, action=AuditAction.RECORD_READ, incident_id=incident.id, record_ids=list(records))
-    return {
+    page: dict[str, Any] = {
         "incident": serialize_incidents(user, [incident])[0],
         "records": list(records.values()),
         "removedIds": [str(change.record_id) for change in changes if not change.is_visible],
         "cursor": encode_cursor(cursor._replace(revision=last_revision, is_incident_closed=is_incident_closed)),
         "hasMore": has_more,
     }
+    if not since and cursor.epoch != INITIAL_EPOCH:
+        page["restoredAt"] = get_epoch_start(cursor.epoch).isoformat(timespec="milliseconds")
+    return page
 
 
 def _resolve_cursor(user: User, incident_id: UUID, since: str | None) -> Cursor:

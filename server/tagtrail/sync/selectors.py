@@ -1,3 +1,4 @@
+from datetime import datetime
 from uuid import UUID
 
 from django.db.models import Max, Q
@@ -14,6 +15,10 @@ INITIAL_EPOCH = "00000000"
 
 def get_current_epoch() -> str:
     return ServerEpoch.objects.values_list("token", flat=True).last() or INITIAL_EPOCH
+
+
+def get_epoch_start(epoch: str) -> datetime:
+    return ServerEpoch.objects.filter(token=epoch).latest("id").created_at
 
 
 def get_handover_revisions(user: User) -> dict[UUID, int]:

@@ -16,6 +16,9 @@ class RecordFeedSerializer(serializers.Serializer[dict[str, Any]]):
     )
     cursor = serializers.CharField(help_text="The `since` value of the next request.")
     hasMore = serializers.BooleanField()
+    restoredAt = serializers.DateTimeField(
+        required=False, help_text="When the server was last restored from a backup. Only on a feed's first page."
+    )
 
 
 class ChangesSerializer(serializers.Serializer[dict[str, Any]]):

@@ -5,6 +5,7 @@ import { getOwnerItems } from "../outbox/items";
 import { createRestartableTask } from "./createRestartableTask";
 import { downloadDirectory } from "./downloadDirectory";
 import { downloadRecords } from "./downloadRecords";
+import { listIncidents } from "./listIncidents";
 import { runPollLoop } from "./runPollLoop";
 
 /** Refreshes the directory and follows the open incident's feed, until `signal` aborts. Never rejects. */
@@ -21,7 +22,9 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
   async function runDirectoryDownload(runSignal) {
     isDirectoryOutdated = false;
     try {
-      await downloadDirectory({ api: createApi(runSignal), localStore, signal: runSignal });
+      const options = { api: createApi(runSignal), localStore, signal: runSignal };
+      const api = { ...options.api, listIncidents: () => listIncidents(options) };
+      await downloadDirectory({ ...options, api });
       status.reportOutcome();
     } catch (error) {
       if (runSignal.aborted) return;

@@ -1,6 +1,8 @@
 import { createSerialQueue } from "~/db/createSerialQueue";
 import { hasRole } from "~/domain/permissions";
 
+import { isLostChanges } from "../restore/lostChanges";
+import { restoreDiversions } from "../restore/restoreDiversions";
 import { downloadRecords } from "./downloadRecords";
 
 const PERMANENT_ERROR_CODES = ["not_found", "permission_denied"];
@@ -9,8 +11,21 @@ const PERMANENT_ERROR_CODES = ["not_found", "permission_denied"];
 export function createHandoverDownloader({ api, localStore, status, signal, onFeedReset }) {
   // A push during a download queues another. Restarting instead would never finish on a slow link.
   const enqueueTask = createSerialQueue();
-  const outdatedIncidentIds = new Set();
+  // A server restore ends every session, so one download of each stored feed per session detects it.
+  const outdatedIncidentIds = new Set(Object.keys(localStore.getState().values.feeds).filter(isUnfollowed));
   let isInboxOutdated = false;
+
+  function isUnfollowed(incidentId) {
+    return incidentId !== localStore.getState().values.openIncidentId;
+  }
+
+  /** No push announces most of the writes with which other phones restore a record. */
+  function getRestoringIncidentIds() {
+    return localStore
+      .getState()
+      .items.filter(isLostChanges)
+      .map(({ incidentId }) => incidentId);
+  }
 
   function getInboxFacilityId() {
     const { user } = localStore.getState().values;
@@ -45,8 +60,11 @@ export function createHandoverDownloader({ api, localStore, status, signal, onFe
     if (facilityId === null) return;
 
     const needsRetry = await attemptDownload(async () => {
-      const facilityNotifications = await api.listNotifications({ facilityId });
-      await localStore.runTransaction((transaction) => transaction.saveValues({ facilityNotifications }));
+      const notifications = await api.listNotifications({ facilityId });
+      await localStore.runTransaction(async (transaction) => {
+        const unlistedDiversions = await restoreDiversions(transaction, notifications);
+        await transaction.saveValues({ facilityNotifications: [...notifications, ...unlistedDiversions] });
+      });
     });
     isInboxOutdated ||= needsRetry;
     status.setState({ hasRequestedInbox: true });
@@ -54,7 +72,11 @@ export function createHandoverDownloader({ api, localStore, status, signal, onFe
 
   const downloadOutdated = () =>
     enqueueTask(async () => {
-      await Promise.all([...outdatedIncidentIds].map(downloadFeed));
+      const incidentIds = new Set([
+        ...outdatedIncidentIds,
+        ...getRestoringIncidentIds().filter(isUnfollowed),
+      ]);
+      await Promise.all([...incidentIds].map(downloadFeed));
       if (isInboxOutdated) await downloadFacilityNotifications();
     });
 

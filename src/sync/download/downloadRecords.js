@@ -1,5 +1,5 @@
 import { saveSyncTime } from "../local/clock";
-import { isFeedResetError, resetFeed } from "./feedReset";
+import { handleMissingFeed, isFeedResetError, resetFeed } from "./feedReset";
 import { storeDownload } from "./storeDownload";
 import { storeFeedPage } from "./storeFeedPage";
 
@@ -8,31 +8,46 @@ import { storeFeedPage } from "./storeFeedPage";
  * With `wait`, the server holds the first request until the feed has a change.
  */
 export async function downloadRecords({ api, localStore, incidentId, signal, wait, onFeedReset }) {
+  let resetCallbackResult;
   try {
-    await downloadPages({ api, localStore, incidentId, signal, wait });
+    const onReset = () => (resetCallbackResult = onFeedReset?.());
+    await downloadPages({ api, localStore, incidentId, signal, wait, onReset });
   } catch (error) {
-    if (!isFeedResetError(error) || signal.aborted) throw error;
-    await localStore.runTransaction((transaction) => resetFeed(transaction, incidentId, error.code));
-    await Promise.all([onFeedReset(), downloadPages({ api, localStore, incidentId, signal })]);
+    if (error.code === "not_found" && !signal.aborted) {
+      await localStore.runTransaction((transaction) => handleMissingFeed(transaction, incidentId));
+    }
+    throw error;
   }
+  await resetCallbackResult;
 }
 
-async function downloadPages({ api, localStore, incidentId, signal, wait }) {
+async function downloadPages({ api, localStore, incidentId, signal, wait, onReset }) {
   // Never rejects, because a prefetched page can fail before it is awaited.
   function requestPage(cursor, options) {
     const { invalidationCount } = localStore.getState();
     return api.getRecordFeed({ incidentId, cursor, ...options }).then(
       (page) => ({ page, cursor, invalidationCount }),
-      (error) => ({ error }),
+      (error) => ({ error, cursor }),
     );
   }
 
   const getStoredCursor = () => localStore.getState().values.feeds[incidentId]?.cursor ?? null;
 
+  let isReset = false;
   let request = requestPage(getStoredCursor(), { wait: wait && getStoredCursor() !== null });
   while (request !== null && !signal.aborted) {
     const { page, cursor, invalidationCount, error } = await request;
-    if (error) throw error;
+    if (error) {
+      if (!isFeedResetError(error) || isReset || signal.aborted) throw error;
+      await localStore.runTransaction(async (transaction) => {
+        // A concurrent download of this feed can have reset it already.
+        if (getStoredCursor() === cursor) await resetFeed(transaction, incidentId, error.code);
+      });
+      isReset = true;
+      onReset();
+      request = requestPage(getStoredCursor());
+      continue;
+    }
     if (page === null) return localStore.runTransaction(saveSyncTime);
     const nextRequest = page.hasMore ? requestPage(page.cursor) : null;
 

@@ -1,5 +1,6 @@
 import { saveFeed } from "../local/incidents";
-import { restoreMissingRecords } from "./restoreRecords";
+import { restoreIncident } from "../restore/restoreIncident";
+import { restoreMissingRecords } from "../restore/restoreRecords";
 
 // A reset marks the incident's records stale and downloads the feed from its start. The records that
 // are still stale after the last page are those that the server did not send. The marks and the reason
@@ -28,4 +29,13 @@ export async function finishFeedReset(transaction, incidentId, resetReason) {
   const staleIds = await transaction.getStaleRecordIds(incidentId);
   if (isDataLossPossible(resetReason)) await restoreMissingRecords(transaction, staleIds);
   else await transaction.removeRecords(staleIds);
+}
+
+/** Handles a feed that was not found. During a reset, that means that the restored server lacks the incident. */
+export async function handleMissingFeed(transaction, incidentId) {
+  const resetReason = transaction.getValues().feeds[incidentId]?.resetReason;
+  if (!isDataLossPossible(resetReason)) return;
+  await restoreIncident(transaction, incidentId);
+  await finishFeedReset(transaction, incidentId, resetReason);
+  await saveFeed(transaction, incidentId, { cursor: null, resetReason: null });
 }

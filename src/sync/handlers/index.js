@@ -1,4 +1,5 @@
 import { hasItemType } from "../outbox/items";
+import { lostChangesHandler } from "../restore/lostChanges";
 import { arrivalReportHandler } from "./arrivalReport";
 import { arrivalResolutionHandler } from "./arrivalResolution";
 import { assessmentHandler } from "./assessment";
@@ -49,6 +50,7 @@ const HANDLERS = [
   incidentCreationHandler,
   incidentClosureHandler,
   incidentReopeningHandler,
+  lostChangesHandler,
   notificationHandler,
   photoHandler,
   recordDeletionHandler,

@@ -1,12 +1,13 @@
 import { appendObservation } from "~/domain/clinicalHistory";
 import { DEFAULT_RECORD_FIELDS, getChangedFields } from "~/domain/recordFields";
 
-import { saveRecordResponse } from "../outbox/acknowledgedWrites";
+import { getServerRecord, saveRecordResponse } from "../outbox/acknowledgedWrites";
 import { getTriagePriority } from "../outbox/priorities";
-import { queueRestoration } from "../outbox/restoration";
+import { queueRestoration, resolveRestorationConflict } from "../outbox/restoration";
 import { getReleasedTagKeys, getTagKeys } from "../outbox/tagDependencies";
-import { getUpserts, isCreation, mergeUpserts, RECORD_UPSERT, replaceUpserts } from "../outbox/upserts";
+import { correctFirstUpsert, getUpserts, isCreation, RECORD_UPSERT } from "../outbox/upserts";
 import { advanceVersionChain } from "../outbox/versionChain";
+import { restoreHistory } from "../restore/restoreRecords";
 
 /** @type {import(".").Handler} */
 export const recordUpsertHandler = {
@@ -52,7 +53,7 @@ export const recordUpsertHandler = {
     if (code === "version_conflict") return storeConflict(transaction, item, record);
     if (code === "duplicate_tag" && item.payload.fields.tagNumber)
       return requeueAsDuplicate(transaction, item);
-    return mergeWithLaterEdits(transaction, item);
+    return correctFirstUpsert(transaction, item.recordId);
   },
 };
 
@@ -85,6 +86,8 @@ function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
 
 /** A restored server that lacked the record has created it from the edit's changed fields alone. */
 async function completeRecreatedRecord(transaction, { payload }, serverRecord) {
+  const storedRecord = await getServerRecord(transaction, serverRecord.id);
+  if (storedRecord) await restoreHistory(transaction, storedRecord, serverRecord);
   await transaction.overwriteRecord(serverRecord);
   const lostRecord = { ...serverRecord, ...payload.base, ...payload.fields };
   await queueRestoration(transaction, { lostRecord, serverRecord });
@@ -93,15 +96,9 @@ async function completeRecreatedRecord(transaction, { payload }, serverRecord) {
 async function storeConflict(transaction, item, serverRecord) {
   await saveRecordResponse(transaction, item, serverRecord);
 
-  const { fields, isRestoration } = item.payload;
-  const isRestoredByOtherDevice =
-    isRestoration && Object.keys(getChangedFields(serverRecord, fields)).length === 0;
-  if (isRestoredByOtherDevice) {
-    await transaction.removeItems([item]);
-    await advanceVersionChain(transaction, item, serverRecord.version);
-  } else {
-    await transaction.updateItemStatus(item, { state: "conflict" });
-  }
+  if (item.payload.isRestoration && (await resolveRestorationConflict(transaction, item, serverRecord)))
+    return;
+  await transaction.updateItemStatus(item, { state: "conflict" });
 }
 
 /** The record must reach the server even though another record has its tag. */
@@ -117,10 +114,4 @@ async function requeueAsDuplicate(transaction, item) {
     });
   }
   await transaction.addItem({ ...item, payload: { ...payload, fields } });
-}
-
-/** An edit that waits behind the refused item may hold the correction. */
-async function mergeWithLaterEdits(transaction, { recordId }) {
-  const upserts = getUpserts(transaction, recordId);
-  if (upserts.length > 1) await replaceUpserts(transaction, mergeUpserts(upserts));
 }

@@ -16,7 +16,7 @@ export const replyHandler = {
   ...REPLY,
   queue: "events",
   isVoidWhenFailed: true,
-  // A restored server gets its records back, but not a notification that it lost.
+  // A restored server lacks the notification until a field phone uploads it again.
   permanentErrorCodes: ["stale_status", "validation_error", "not_found"],
   getPriority: () => PRIORITY.critical,
 

@@ -1,6 +1,6 @@
 import { applyStatusEvent } from "~/domain/handover";
 
-import { getRecordReference } from "../outbox/items";
+import { getRecordReference, hasItemType } from "../outbox/items";
 import { getTriagePriority } from "../outbox/priorities";
 
 const STATUS_EVENT = { entity: "statusEvent", op: "upsert" };
@@ -21,7 +21,7 @@ export async function queueStatusEvent(transaction, record, { to, facilityId, un
 }
 
 /**
- * The event has the id of its outbox item, which is never replaced.
+ * The event has the id of its outbox item, which is never replaced. A restoration carries the original id.
  *
  * @type {import(".").Handler}
  */
@@ -31,12 +31,35 @@ export const statusEventHandler = {
   isVoidWhenFailed: true,
   permanentErrorCodes: ["stale_status", "invalid_transition", "validation_error"],
   getPriority: getTriagePriority,
+  getProvidedKeys: (item) => [item.id],
+  isDependant: isArrivalConfirmation,
 
   applyToView: (record, { id, payload }, user) =>
-    record && applyStatusEvent(record, { ...payload, id, by: user.id, byName: user.displayName }),
+    record && applyStatusEvent(record, { id, ...payload, by: user.id, byName: user.displayName }),
 
   sendItem: (api, { id, recordId, payload }) =>
-    api.createStatusEvent({ recordId, event: { ...payload, id }, idempotencyKey: id }),
+    api.createStatusEvent({ recordId, event: { id, ...payload }, idempotencyKey: id }),
 
   storeResponse: (transaction, _item, record) => transaction.saveResponseRecord(record),
+
+  /** Reopens the report of a walk-in whose arrival was refused. */
+  async handleRefusal(transaction, item) {
+    if (item.state !== "failed") return;
+    await transaction.removeItems(
+      transaction.getItems().filter((other) => isArrivalConfirmation(item, other)),
+    );
+  },
 };
+
+/** Returns the queued item that logs the arrival of `recordId`, or undefined. */
+export function findArrivalItem(transaction, recordId) {
+  return transaction
+    .getOwnerItems(recordId)
+    .find(
+      (item) => hasItemType(item, STATUS_EVENT) && item.state === "queued" && item.payload.to === "arrived",
+    );
+}
+
+function isArrivalConfirmation(item, other) {
+  return other.payload.arrivalItemId === item.id;
+}

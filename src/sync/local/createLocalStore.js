@@ -16,6 +16,8 @@ const DEFAULT_VALUES = {
   clockOffsetMs: 0,
   firstSyncedAt: null,
   lastSyncedAt: null,
+  /** When the server was last restored from a backup. */
+  restoredAt: null,
   /** The notifications to the user's facility, newest first. Null until they have been downloaded. */
   facilityNotifications: null,
   /** The raised alerts that are still true, newest first, each with `isAcknowledged`. */

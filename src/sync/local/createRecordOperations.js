@@ -1,3 +1,4 @@
+import { findLostHistory } from "../restore/findLostWrites";
 import { findViewByTag, getViewsById } from "./viewQueries";
 
 export function createRecordOperations({ draft, changes, repository, encryptRecords }) {
@@ -25,6 +26,12 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
 
   async function getMetadata(recordId) {
     return (await repository.getMetadataById([recordId])).get(recordId);
+  }
+
+  /** Detects a restored server's response that precedes the feed reset, which needs the stored copy. */
+  async function lacksStoredHistory(record) {
+    const storedRecord = (await repository.getRecordsById([record.id])).get(record.id);
+    return findLostHistory(storedRecord, record).length > 0;
   }
 
   /** The feed reports a removal only once, so a write's response must not reverse it. */
@@ -66,6 +73,8 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
       const stored = await getMetadata(record.id);
       // A lower version at a higher revision comes from a restored server, which needs the stored copy.
       if (stored && (record.revision <= stored.revision || record.version < stored.version)) return;
+      // The losses of a copy at version 0 are already in the outbox.
+      if (stored?.version > 0 && (await lacksStoredHistory(record))) return;
       await overwriteFromResponse(record, stored);
     },
 

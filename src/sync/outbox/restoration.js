@@ -1,29 +1,63 @@
 import { getChangedFields, pickEditableFields } from "~/domain/recordFields";
 
 import { buildUpsert } from "./recordWrites";
-import { getUpserts, mergeUpserts, replaceUpserts } from "./upserts";
-import { resetVersionChain } from "./versionChain";
+import { compactUpserts, getUpserts, replaceUpserts } from "./upserts";
+import { advanceVersionChain, resetVersionChain } from "./versionChain";
 
 // Other items start at sequence 1, so a restoration precedes everything queued for its record.
-const RESTORATION_SEQUENCE = 0;
+// A record's other lost writes get the fractions between `record` and `lostChanges`.
+export const RESTORATION_SEQUENCE = { incident: 0, record: 0.25, lostChanges: 0.75 };
+
+/** Tells whether `lostRecord` can hold an edit that `serverRecord`, from a restored server, never had. */
+export function hasLostFields(transaction, { lostRecord, serverRecord }) {
+  if (lostRecord.version < serverRecord.version || hasSameFields(lostRecord, serverRecord)) return false;
+  // A later edit from before the restore was based on `lostRecord`, and another phone has restored it.
+  const { restoredAt } = transaction.getValues();
+  const isEditedBeforeRestore = Date.parse(serverRecord.updatedAt) < Date.parse(restoredAt);
+  return !(isEditedBeforeRestore && isNewer(serverRecord, lostRecord));
+}
+
+/** Handles a restoration that another write preceded. Resolves with false if the user must choose. */
+export async function resolveRestorationConflict(transaction, item, serverRecord) {
+  const { base, fields, updatedAt } = item.payload;
+  const lostRecord = { ...serverRecord, ...base, ...fields, updatedAt };
+  const isLost = hasLostFields(transaction, { lostRecord, serverRecord });
+  if (isLost && isNewer(serverRecord, lostRecord)) return false;
+
+  await transaction.removeItems([item]);
+  if (isLost) await queueRestoration(transaction, { lostRecord, serverRecord });
+  else if (hasSameFields(lostRecord, serverRecord)) {
+    await advanceVersionChain(transaction, item, serverRecord.version);
+  }
+  return true;
+}
 
 /** Queues the write that turns a restored server's copy, null if it has none, into `lostRecord`. */
 export function queueRestoration(transaction, { lostRecord, serverRecord }) {
   // Versions restart after a restore, so only `updatedAt` shows that the server's copy is the newer one.
   // A creation of an existing record is answered with a conflict, which leaves the choice to the user.
-  const canOverwrite = serverRecord && Date.parse(serverRecord.updatedAt) <= Date.parse(lostRecord.updatedAt);
+  const canOverwrite = serverRecord && !isNewer(serverRecord, lostRecord);
   const restoration = {
     ...buildUpsert(lostRecord, {
       ...(canOverwrite ? getEditPayload(lostRecord, serverRecord) : getCreationPayload(lostRecord)),
       updatedAt: lostRecord.updatedAt,
       isRestoration: true,
     }),
-    sequence: RESTORATION_SEQUENCE,
+    sequence: RESTORATION_SEQUENCE.record,
   };
   // Pending edits carry versions that the server has lost, so they become part of the restoration.
   const edits = getUpserts(transaction, lostRecord.id);
   resetVersionChain(transaction, lostRecord.id);
-  return replaceUpserts(transaction, edits.length > 0 ? mergeUpserts([restoration, ...edits]) : restoration);
+  const upserts = edits.length > 0 ? compactUpserts([restoration, ...edits]) : [restoration];
+  return replaceUpserts(transaction, ...upserts);
+}
+
+function isNewer(record, otherRecord) {
+  return Date.parse(record.updatedAt) > Date.parse(otherRecord.updatedAt);
+}
+
+function hasSameFields(lostRecord, serverRecord) {
+  return Object.keys(getChangedFields(serverRecord, lostRecord)).length === 0;
 }
 
 function getEditPayload(lostRecord, serverRecord) {

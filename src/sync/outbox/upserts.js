@@ -1,4 +1,6 @@
+import { hasReading, splitReading } from "~/domain/clinicalHistory";
 import { pickEditableFields } from "~/domain/recordFields";
+import { getInvalidVitals } from "~/domain/vitals";
 
 import { hasItemType } from "./items";
 
@@ -29,18 +31,51 @@ export function mergeUpsertFields(upserts) {
   return Object.assign({}, ...upserts.map(({ payload }) => payload.fields));
 }
 
-/** Returns one upsert with the effect of `upserts`, at the position and version of the first. */
-export function mergeUpserts(upserts) {
-  const [first, last] = [upserts[0], upserts.at(-1)];
-  const { base, version } = first.payload;
-  const payload = { base, version, fields: mergeUpsertFields(upserts), updatedAt: last.payload.updatedAt };
-  return { ...first, subject: last.subject, payload };
+/**
+ * Returns `upserts` at the version of the first, which takes over the fields of the others. A later
+ * reading remains a write of its own, because the server logs one observation, with one time, per write.
+ */
+export function compactUpserts([first, ...laterUpserts]) {
+  const { version } = first.payload;
+  let { fields, updatedAt } = first.payload;
+  const readingUpserts = [];
+
+  for (const upsert of laterUpserts) {
+    const { reading, otherFields } = splitReading(upsert.payload.fields);
+    const isVitalsCorrection = "vitals" in reading && getInvalidVitals(fields.vitals).length > 0;
+    if (isVitalsCorrection) {
+      otherFields.vitals = reading.vitals;
+      delete reading.vitals;
+    }
+    if (hasReading(reading)) {
+      readingUpserts.push({ ...upsert, payload: { ...upsert.payload, fields: reading, version } });
+    }
+    fields = { ...fields, ...otherFields };
+    if (!hasReading(fields) && readingUpserts.length === 0) updatedAt = upsert.payload.updatedAt;
+  }
+
+  const { subject } = laterUpserts.at(-1) ?? first;
+  const payload = { base: first.payload.base, version, fields, updatedAt };
+  return [{ ...first, subject, payload }, ...readingUpserts];
 }
 
-/** Replaces every upsert of the record with `upsert`, under a new id. */
-export async function replaceUpserts(transaction, upsert) {
-  await transaction.removeItems(getUpserts(transaction, upsert.recordId));
-  await transaction.addItem(upsert);
+/** Replaces every upsert of the record with `upserts`, under new ids. */
+export async function replaceUpserts(transaction, ...upserts) {
+  await transaction.removeItems(getUpserts(transaction, upserts[0].recordId));
+  for (const upsert of upserts) await transaction.addItem(upsert);
+}
+
+/**
+ * Gives the record's first upsert, which the server did not accept, the corrections that wait behind it.
+ * Resolves with false if they change nothing. The upsert then keeps its id, as its write may have been applied.
+ */
+export async function correctFirstUpsert(transaction, recordId) {
+  const upserts = getUpserts(transaction, recordId);
+  const compactedUpserts = compactUpserts(upserts);
+  const [fields, correctedFields] = [upserts, compactedUpserts].map(([first]) => first.payload.fields);
+  const isCorrected = JSON.stringify(correctedFields) !== JSON.stringify(fields);
+  if (isCorrected) await replaceUpserts(transaction, ...compactedUpserts);
+  return isCorrected;
 }
 
 /** Returns the three copies that the user chooses from, or null if none of `items` is in conflict. */
