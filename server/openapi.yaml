@@ -2068,6 +2068,10 @@ components:
           description: '`invalid_request`, `invalid_grant` or `unsupported_grant_type`.'
         error_description:
           type: string
+        error_reason:
+          type: string
+          description: '`device_revoked`, with `invalid_grant`, if the device must
+            erase its synced data.'
       required:
       - error
       - error_description
@@ -2169,7 +2173,8 @@ components:
         file:
           type: string
           format: binary
-          description: JPEG, PNG or WebP; at most 10 MB and 50 megapixels.
+          description: 'At most 10 MB. Megapixels: 50 for a baseline JPEG, 13 for
+            another JPEG or a PNG, 9 for a WebP.'
       required:
       - file
       - id
@@ -2411,6 +2416,11 @@ components:
           description: The `since` value of the next request.
         hasMore:
           type: boolean
+        restoredAt:
+          type: string
+          format: date-time
+          description: When the server was last restored from a backup. Only on a
+            feed's first page.
       required:
       - cursor
       - hasMore
@@ -2839,6 +2849,7 @@ components:
       - organisationId
     Vitals:
       type: object
+      description: A vital that was not measured is null.
       properties:
         hr:
           type: integer
@@ -2870,6 +2881,13 @@ components:
           maximum: 15
           minimum: 3
           nullable: true
+      required:
+      - dbp
+      - gcs
+      - hr
+      - rr
+      - sbp
+      - spo2
     VitalsRequest:
       type: object
       properties:

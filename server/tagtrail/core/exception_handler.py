@@ -2,6 +2,7 @@
 
 import logging
 from collections.abc import Iterator
+from itertools import islice
 from typing import Any, cast
 
 from django.core.exceptions import PermissionDenied as DjangoPermissionDenied
@@ -16,6 +17,10 @@ from tagtrail.core.exceptions import PayloadTooLarge
 
 logger = logging.getLogger(__name__)
 
+# Paths and messages can quote the request, so they are truncated to keep the response small.
+MAX_MESSAGE_COUNT = 100
+MAX_MESSAGE_LENGTH = 200
+
 
 def handle_exception(error: Exception, context: dict[str, Any]) -> Response:
     api_error = _convert_to_api_error(error)
@@ -28,8 +33,8 @@ def handle_exception(error: Exception, context: dict[str, Any]) -> Response:
 def build_error_body(error: exceptions.APIException) -> dict[str, Any]:
     if isinstance(error, exceptions.ValidationError):
         fields: dict[str, list[str]] = {}
-        for path, message in _flatten_messages(error.detail, ()):
-            fields.setdefault(path, []).append(message)
+        for path, message in islice(_flatten_messages(error.detail, ()), MAX_MESSAGE_COUNT):
+            fields.setdefault(path[:MAX_MESSAGE_LENGTH], []).append(message[:MAX_MESSAGE_LENGTH])
         summary = " ".join(f"{path}: {messages[0]}" for path, messages in fields.items())
         return {"code": "validation_error", "message": summary, "fields": fields}
     if isinstance(error, exceptions.NotAuthenticated | exceptions.AuthenticationFailed):

@@ -1,7 +1,7 @@
 from rest_framework import status
 from rest_framework.exceptions import APIException
 
-from tagtrail.core.limits import MAX_JSON_BYTES
+from tagtrail.core.limits import MAX_HEADER_BYTES, MAX_JSON_BYTES, MAX_URL_LENGTH
 
 
 class PayloadTooLarge(APIException):
@@ -14,3 +14,15 @@ class IdempotencyKeyReused(APIException):
     status_code = status.HTTP_409_CONFLICT
     default_code = "idempotency_key_reused"
     default_detail = "The idempotency key was already used for a different request."
+
+
+class UrlTooLong(APIException):
+    status_code = status.HTTP_414_REQUEST_URI_TOO_LONG
+    default_code = "url_too_long"
+    default_detail = f"The path and query string exceed {MAX_URL_LENGTH} characters."
+
+
+class HeadersTooLarge(APIException):
+    status_code = status.HTTP_431_REQUEST_HEADER_FIELDS_TOO_LARGE
+    default_code = "headers_too_large"
+    default_detail = f"The headers exceed {MAX_HEADER_BYTES} bytes."

@@ -9,6 +9,8 @@ from rest_framework.views import APIView
 class HealthView(APIView):
     authentication_classes = ()
     permission_classes = (AllowAny,)
+    # Signed-in phones probe this route without a token, and would read a 429 as no connection.
+    throttle_classes = ()
 
     @extend_schema(operation_id="getHealth", responses={204: None})
     def get(self, request: Request) -> Response:

@@ -5,6 +5,7 @@ from uuid import UUID
 from rest_framework import serializers
 
 from tagtrail.accounts.models import User
+from tagtrail.core.fields import TimestampField
 from tagtrail.core.limits import MAX_TEXT_LENGTH
 from tagtrail.incidents.models import (
     ArrivalReport,
@@ -68,7 +69,7 @@ class IncidentCreationSerializer(serializers.Serializer[None]):
     locationText = serializers.CharField(
         source="location_text", max_length=MAX_TEXT_LENGTH, required=False, allow_blank=True
     )
-    startedAt = serializers.DateTimeField(source="started_at", required=False)
+    startedAt = TimestampField(source="started_at", required=False)
 
     class Meta:
         ref_name = "Incident"

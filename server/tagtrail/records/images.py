@@ -2,12 +2,12 @@
 
 import io
 import struct
-from threading import BoundedSemaphore
+from concurrent.futures import ThreadPoolExecutor
 from typing import IO, NamedTuple
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, PngImagePlugin
 
-from tagtrail.core.limits import MAX_PHOTO_PIXELS
+from tagtrail.core.limits import MAX_PHOTO_PIXELS, MAX_PHOTO_SIDE
 from tagtrail.records.exceptions import InvalidImage, PhotoTooLarge
 
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
@@ -18,9 +18,14 @@ MAX_THUMBNAIL_SIDE = 320
 THUMBNAIL_QUALITY = 75
 # Pillow has no common exception class for malformed pixel data and EXIF blocks.
 DECODING_ERRORS = (EOFError, OSError, SyntaxError, TypeError, ValueError, struct.error)
+# Each limit takes 100 to 150 MB: 2 copies at 4 bytes per pixel, or up to 4 in the progressive and WebP decoders.
+MAX_DECODED_PIXELS_BY_FORMAT = {"JPEG": 13_000_000, "MPO": 13_000_000, "PNG": 13_000_000, "WEBP": 9_000_000}
 
-# A decoded image of MAX_PHOTO_PIXELS takes 200 MB, so the number per process is limited.
-decoding_semaphore = BoundedSemaphore(2)
+# By default, 64 kB of compressed PNG text chunks may expand to 64 MB.
+PngImagePlugin.MAX_TEXT_MEMORY = 4 * 1024 * 1024
+
+# One image at a time per process, and on one thread, because malloc retains freed memory per thread.
+image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 class ProcessedImage(NamedTuple):
@@ -32,29 +37,44 @@ class ProcessedImage(NamedTuple):
 
 def process_image(file: IO[bytes]) -> ProcessedImage:
     """Return `file` and its thumbnail as upright JPEG images without metadata."""
-    with decoding_semaphore:
-        try:
-            image = _decode_image(file)
-        except Image.DecompressionBombError as error:
-            raise PhotoTooLarge from error
-        except DECODING_ERRORS as error:
-            raise InvalidImage from error
+    return image_executor.submit(_transcode_image, file).result()
 
-        thumbnail_content = _encode_jpeg(_limit_size(image, MAX_THUMBNAIL_SIDE), THUMBNAIL_QUALITY)
-        return ProcessedImage(_encode_jpeg(image, IMAGE_QUALITY), thumbnail_content, image.width, image.height)
+
+def _transcode_image(file: IO[bytes]) -> ProcessedImage:
+    try:
+        # Nested calls release each intermediate image as soon as the next one exists.
+        image = _limit_size(_convert_to_rgb(_decode_image(file)), MAX_IMAGE_SIDE)
+    except Image.DecompressionBombError as error:
+        raise PhotoTooLarge from error
+    except DECODING_ERRORS as error:
+        raise InvalidImage from error
+
+    # The JPEG encoder would copy a comment from `info`.
+    image.info.clear()
+    thumbnail_content = _encode_jpeg(_limit_size(image, MAX_THUMBNAIL_SIDE), THUMBNAIL_QUALITY)
+    return ProcessedImage(_encode_jpeg(image, IMAGE_QUALITY), thumbnail_content, image.width, image.height)
 
 
 def _decode_image(file: IO[bytes]) -> Image.Image:
     # Image.open decodes no pixels, so an oversized image is refused from its header.
-    source = Image.open(file, formats=ACCEPTED_FORMATS)
-    if source.width * source.height > MAX_PHOTO_PIXELS:
+    image = Image.open(file, formats=ACCEPTED_FORMATS)
+    if image.width * image.height > MAX_PHOTO_PIXELS:
         raise PhotoTooLarge
-
-    ImageOps.exif_transpose(source, in_place=True)
-    image = _limit_size(_convert_to_rgb(source), MAX_IMAGE_SIDE)
-    # The JPEG encoder would copy a comment from `info`.
-    image.info.clear()
+    if max(image.size) > MAX_PHOTO_SIDE:
+        raise PhotoTooLarge(f"A side of the photo exceeds {MAX_PHOTO_SIDE} pixels.")
+    _limit_decoded_size(image)
+    ImageOps.exif_transpose(image, in_place=True)
     return image
+
+
+def _limit_decoded_size(image: Image.Image) -> None:
+    """Configure a large baseline JPEG to decode at half its width and height. Refuse any other large image."""
+    max_pixels = MAX_DECODED_PIXELS_BY_FORMAT[str(image.format)]
+    # A progressive JPEG's decoder holds the full-size coefficients at any scale. Other formats ignore `draft`.
+    if image.width * image.height > max_pixels and not image.info.get("progressive"):
+        image.draft(None, (image.width // 2, image.height // 2))
+    if image.width * image.height > max_pixels:
+        raise PhotoTooLarge(f"A photo of more than {max_pixels} pixels must be a baseline JPEG.")
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
@@ -62,9 +82,10 @@ def _convert_to_rgb(image: Image.Image) -> Image.Image:
         # Image.convert clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256)
     if image.has_transparency_data:
-        foreground = image.convert("RGBA")
-        image = Image.new("RGB", image.size, "white")
-        image.paste(foreground, mask=foreground)
+        image = image.convert("RGBA")
+        background = Image.new("RGB", image.size, "white")
+        background.paste(image, mask=image)
+        return background
     return image if image.mode == "RGB" else image.convert("RGB")
 
 
@@ -72,6 +93,8 @@ def _limit_size(image: Image.Image, max_side: int) -> Image.Image:
     """Return a copy whose sides are 1 to `max_side` pixels. Image.thumbnail can round a side to 0."""
     scale = min(1, max_side / max(image.size))
     width, height = (max(1, round(side * scale)) for side in image.size)
+    # A single call would hold the source, the result of its horizontal pass and the final image at once.
+    image = image.resize((width, image.height), Image.Resampling.LANCZOS, reducing_gap=2)
     return image.resize((width, height), Image.Resampling.LANCZOS, reducing_gap=2)
 
 

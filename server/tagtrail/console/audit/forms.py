@@ -4,6 +4,7 @@ from django import forms
 
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.console.audit.selectors import AuditFilter, find_record_ids, find_user_ids
+from tagtrail.console.fields import TimestampField
 from tagtrail.core.limits import MAX_TAG_LENGTH, MAX_TEXT_LENGTH
 
 ACTION_GROUPS: dict[str, list[str]] = {
@@ -51,8 +52,8 @@ class AuditFilterForm(forms.Form):
     )
     # A control named "action" would shadow the form element's own action property.
     event_action = forms.ChoiceField(label="Action", required=False, choices=ACTION_CHOICES)
-    start_time = forms.DateTimeField(label="From", required=False, widget=TIME_WIDGET)
-    end_time = forms.DateTimeField(label="To", required=False, widget=TIME_WIDGET)
+    start_time = TimestampField(label="From", required=False, widget=TIME_WIDGET)
+    end_time = TimestampField(label="To", required=False, widget=TIME_WIDGET)
     before = forms.ModelChoiceField(CURSOR_EVENTS, required=False, widget=forms.HiddenInput)
     after = forms.ModelChoiceField(CURSOR_EVENTS, required=False, widget=forms.HiddenInput)
 

@@ -4,6 +4,7 @@ from typing import Any
 from django import forms
 from django.db.models import QuerySet
 
+from tagtrail.console.fields import TimestampField
 from tagtrail.console.formatting import format_disposition
 from tagtrail.console.inbox.selectors import Section
 from tagtrail.core.limits import MAX_CAPACITY, MAX_TAG_LENGTH, MAX_TEXT_LENGTH
@@ -17,7 +18,7 @@ class InboxFilterForm(forms.Form):
     section = forms.ChoiceField(choices=Section.choices)
     page = forms.IntegerField()
     query = forms.CharField(max_length=MAX_TAG_LENGTH, required=False)
-    alerts_since = forms.DateTimeField()
+    alerts_since = TimestampField()
 
 
 class ChoiceOrTextForm(forms.Form):

@@ -37,6 +37,7 @@ def test_accepts_body(post_body, body):
         pytest.param(gzip.compress(OVERSIZED_BODY), 413, "payload_too_large", id="oversized gzip"),
         pytest.param(b"\x1f\x8b corrupt body", 400, "parse_error", id="corrupt gzip"),
         pytest.param(gzip.compress(b"[]")[:-4], 400, "parse_error", id="truncated gzip"),
+        pytest.param(gzip.compress(b"[]") + gzip.compress(b""), 400, "parse_error", id="second gzip member"),
         pytest.param(b'[{"a":', 400, "parse_error", id="truncated JSON"),
         pytest.param(b'["\xff"]', 400, "parse_error", id="invalid UTF-8"),
         pytest.param(b"[NaN]", 400, "parse_error", id="NaN"),
@@ -44,6 +45,11 @@ def test_accepts_body(post_body, body):
         pytest.param(b"[" * 100_000, 400, "parse_error", id="past the recursion limit"),
         pytest.param(rb'[{"a": "\u0000"}]', 400, "parse_error", id="NUL"),
         pytest.param(rb'["\ud83d"]', 400, "parse_error", id="unpaired surrogate"),
+        pytest.param(rb'[{"\ud83d": 1}]', 400, "parse_error", id="unpaired surrogate in a key"),
+        pytest.param(rb'[{"\u0000": 1}]', 400, "parse_error", id="NUL in a key"),
+        pytest.param(b"[1e999]", 400, "parse_error", id="infinite number"),
+        pytest.param(b"[" + b"9" * 5_000 + b"]", 400, "parse_error", id="huge integer"),
+        pytest.param(b"[" + b"{}," * 50_000 + b"{}]", 413, "payload_too_large", id="too many values"),
     ],
 )
 def test_refuses_body(post_body, body, expected_status, expected_code):

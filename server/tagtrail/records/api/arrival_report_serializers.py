@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from tagtrail.core.fields import TimestampField
 from tagtrail.incidents.models import ArrivalReportStatus
 from tagtrail.records.api.fields import RequiredTagNumberField
 
@@ -7,7 +8,7 @@ from tagtrail.records.api.fields import RequiredTagNumberField
 class ArrivalReportCreationSerializer(serializers.Serializer[None]):
     id = serializers.UUIDField(source="report_id")
     tagNumber = RequiredTagNumberField(source="tag_number")
-    reportedAt = serializers.DateTimeField(
+    reportedAt = TimestampField(
         source="reported_at", required=False, help_text="The device's time. Default and upper bound: now."
     )
 

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from tagtrail.core.fields import TimestampField
 from tagtrail.records.api.fields import VITAL_RANGES
 from tagtrail.records.assessment_rules import ANSWER_KEYS_BY_TYPE
 from tagtrail.records.models import Assessment, AssessmentType
@@ -16,7 +17,7 @@ class AssessmentAnswersSerializer(serializers.Serializer[dict[str, Any]]):
     """Holds only the keys of the assessment's type. An unanswered question has no key."""
 
     stElevation = serializers.BooleanField(required=False)
-    ecgTime = serializers.DateTimeField(required=False)
+    ecgTime = TimestampField(required=False)
 
     facialDroop = IntegerAnswerField(0, 1)
     armDrift = IntegerAnswerField(0, 1)
@@ -49,10 +50,10 @@ class AssessmentCreationSerializer(serializers.Serializer[None]):
     id = serializers.UUIDField(source="assessment_id")
     type = serializers.ChoiceField(AssessmentType.values, source="assessment_type")
     answers = AssessmentAnswersSerializer()
-    onsetTime = serializers.DateTimeField(
+    onsetTime = TimestampField(
         source="onset_time", required=False, allow_null=True, help_text="For a stroke, the last-known-well time."
     )
-    createdAt = serializers.DateTimeField(
+    createdAt = TimestampField(
         source="created_at", required=False, help_text="The device's time. Default and upper bound: now."
     )
 

@@ -1,5 +1,6 @@
 from rest_framework import serializers
 
+from tagtrail.core.fields import TimestampField
 from tagtrail.core.limits import MAX_CAPACITY
 
 
@@ -7,7 +8,7 @@ class CapacityStatementSerializer(serializers.Serializer[None]):
     immediate = serializers.IntegerField(min_value=0, max_value=MAX_CAPACITY)
     delayed = serializers.IntegerField(min_value=0, max_value=MAX_CAPACITY)
     minor = serializers.IntegerField(min_value=0, max_value=MAX_CAPACITY)
-    statedAt = serializers.DateTimeField(
+    statedAt = TimestampField(
         source="stated_at", required=False, help_text="The device's time. Default and upper bound: now."
     )
 

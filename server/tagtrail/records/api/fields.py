@@ -50,6 +50,19 @@ class VitalsSerializer(serializers.Serializer[dict[str, int | None]]):
         return attrs
 
 
+class StoredVitalsSerializer(serializers.Serializer[dict[str, int | None]]):
+    """A vital that was not measured is null."""
+
+    class Meta:
+        ref_name = "Vitals"
+
+    def get_fields(self) -> dict[str, Any]:
+        return {
+            name: serializers.IntegerField(min_value=min_value, max_value=max_value, allow_null=True)
+            for name, (min_value, max_value) in VITAL_RANGES.items()
+        }
+
+
 class LocationSerializer(serializers.Serializer[dict[str, float | None]]):
     latitude = serializers.FloatField(min_value=-90, max_value=90)
     longitude = serializers.FloatField(min_value=-180, max_value=180)

@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from tagtrail.core.fields import TimestampField
 from tagtrail.core.limits import MAX_TEXT_LENGTH
 from tagtrail.records.api.fields import NullableTextField
 from tagtrail.records.models import CancellationReason, Notification, NotificationStatus, Triage
@@ -69,7 +70,7 @@ class NotificationCreationSerializer(serializers.Serializer[None]):
         source="assessment_ids", child=serializers.UUIDField(), max_length=MAX_ATTACHED_ASSESSMENTS, required=False
     )
     triage = serializers.ChoiceField(Triage.values, required=False, help_text="Default: the record's triage.")
-    sentAt = serializers.DateTimeField(
+    sentAt = TimestampField(
         source="sent_at", required=False, help_text="The device's time. Default and upper bound: now."
     )
 
@@ -80,7 +81,7 @@ class NotificationCreationSerializer(serializers.Serializer[None]):
 class NotificationReplySerializer(serializers.Serializer[None]):
     status = serializers.ChoiceField([NotificationStatus.CONFIRMED.value, NotificationStatus.DIVERTED.value])
     reply = NullableTextField(max_length=MAX_TEXT_LENGTH, help_text="Required for `diverted`: the reason.")
-    repliedAt = serializers.DateTimeField(
+    repliedAt = TimestampField(
         source="replied_at", required=False, help_text="The device's time. Default and upper bound: now."
     )
 

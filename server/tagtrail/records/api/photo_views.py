@@ -13,9 +13,7 @@ from rest_framework.views import APIView
 
 from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, run_idempotent_request
-from tagtrail.core.limits import MAX_PHOTO_REQUEST_BYTES
 from tagtrail.records.api.photo_serializers import PhotoSerializer, PhotoUploadSerializer
-from tagtrail.records.exceptions import PhotoTooLarge
 from tagtrail.records.selectors import get_visible_photos
 from tagtrail.records.services.photo import PhotoVariant, create_photo, open_photo
 
@@ -26,11 +24,8 @@ class PhotoListView(APIView):
     @extend_schema(operation_id="createPhoto", request=PhotoUploadSerializer, responses={201: PhotoSerializer})
     def post(self, request: AuthenticatedRequest) -> Response:
         """Add a photo to a record. A non-image is 400 `invalid_image`, an oversized one 413 `payload_too_large`."""
-        # Django never reads past Content-Length, so this bounds the body before it is parsed.
-        if int(request.headers.get("Content-Length") or 0) > MAX_PHOTO_REQUEST_BYTES:
-            raise PhotoTooLarge
         arguments = PhotoUploadSerializer().run_validation(request.data)
-        file_digest = hashlib.sha256(arguments["file"].read()).hexdigest()
+        file_digest = hashlib.file_digest(arguments["file"], "sha256").hexdigest()
         arguments["file"].seek(0)
 
         def execute() -> WriteResult:

@@ -2,9 +2,16 @@ from typing import Any
 
 from rest_framework import serializers
 
+from tagtrail.core.fields import TimestampField
 from tagtrail.core.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_LENGTH
 from tagtrail.records.api.assessment_serializers import AssessmentSerializer
-from tagtrail.records.api.fields import LocationSerializer, NullableTextField, TagNumberField, VitalsSerializer
+from tagtrail.records.api.fields import (
+    LocationSerializer,
+    NullableTextField,
+    StoredVitalsSerializer,
+    TagNumberField,
+    VitalsSerializer,
+)
 from tagtrail.records.api.notification_serializers import NotificationSerializer
 from tagtrail.records.api.photo_serializers import PhotoSerializer
 from tagtrail.records.api.status_event_serializers import StatusEventSerializer
@@ -16,7 +23,7 @@ class ObservationSerializer(serializers.Serializer[Observation]):
     at = serializers.DateTimeField(source="observed_at")
     byName = serializers.CharField(source="created_by.display_name")
     triage = serializers.ChoiceField(Triage.values)
-    vitals = VitalsSerializer(allow_null=True)
+    vitals = StoredVitalsSerializer(allow_null=True)
 
 
 # The feed caches this representation per revision for all users, so it must not depend on the caller.
@@ -34,7 +41,7 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     address = serializers.CharField(allow_null=True)
     chiefComplaint = serializers.CharField(source="chief_complaint")
     triage = serializers.ChoiceField(Triage.values)
-    vitals = VitalsSerializer(allow_null=True)
+    vitals = StoredVitalsSerializer(allow_null=True)
     notes = serializers.CharField()
     location = LocationSerializer(allow_null=True)
     ownerId = serializers.UUIDField(source="owner_id", allow_null=True)
@@ -90,7 +97,7 @@ class RecordUpsertSerializer(serializers.Serializer[None]):
         help_text="The record of a pet's or an item's owner. It need not exist yet.",
     )
     location = LocationSerializer(required=False, allow_null=True, help_text="Stored on creation only.")
-    updatedAt = serializers.DateTimeField(
+    updatedAt = TimestampField(
         source="updated_at", required=False, help_text="The device's time of the edit. Default and upper bound: now."
     )
 

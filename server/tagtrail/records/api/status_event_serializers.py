@@ -2,6 +2,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from tagtrail.core.fields import TimestampField
 from tagtrail.core.limits import MAX_TEXT_LENGTH
 from tagtrail.records.api.fields import NullableTextField
 from tagtrail.records.models import RecordStatus
@@ -33,7 +34,7 @@ class StatusEventSerializer(TransitionSerializer):
 
 class StatusEventCreationSerializer(TransitionSerializer):
     id = serializers.UUIDField(source="event_id")
-    at = serializers.DateTimeField(
+    at = TimestampField(
         source="occurred_at", required=False, help_text="The device's time. Default and upper bound: now."
     )
     facilityId = serializers.UUIDField(

@@ -1,3 +1,4 @@
+import logging
 from contextlib import ExitStack
 from datetime import datetime
 from typing import IO, Literal
@@ -21,6 +22,8 @@ from tagtrail.records.services.revision import (
     lock_writable_record,
     save_record_revision,
 )
+
+logger = logging.getLogger(__name__)
 
 PhotoVariant = Literal["file", "thumbnail"]
 
@@ -73,7 +76,11 @@ def open_photo(*, user: User, photo_id: UUID, variant: PhotoVariant) -> FieldFil
         user=user, action=AuditAction.PHOTO_READ, incident_id=photo.record.incident_id, record_ids=[photo.record_id]
     )
     file: FieldFile = photo.thumbnail if variant == "thumbnail" else photo.file
-    return file.open("rb")
+    try:
+        return file.open("rb")
+    except FileNotFoundError as error:
+        logger.error("The %s of photo %s is missing from MEDIA_ROOT.", variant, photo_id)
+        raise NotFound(f"The {variant} of photo {photo_id} is missing from storage.") from error
 
 
 @transaction.atomic

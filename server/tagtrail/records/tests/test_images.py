@@ -1,7 +1,7 @@
 import io
 
 import pytest
-from PIL import ExifTags, Image, ImageChops, ImageDraw
+from PIL import ExifTags, Image, ImageChops, ImageDraw, PngImagePlugin
 
 from tagtrail.records.exceptions import InvalidImage, PhotoTooLarge
 from tagtrail.records.images import process_image
@@ -87,3 +87,31 @@ def test_refuses_too_many_pixels_from_the_header(size):
 
     with pytest.raises(PhotoTooLarge):
         process_image(io.BytesIO(header))
+
+
+def test_decodes_a_50_megapixel_jpeg_at_half_size():
+    assert get_stored_image(encode_image(Image.new("L", (8160, 6120)))).size == (4080, 3060)
+
+
+@pytest.mark.parametrize(
+    ("image_format", "options"), [("JPEG", {"progressive": True}), ("PNG", {}), ("WEBP", {"method": 0})]
+)
+def test_refuses_a_large_image_that_decodes_only_at_full_size(image_format, options):
+    content = encode_image(Image.new("L", (4000, 3300)), image_format, **options)
+
+    with pytest.raises(PhotoTooLarge, match="must be a baseline JPEG"):
+        process_image(io.BytesIO(content))
+
+
+def test_refuses_too_many_rows():
+    with pytest.raises(PhotoTooLarge, match="A side"):
+        process_image(io.BytesIO(encode_image(Image.new("1", (1, 70_000)), "PNG")))
+
+
+def test_refuses_overcompressed_png_text():
+    metadata = PngImagePlugin.PngInfo()
+    for index in range(5):
+        metadata.add_text(str(index), "a" * 1_000_000, zip=True)
+
+    with pytest.raises(InvalidImage):
+        process_image(io.BytesIO(encode_image(Image.new("1", (8, 8)), "PNG", pnginfo=metadata)))

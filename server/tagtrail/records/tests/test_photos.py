@@ -170,3 +170,13 @@ def test_photo_of_a_deleted_record_is_not_found(api_client, supervisor, record):
 @pytest.mark.parametrize("prefix", ["/", "/media/", "/static/"])
 def test_remote_key_is_not_a_url(api_client, record, prefix):
     assert api_client.get(prefix + PhotoFactory(record=record).file.name).status_code == 404
+
+
+def test_missing_stored_file_is_not_found_and_logged(create_api_client, responder, record, caplog):
+    photo = PhotoFactory(record=record)
+    photo.file.storage.delete(photo.file.name)
+
+    response = create_api_client(responder).get(f"/photos/{photo.id}/file")
+
+    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert f"photo {photo.id} is missing" in caplog.text
