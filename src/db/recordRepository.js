@@ -96,11 +96,18 @@ export function createRecordRepository({ connection, cipher }) {
 
     markAllRecordsRemoved: () => connection.runAsync("UPDATE records SET is_removed = 1"),
 
-    /** A removed record is retained while it has outbox items, so that its author can still read them. */
+    /**
+     * A removed record is retained while it has outbox items, so that its author can still read them.
+     * A refused handover is complete without the record, and must not keep a reassigned patient listed.
+     */
     deleteRemovedRecords: () =>
       connection.runAsync(
         `DELETE FROM records
-         WHERE is_removed = 1 AND NOT EXISTS (SELECT 1 FROM outbox WHERE record_id = records.id)`,
+         WHERE is_removed = 1 AND NOT EXISTS (
+           SELECT 1 FROM outbox
+           WHERE record_id = records.id
+             AND NOT (state = 'failed' AND entity IN ('statusEvent', 'notification', 'reply', 'assignment'))
+         )`,
       ),
   };
 }
