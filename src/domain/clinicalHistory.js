@@ -2,6 +2,21 @@
 import { DEFAULT_RECORD_FIELDS } from "./recordFields";
 import { areVitalsEqual, VITAL_NAMES } from "./vitals";
 
+const READING_FIELDS = ["triage", "vitals"];
+
+/** Separates the fields that the clinical history logs, as `reading`, from `otherFields`. */
+export function splitReading(fields) {
+  const entries = Object.entries(fields);
+  return {
+    reading: Object.fromEntries(entries.filter(([field]) => READING_FIELDS.includes(field))),
+    otherFields: Object.fromEntries(entries.filter(([field]) => !READING_FIELDS.includes(field))),
+  };
+}
+
+export function hasReading(fields) {
+  return READING_FIELDS.some((field) => field in fields);
+}
+
 /** Returns the observations of `record` after a write of `fields`, as the server will store them. */
 export function appendObservation(record, fields, { at, byName }) {
   const { triage, vitals } = { ...record, ...fields };

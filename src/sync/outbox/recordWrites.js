@@ -1,7 +1,8 @@
+import { hasReading, splitReading } from "~/domain/clinicalHistory";
 import { DEFAULT_RECORD_FIELDS, getChangedFields, pickEditableFields } from "~/domain/recordFields";
 
-import { getRecordReference, isItemRefused } from "./items";
-import { getUpserts, mergeUpserts, RECORD_UPSERT, replaceUpserts } from "./upserts";
+import { getRecordReference, isItemRefused, requeueItem } from "./items";
+import { correctFirstUpsert, getUpserts, RECORD_UPSERT } from "./upserts";
 import { getChainedVersion } from "./versionChain";
 
 /** @param {import("./upserts").UpsertPayload} payload */
@@ -26,25 +27,46 @@ export async function queueRecordEdit(transaction, displayedRecord, changedField
     updatedAt: transaction.getTimestamp(),
   });
 
-  const upserts = getUpserts(transaction, displayedRecord.id);
-  if (upserts.some(needsCorrection)) await replaceUpserts(transaction, mergeUpserts([...upserts, edit]));
-  else await transaction.addItem(edit);
+  await transaction.addItem(edit);
+
+  const [firstUpsert] = getUpserts(transaction, displayedRecord.id);
+  if (!needsCorrection(firstUpsert)) return;
+  const isCorrected = await correctFirstUpsert(transaction, displayedRecord.id);
+  if (!isCorrected) await requeueItem(transaction, firstUpsert);
 }
 
-/** Replaces the record's edits with one that turns the displayed `conflict.server` into `chosenFields`. */
-export async function queueConflictResolution(transaction, { server }, chosenFields) {
-  await transaction.removeItems(getUpserts(transaction, server.id));
+/** Replaces the record's edits with those that turn the displayed `conflict.server` into `chosenFields`. */
+export async function queueConflictResolution(transaction, { local, server }, chosenFields) {
+  const upserts = getUpserts(transaction, server.id);
+  await transaction.removeItems(upserts);
 
-  const fields = getChangedFields(server, chosenFields);
-  if (Object.keys(fields).length === 0) return;
-  await transaction.addItem(
-    buildUpsert(server, {
-      fields,
-      base: pickEditableFields(server),
-      version: server.version,
-      updatedAt: transaction.getTimestamp(),
-    }),
-  );
+  const resolvedFields = pickEditableFields({ ...server, ...chosenFields });
+  const writes = [
+    ...getKeptReadings(upserts, Object.keys(getChangedFields(local, resolvedFields))),
+    { fields: resolvedFields, updatedAt: transaction.getTimestamp() },
+  ];
+  let base = pickEditableFields(server);
+  for (const write of writes) {
+    const fields = getChangedFields(base, write.fields);
+    if (Object.keys(fields).length === 0) continue;
+    const payload = { ...write, fields, base, version: server.version };
+    await transaction.addItem(buildUpsert({ ...server, ...base }, payload));
+    base = { ...base, ...fields };
+  }
+}
+
+/**
+ * Returns each reading of `upserts` with its time. It omits `rejectedFields`, because an upload of a value
+ * that the user rejected would make it the record's current one.
+ */
+function getKeptReadings(upserts, rejectedFields) {
+  return upserts
+    .map(({ payload }) => {
+      const entries = Object.entries(splitReading(payload.fields).reading);
+      const fields = Object.fromEntries(entries.filter(([field]) => !rejectedFields.includes(field)));
+      return { fields, updatedAt: payload.updatedAt };
+    })
+    .filter(({ fields }) => hasReading(fields));
 }
 
 // A value can also cause a persistent 500, and an edit queued behind that item would never upload.
