@@ -10,7 +10,7 @@ import { generateId } from "~/storage/generateId";
 import { queueArrivalReport } from "~/sync/handlers/arrivalReport";
 import { queueArrivalResolution } from "~/sync/handlers/arrivalResolution";
 import { queueAssignment } from "~/sync/handlers/assignment";
-import { queueStatusEvent } from "~/sync/handlers/statusEvent";
+import { findArrivalItem, queueStatusEvent } from "~/sync/handlers/statusEvent";
 import { buildIncidentViews } from "~/sync/local/views";
 
 export function createArrivalActions({ localStore, random }) {
@@ -41,7 +41,8 @@ export function createArrivalActions({ localStore, random }) {
     confirmArrival: (reportId, recordId) =>
       resolveOpenReport(reportId, async (transaction, target) => {
         await queueWalkIn(transaction, recordId, target.report.facilityId);
-        await queueArrivalResolution(transaction, target, "confirmed");
+        const arrivalItemId = findArrivalItem(transaction, recordId)?.id;
+        await queueArrivalResolution(transaction, { ...target, arrivalItemId }, "confirmed");
       }),
 
     dismissArrival: (reportId) =>

@@ -14,6 +14,7 @@ import {
 import { buildIncident, buildRecord, buildStatusEvent, buildUser } from "../../../dev/testing/builders";
 import {
   openSyncedDevice,
+  rejectRequests,
   restartDevice,
   startServerAndDevice,
   waitUntil,
@@ -135,6 +136,40 @@ test("a confirmation reaches the receiver", async () => {
 
   expect(getReports(receiver)).toMatchObject([{ status: "confirmed" }]);
   expect(await waitForAlerts(receiver)).toMatchObject([{ type: "walkInConfirmed" }]);
+});
+
+test("a report is open again if the server refuses the arrival", async () => {
+  const record = buildNotifiedRecord();
+  const { server, supervisor, reportId } = await startReportedWalkIn(record);
+  await supervisor.confirmArrival(reportId, record.id);
+  server.addRecord(addArrival(record, facility));
+
+  await supervisor.syncNow();
+
+  expect(server.getIncident(incidentId).arrivalReports).toMatchObject([{ status: "open" }]);
+  expect(getReports(supervisor)).toMatchObject([{ status: "open" }]);
+});
+
+test("a confirmation does not upload before the arrival", async () => {
+  const { server, supervisor, reportId, recordId } = await startReportedWalkIn();
+  await supervisor.confirmArrival(reportId, recordId);
+  rejectRequests(server, ({ path }) => path.endsWith("/status-events"), {
+    status: 500,
+    code: "server_error",
+  });
+
+  await supervisor.syncNow();
+
+  expect(server.getIncident(incidentId).arrivalReports).toMatchObject([{ status: "open" }]);
+});
+
+test("discarding the arrival opens the report again", async () => {
+  const { supervisor, reportId, recordId } = await startReportedWalkIn(addPickup(buildNotifiedRecord()));
+  await supervisor.confirmArrival(reportId, recordId);
+
+  await supervisor.discardItem(supervisor.getItems()[0].id);
+
+  expect(getReports(supervisor)).toMatchObject([{ status: "open" }]);
 });
 
 test("a second tap queues nothing more", async () => {

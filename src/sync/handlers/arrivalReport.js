@@ -6,7 +6,6 @@ import { PRIORITY } from "../outbox/priorities";
 const ARRIVAL_REPORT = { entity: "arrivalReport", op: "upsert" };
 
 export const ARRIVAL_HANDLER_OPTIONS = {
-  queue: "arrivalReports",
   isVoidWhenFailed: true,
   permanentErrorCodes: ["validation_error", "not_found"],
   getPriority: () => PRIORITY.urgent,
@@ -27,6 +26,8 @@ export function queueArrivalReport(transaction, incident, { id, tagNumber }) {
 export const arrivalReportHandler = {
   ...ARRIVAL_REPORT,
   ...ARRIVAL_HANDLER_OPTIONS,
+  queue: "arrivalReports",
+  getProvidedKeys: ({ payload }) => [payload.id],
 
   applyToView: (incident, { payload }, { facilityId, displayName }) =>
     incident &&
