@@ -1,0 +1,34 @@
+import { once } from "node:events";
+import net from "node:net";
+import { pipeline } from "node:stream";
+
+import { LOOPBACK_ADDRESS } from "../../dev/launcher/network.mjs";
+
+/** Starts a loopback proxy to `target`, the options of `net.connect`, so that a test can take it down. */
+export async function startTcpProxy(target) {
+  const sockets = new Set();
+  const proxy = net.createServer({ noDelay: true }, (socket) => {
+    sockets.add(socket);
+    pipeline(socket, net.connect({ ...target, noDelay: true }), socket, () => sockets.delete(socket));
+  });
+  await once(proxy.listen(0, LOOPBACK_ADDRESS), "listening");
+  const { port } = proxy.address();
+
+  return {
+    /** Returns `serviceUrl` with the proxy's address in place of the target's. */
+    rewriteUrl(serviceUrl) {
+      const url = new URL(serviceUrl);
+      url.hostname = LOOPBACK_ADDRESS;
+      url.port = port;
+      return url.href;
+    },
+
+    /** Cuts the open connections and refuses new ones until `resume`. */
+    stop() {
+      proxy.close();
+      sockets.forEach((socket) => socket.destroy());
+    },
+
+    resume: () => once(proxy.listen(port, LOOPBACK_ADDRESS), "listening"),
+  };
+}
