@@ -17,9 +17,8 @@ setMaxListeners(30);
  * Signs `account` in on a phone that has its own link to `serverUrl`. Sign-in, storage, sync and push are
  * the app's production code. The result also has the members of `createDeviceDriver` for its latest session.
  */
-export async function openPhone({ serverUrl, account, adapterOverrides, interceptor = null }) {
+export async function openPhone({ serverUrl, account, adapterOverrides }) {
   const link = await startLinkProxy(serverUrl);
-  link.setInterceptor(interceptor);
   const adapters = {
     ...createFakeAdapters(),
     createPushGateway: createLongPollGateway,
