@@ -27,6 +27,7 @@ export default function ItemCard({ item, onRetry, onDiscard }) {
   const isIncidentListed = useDirectoryStore((state) => state.incidents.some(({ id }) => id === incidentId));
 
   const isConflict = item.state === "conflict";
+  const canRetry = !isConflict && item.state !== "waiting";
   const isRecordUpsert = item.entity === "record" && item.op === "upsert";
   const canSwitchIncident = isRecordUpsert && isIncidentListed && incidentId !== openIncident?.id;
   const canEdit =
@@ -60,7 +61,7 @@ export default function ItemCard({ item, onRetry, onDiscard }) {
         />
       )}
       <Row>
-        {!isConflict && <Button variant="tonal" isCompact label={t("common:retry")} onPress={onRetry} />}
+        {canRetry && <Button variant="tonal" isCompact label={t("common:retry")} onPress={onRetry} />}
         {canEdit && (
           <Button
             variant="tonal"
