@@ -8,6 +8,7 @@ from tagtrail.records.selectors import get_record_changes
 from tagtrail.records.services.record import assign_unit, delete_record
 from tagtrail.records.tests.factories import RecordFactory, build_edit_payload
 from tagtrail.sync import feed
+from tagtrail.sync.models import ServerEpoch
 from tagtrail.sync.record_cache import get_serialized_records
 
 
@@ -131,6 +132,13 @@ def test_new_epoch_expires_the_cursor_before_scope_is_checked(get_feed, responde
     response = get_feed(responder, cursor)
 
     assert (response.status_code, response.json()["code"]) == (410, "server_restored")
+
+
+def test_first_page_has_the_time_of_the_last_restore(get_feed, responder):
+    call_command("start_epoch")
+    ServerEpoch.objects.update(created_at="2026-05-01T10:00:00Z")
+
+    assert get_feed(responder).json()["restoredAt"] == "2026-05-01T10:00:00.000+00:00"
 
 
 def test_new_epoch_ends_device_sessions(create_api_client, responder):
