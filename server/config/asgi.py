@@ -17,13 +17,14 @@ from django.core.wsgi import get_wsgi_application
 from uvicorn.config import STARTUP_FAILURE
 
 from tagtrail.core.change_listener import ChangeListener
+from tagtrail.core.content_type import require_valid_content_type
 from tagtrail.sync.long_poll import LongPollMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
 try:
     # a2wsgi and django-stubs declare different types for the same WSGI environ.
-    wsgi_application = cast(WSGIApp, get_wsgi_application())
+    wsgi_application = cast(WSGIApp, require_valid_content_type(get_wsgi_application()))
 except ImproperlyConfigured as error:
     logging.getLogger(__name__).critical("%s", error)
     # After any other exit status, `uvicorn --workers` restarts the worker without end.

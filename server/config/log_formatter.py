@@ -6,6 +6,12 @@ from typing import Any
 class RedactingFormatter(logging.Formatter):
     """Logs the type and stack of an exception without its message, which can quote row or request values."""
 
+    def formatMessage(self, record: logging.LogRecord) -> str:
+        # Celery and asyncio also put the exception's repr in the message.
+        if record.exc_info and record.name.startswith(("celery", "asyncio")):
+            record.message = "[redacted]"
+        return super().formatMessage(record)
+
     def formatException(self, exc_info: Any) -> str:
         return format_redacted_traceback(TracebackException(*exc_info))
 

@@ -254,6 +254,10 @@ LOGGING = {
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # Removes Django's default handlers, one of which emails request data to ADMINS.
-    "loggers": {"django": {"handlers": []}},
+    "loggers": {
+        # Removes Django's default handlers, one of which emails request data to ADMINS.
+        "django": {"handlers": []},
+        # Uvicorn's own handler prints exception messages.
+        "uvicorn.error": {"handlers": ["console"], "propagate": False},
+    },
 }

@@ -2,6 +2,7 @@ from typing import Any
 
 from django.db.backends.postgresql import base
 from psycopg import OperationalError
+from psycopg_pool import ConnectionPool
 
 
 class DatabaseWrapper(base.DatabaseWrapper):
@@ -9,6 +10,9 @@ class DatabaseWrapper(base.DatabaseWrapper):
 
     With CONN_HEALTH_CHECKS, the pool backs off exponentially after each broken connection until the request fails.
     """
+
+    # django-stubs omits this property.
+    pool: ConnectionPool | None
 
     def get_new_connection(self, conn_params: dict[str, Any]) -> Any:
         connection = super().get_new_connection(conn_params)

@@ -30,8 +30,8 @@ def test_purges_expired_codes_and_browser_sessions(responder, remaining_seconds,
     assert AuthorizationCode.objects.count() == Session.objects.count() == expected_count
 
 
-@pytest.mark.parametrize(("age", "expected_count"), [(timedelta(hours=72, minutes=9), 1), (timedelta(hours=73), 0)])
-def test_purges_device_session_after_last_token_expires(responder, age, expected_count):
+@pytest.mark.parametrize(("age", "expected_count"), [(timedelta(days=89), 1), (timedelta(days=91), 0)])
+def test_purges_device_session_after_retention_period(responder, age, expected_count):
     create_device_session(user=responder)
     DeviceSession.objects.update(created_at=timezone.now() - age)
 
