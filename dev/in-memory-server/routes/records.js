@@ -48,11 +48,11 @@ function upsertRecord({ state, user, id, body }) {
     checkChanges(state, user, record, changes);
   if (errorResponse) return errorResponse;
 
+  if ("vitals" in changes) changes.vitals = normalizeVitals(changes.vitals);
   const changedRecord = { ...record, ...changes };
   const savedRecord = saveRecord(state, {
     ...changedRecord,
     tagNumber: normalizeTagNumber(changedRecord.tagNumber),
-    vitals: normalizeVitals(changedRecord.vitals),
     observations: appendObservation(record, changes, { at: updatedAt, byName: user.displayName }),
     vitalsUpdatedAt: "vitals" in changes ? updatedAt : record.vitalsUpdatedAt,
     updatedByName: user.displayName,
