@@ -3,8 +3,8 @@ import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
-import Notice from "~/components/Notice";
 import ScrollPage from "~/components/ScrollPage";
+import RestrictionNotice from "~/containers/RestrictionNotice";
 import Screen from "~/containers/Screen";
 import useDiscardPrompt from "~/hooks/useDiscardPrompt";
 import { formatRecordTitle } from "~/i18n/formatRecord";
@@ -35,11 +35,7 @@ export default function AssessmentForm({ record, initialType, isNotifiable, rest
   }
 
   const footer = restriction ? (
-    <Notice
-      tone="warning"
-      title={t(`recordEditor:restriction.${restriction}.title`)}
-      message={t(`recordEditor:restriction.${restriction}.message`)}
-    />
+    <RestrictionNotice restriction={restriction} tone="warning" />
   ) : (
     <SaveAction
       recordId={record.id}

@@ -3,9 +3,10 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
 import { createFakeCamera } from "../../../dev/fakes/createFakeCamera";
-import { buildRecord } from "../../../dev/testing/builders";
+import { buildIncident, buildRecord } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
+import { runSync } from "../../../dev/testing/syncScenarios";
 import PhotoCapture from ".";
 
 const record = buildRecord();
@@ -96,4 +97,32 @@ test("explains a blocked camera permission", async () => {
 
   expect(await screen.findByText(/uses the camera to add photos/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
+});
+
+describe.each([
+  ["This incident is closed", (server) => server.addIncident(buildIncident({ status: "closed" }))],
+  ["This record is no longer available", (server) => server.removeRecord(record.id)],
+])("%j", (expectedTitle, changeServer) => {
+  test("replaces the camera", async () => {
+    const scene = await renderCapture();
+    await screen.findByRole("button", { name: "Take photo" });
+
+    changeServer(scene.server);
+    await runSync(scene);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Take photo" })).toBeNull();
+  });
+
+  test("replaces Save, and keeps the photo and its caption", async () => {
+    const scene = await renderCapture();
+    await takeCaptionedPhoto();
+
+    changeServer(scene.server);
+    await runSync(scene);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+    expect(await findCaptionField()).toHaveDisplayValue("ECG");
+  });
 });

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Row from "~/components/Row";
 import TextField from "~/components/TextField";
+import RestrictionNotice from "~/containers/RestrictionNotice";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
 import Screen from "~/containers/Screen";
 import ZoomablePhoto from "~/containers/ZoomablePhoto";
@@ -15,7 +16,15 @@ import useSaveAction from "~/hooks/useSaveAction";
 import { toJpegDataUri } from "~/storage/toJpegDataUri";
 
 /** Shows the compressed image, so that the user checks the legibility of what others will see. */
-export default function ReviewStep({ recordId, subtitle, capture, caption, onCaptionChange, onRetake }) {
+export default function ReviewStep({
+  recordId,
+  subtitle,
+  capture,
+  caption,
+  restriction,
+  onCaptionChange,
+  onRetake,
+}) {
   const { t } = useTranslation("photos");
   const navigation = useNavigation();
   const addPhoto = useRecordsStore((state) => state.addPhoto);
@@ -43,16 +52,20 @@ export default function ReviewStep({ recordId, subtitle, capture, caption, onCap
         returnKeyType="done"
         onChangeText={onCaptionChange}
       />
-      <Row>
-        <Button
-          variant="tonal"
-          icon="camera-retake-outline"
-          label={t("review.retake")}
-          disabled={isSaving}
-          onPress={onRetake}
-        />
-        <Button icon="check" label={t("common:save")} isLoading={isSaving} onPress={savePhoto} />
-      </Row>
+      {restriction ? (
+        <RestrictionNotice restriction={restriction} tone="warning" />
+      ) : (
+        <Row>
+          <Button
+            variant="tonal"
+            icon="camera-retake-outline"
+            label={t("review.retake")}
+            disabled={isSaving}
+            onPress={onRetake}
+          />
+          <Button icon="check" label={t("common:save")} isLoading={isSaving} onPress={savePhoto} />
+        </Row>
+      )}
     </>
   );
 

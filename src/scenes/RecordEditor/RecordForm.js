@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import Notice from "~/components/Notice";
 import ScrollPage from "~/components/ScrollPage";
+import RestrictionNotice from "~/containers/RestrictionNotice";
 import Screen from "~/containers/Screen";
 import { formatDateOfBirth } from "~/domain/dateOfBirth";
 import useCurrentTime from "~/hooks/useCurrentTime";
@@ -19,7 +20,6 @@ import IdentitySection from "./IdentitySection";
 import KindSection from "./KindSection";
 import OwnerSection from "./OwnerSection";
 import { recordResolver } from "./recordResolver";
-import RestrictionNotice from "./RestrictionNotice";
 import SaveButton from "./SaveButton";
 import TagSection from "./TagSection";
 import TriageSection from "./TriageSection";
