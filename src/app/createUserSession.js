@@ -29,8 +29,10 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
   const handoverCache = createHandoverCache({ localStore, onError });
   const inbox = createInboxStore({ localStore, handoverCache, coordinator });
   let closeResult = null;
+  let isErased = false;
 
   async function closeSession({ erase }) {
+    isErased = erase;
     coordinator.stop();
     const { unsentCount } = await database.close({ erase });
     if (erase) await photoLibrary.deleteSyncedImages();
@@ -39,6 +41,7 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
   }
 
   return {
+    userId,
     stores: {
       alerts: createAlertsStore({ localStore, handoverCache, inbox, onError }),
       directory: createDirectoryStore({ localStore, coordinator, random }),
@@ -49,6 +52,7 @@ export async function createUserSession({ adapters, userId, profile, ...apiOptio
     },
 
     start: coordinator.start,
+    isErased: () => isErased,
 
     /** Aborts every request. `erase` deletes the synced data; unsent items stay, encrypted. */
     close({ erase = false } = {}) {
