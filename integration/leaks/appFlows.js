@@ -7,10 +7,7 @@ import { buildMarkedCapture, buildMarkedPatient, LOCATION, markTag, markText } f
 
 const REJECTED_AGE_YEARS = 113;
 // PostgreSQL's error for a violated check quotes the whole row.
-const ADD_FAILING_CONSTRAINT = `
-from django.db import connection
-table_name = TrackingRecord._meta.db_table
-connection.cursor().execute(f"ALTER TABLE {table_name} ADD CHECK (estimated_age <> ${REJECTED_AGE_YEARS})")`;
+const FAILING_CONSTRAINT_SQL = `ALTER TABLE records_trackingrecord ADD CHECK (estimated_age <> ${REJECTED_AGE_YEARS})`;
 
 export async function syncPhones(...phones) {
   for (const phone of phones) {
@@ -88,7 +85,7 @@ export async function deleteRecord(phone) {
 
 /** Causes a 400, a 403 and a 500, each for a marked record. */
 export async function causeUploadErrors({ responder, crew }, deployment) {
-  await deployment.runPython(ADD_FAILING_CONSTRAINT);
+  await deployment.runStatement(FAILING_CONSTRAINT_SQL);
   const uploads = [
     [responder, { address: markText("a".repeat(500)) }, 400],
     [crew, {}, 403],
@@ -112,16 +109,6 @@ export async function notifyFacility({ responder, receiver }, recordId) {
   });
   await waitForValue(() => receiver.getView(recordId)?.notifications.at(-1)?.id, notificationId);
   return notificationId;
-}
-
-export async function sendReminder(deployment) {
-  await deployment.runPython(`
-from datetime import timedelta
-from django.utils import timezone
-from config.celery import app
-Notification.objects.update(delivered_at=timezone.now() - timedelta(minutes=11))
-app.send_task("tagtrail.records.tasks.send_reminders")`);
-  await waitForValue(() => deployment.smtpServer.messages.length > 0, true);
 }
 
 export async function divertPatient({ responder, receiver }, { recordId, notificationId }) {

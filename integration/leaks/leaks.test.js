@@ -7,6 +7,7 @@ import { findMarkers } from "./findMarkers";
 import { buildMarkedCapture, buildMarkedPatient, markTag } from "./markers";
 import { collectSources, readPhoneStorage } from "./sources";
 import { startDeployment } from "./startDeployment";
+import { runFailingReminderTask } from "./workerFlows";
 
 /** Each pattern shows that its source recorded the flows. */
 const EXPECTED_PATTERNS_BY_SOURCE = {
@@ -14,7 +15,7 @@ const EXPECTED_PATTERNS_BY_SOURCE = {
   "phone files": [/\.file/, /\.thumbnail/],
   "phone key stores": [/dataKey\./, /refreshToken/],
   "server log": [/IntegrityError/, /" 400/, /" 403/, /" 409/, /POST \/console\/search/],
-  "worker log": [/celery@/],
+  "worker log": [/IntegrityError/],
   "requested URLs": [/GET \/changes/, /POST \/photos/, /POST \/console\/search/, /hics-254/],
   "redirects and URL headers": [/location: tagtrail:/i, /content-disposition: attachment/i],
   email: [/An incoming patient needs your reply/],
@@ -77,7 +78,7 @@ async function runAppFlows(recordId) {
   await appFlows.transportPatient(phones, await notifyFacility());
   await appFlows.confirmWalkIn(phones, incidentId);
   await appFlows.notifyFacility(phones, await phones.responder.createRecord(buildMarkedPatient(5)));
-  await appFlows.sendReminder(deployment);
+  await runFailingReminderTask(deployment);
 }
 
 async function revokeWithUnsentItems(phone) {
@@ -86,7 +87,7 @@ async function revokeWithUnsentItems(phone) {
   await phone.addPhoto(await phone.createRecord(buildMarkedPatient(7)), buildMarkedCapture());
   await revokeDevice(deployment, phone.account.username);
   phone.setConnected(true);
-  await waitForValue(() => phone.adapters.keyStore.getKeys().includes("credentials"), false);
+  await waitForValue(() => phone.getAuthState().signInError, "sessionEnded");
 }
 
 describe.each(Object.entries(EXPECTED_PATTERNS_BY_SOURCE))("%s", (sourceName, expectedPatterns) => {

@@ -10,6 +10,7 @@ import { SERVER_DIRECTORY } from "../../dev/launcher/processes.mjs";
 import { findChromium } from "../../e2e/support/browser";
 import { createTestDatabase } from "../support/createTestDatabase";
 import { openPhone } from "../support/openPhone";
+import { openSqlSession } from "../support/openSqlSession";
 import { startServer } from "../support/startServer";
 import { startSmtpServer } from "../support/startSmtpServer";
 import { ACCOUNTS_BY_USERNAME, ORGANISATIONS } from "./participants";
@@ -25,6 +26,8 @@ const WORKER_ARGUMENTS = "--app config worker --pool solo --without-gossip --wit
 export async function startDeployment(registerTeardown) {
   const accounts = Object.values(ACCOUNTS_BY_USERNAME);
   const databaseEnv = createTestDatabase({ suiteName: "leaks", organisations: ORGANISATIONS, accounts });
+  const sqlSession = await openSqlSession(databaseEnv);
+  registerTeardown(sqlSession.close);
   const redisProxy = await startRecordingProxy(databaseEnv.REDIS_URL, { defaultPort: DEFAULT_REDIS_PORT });
   registerTeardown(redisProxy.stop);
   const smtpServer = await startSmtpServer();
@@ -52,10 +55,11 @@ export async function startDeployment(registerTeardown) {
     smtpServer,
     pushSignals,
     socketMessages,
+    runStatement: sqlSession.runStatement,
 
     // A synchronous call would block the Redis proxy, which runs on this event loop.
-    runPython: (code) =>
-      promisify(execFile)(".venv/bin/python", ["manage.py", "shell", "--command", code], processOptions),
+    queueTask: (taskName) =>
+      promisify(execFile)(".venv/bin/celery", ["--app", "config", "call", taskName], processOptions),
 
     async openPhone(username) {
       const phone = await openPhone({ serverUrl: httpProxy.url, account: ACCOUNTS_BY_USERNAME[username] });
