@@ -10,4 +10,4 @@ if __name__ == "__main__":
     with psycopg.connect(os.environ["DATABASE_URL"], autocommit=True) as connection:
         for line in sys.stdin:
             cursor = connection.execute(json.loads(line))
-            print(json.dumps(cursor.fetchall() if cursor.description else []), flush=True)
+            print(json.dumps(cursor.fetchall() if cursor.description else []), flush=True)  # noqa: T201

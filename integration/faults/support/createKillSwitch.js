@@ -58,16 +58,15 @@ export function createKillSwitch(deviceAdapters) {
     },
 
     /** Lets `boundaryCount` boundaries pass, kills the process at the next one, and resolves with its name. */
-    async killAfter(boundaryCount) {
+    killAfter(boundaryCount) {
       remainingBoundaryCount = boundaryCount;
-      const boundaryName = await killed.promise;
-      // The operating system closes the files of a dead process, and SQLite discards its open transaction.
-      await Promise.all(connections.map((connection) => connection.closeAsync()));
-      return boundaryName;
+      return killed.promise;
     },
 
-    cancelKill() {
-      remainingBoundaryCount = Infinity;
+    /** Kills the process if it still runs, and closes its files, so that SQLite discards an open transaction. */
+    async endProcess() {
+      remainingBoundaryCount = 0;
+      await Promise.all(connections.map((connection) => connection.closeAsync()));
     },
   };
 }
