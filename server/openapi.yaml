@@ -108,6 +108,9 @@ paths:
             text/html:
               schema:
                 type: string
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
           description: A parameter is invalid.
         4XX:
           description: Refused request

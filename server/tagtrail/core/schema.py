@@ -49,4 +49,7 @@ class AutoSchema(openapi.AutoSchema):
                 "description": description,
                 "content": {"application/json": {"schema": error.ref}},
             }
+        # RequestLimitMiddleware answers in JSON even where the view's own 400 is a page.
+        if bad_request := operation["responses"].get("400"):
+            bad_request["content"].setdefault("application/json", {"schema": error.ref})
         return operation

@@ -89,7 +89,8 @@ def _get_first_visible_ids(user: User, events: QuerySet[AuditEvent]) -> list[int
     event_ids = events.values_list("id", flat=True)
     organisation_page = event_ids.filter(organisation_id=user.organisation_id)[:limit]
     incident_page = ArraySubquery(event_ids.filter(incident_id=OuterRef("id"))[:limit])
-    incident_pages = _get_owned_incidents(user).values_list(incident_page, flat=True)
+    # Django compiles the subquery to NULL if `events` cannot match, as with an empty `user_ids`.
+    incident_pages = filter(None, _get_owned_incidents(user).values_list(incident_page, flat=True))
     return list(event_ids.filter(id__in=set(chain(organisation_page, *incident_pages)))[:limit])
 
 

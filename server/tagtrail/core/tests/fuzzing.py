@@ -58,6 +58,7 @@ def get_stored_values(entities):
         "assessmentIds": [str(entities.assessment.id)],
         "version": entities.record.version,
         "from": "registered",
+        "to": "awaiting_transport",
         "file": factories.JPEG_CONTENT,
     }
 

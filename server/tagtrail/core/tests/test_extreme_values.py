@@ -23,7 +23,8 @@ BODIES_BY_OPERATION = {
     "POST /records/{id}/status-events": {
         "id": NEW_ID,
         "from": None,
-        "to": "discharged",
+        "to": None,
+        "facilityId": None,
         "disposition": "Released",
         "at": TIMESTAMP,
     },

@@ -7,6 +7,7 @@ from rest_framework.exceptions import PermissionDenied, ValidationError
 
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
+from tagtrail.core.limits import MIN_TIMESTAMP_YEAR
 from tagtrail.core.timestamps import clamp_device_time
 from tagtrail.records.assessment_rules import AssessmentResult, get_assessment_result
 from tagtrail.records.models import Assessment
@@ -56,7 +57,7 @@ def create_assessment(
 
 def _correct_onset_time(onset_time: datetime, *, clock_offset: timedelta) -> datetime:
     """Shift `onset_time` as far as `created_at` was clamped, so that clamping cannot change the result."""
-    try:
-        return onset_time - clock_offset
-    except OverflowError as error:
-        raise ValidationError({"onsetTime": "Is too long before createdAt."}) from error
+    corrected_time = onset_time - clock_offset
+    if corrected_time.year < MIN_TIMESTAMP_YEAR:
+        raise ValidationError({"onsetTime": "Is too long before createdAt."})
+    return corrected_time
