@@ -5,7 +5,6 @@ import { getOwnerItems } from "../outbox/items";
 import { createRestartableTask } from "./createRestartableTask";
 import { downloadDirectory } from "./downloadDirectory";
 import { downloadRecords } from "./downloadRecords";
-import { listIncidents } from "./listIncidents";
 import { runPollLoop } from "./runPollLoop";
 
 /** Refreshes the directory and follows the open incident's feed, until `signal` aborts. Never rejects. */
@@ -22,9 +21,7 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
   async function runDirectoryDownload(runSignal) {
     isDirectoryOutdated = false;
     try {
-      const options = { api: createApi(runSignal), localStore, signal: runSignal };
-      const api = { ...options.api, listIncidents: () => listIncidents(options) };
-      await downloadDirectory({ ...options, api });
+      await downloadDirectory({ api: createApi(runSignal), localStore, signal: runSignal });
       status.reportOutcome();
     } catch (error) {
       if (runSignal.aborted) return;

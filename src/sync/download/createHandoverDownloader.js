@@ -12,8 +12,19 @@ export function createHandoverDownloader({ api, localStore, status, signal, onFe
   // A push during a download queues another. Restarting instead would never finish on a slow link.
   const enqueueTask = createSerialQueue();
   // A server restore ends every session, so one download of each stored feed per session detects it.
-  const outdatedIncidentIds = new Set(Object.keys(localStore.getState().values.feeds).filter(isUnfollowed));
+  // An incident that was unlisted before the restore would be mistaken for one that the backup lacks.
+  const { feeds } = localStore.getState().values;
+  const outdatedIncidentIds = new Set(
+    Object.keys(feeds).filter((id) => isUnfollowed(id) && !feeds[id].retentionStartedAt),
+  );
   let isInboxOutdated = false;
+
+  // The server still serves an expired incident's feed, so a pending download would undo its erasure.
+  localStore.subscribe(({ values }, previousState) => {
+    for (const incidentId of Object.keys(previousState.values.feeds)) {
+      if (!values.feeds[incidentId]) outdatedIncidentIds.delete(incidentId);
+    }
+  });
 
   function isUnfollowed(incidentId) {
     return incidentId !== localStore.getState().values.openIncidentId;

@@ -1,5 +1,6 @@
 import { saveIncidentList } from "../local/incidents";
-import { eraseIncidents, findUnlistedExpiredIds } from "../retention/incidentRetention";
+import { eraseExpiredIncidents, updateRetentionPeriods } from "../retention/incidentRetention";
+import { listIncidents } from "./listIncidents";
 import { storeDownload } from "./storeDownload";
 
 /** Replaces the stored profile, incidents, facilities and units, unless `signal` aborts first. */
@@ -7,16 +8,16 @@ export async function downloadDirectory({ api, localStore, signal }) {
   const { invalidationCount, values } = localStore.getState();
   const [user, incidents, facilities, units] = await Promise.all([
     api.getProfile(),
-    api.listIncidents(),
+    listIncidents({ api, localStore, signal }),
     api.listFacilities(),
     api.listUnits(),
   ]);
-  const expiredIds = await findUnlistedExpiredIds({ api, localStore, listedIncidents: incidents });
 
   const isStored = await storeDownload({ localStore, signal, invalidationCount }, async (transaction) => {
     await transaction.saveValues({ user, facilities, units });
-    await eraseIncidents(transaction, expiredIds);
+    await updateRetentionPeriods(transaction, incidents);
     await saveIncidentList(transaction, incidents, values.incidents ?? []);
   });
-  if (!isStored && !signal.aborted) await downloadDirectory({ api, localStore, signal });
+  if (isStored) await eraseExpiredIncidents(localStore);
+  else if (!signal.aborted) await downloadDirectory({ api, localStore, signal });
 }

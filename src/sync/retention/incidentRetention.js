@@ -1,62 +1,47 @@
-import { ApiError } from "~/network/errors";
+import { saveFeed } from "../local/incidents";
 
 /** The server lists a closed incident for the same period. */
 const RETENTION_PERIOD_MS = 7 * 24 * 3_600_000;
 
-/** Erases the incidents that closed more than RETENTION_PERIOD_MS ago. Uses no network. */
+/** Erases the incidents whose retention period has ended, except those with outbox items. Uses no network. */
 export async function eraseExpiredIncidents(localStore) {
   // Spares the periodic check a transaction.
   if (getExpiredIds(localStore.getState()).length === 0) return;
-  await localStore.runTransaction((transaction) =>
-    eraseIncidents(transaction, getExpiredIds(localStore.getState())),
-  );
+  await localStore.runTransaction(async (transaction) => {
+    for (const incidentId of getExpiredIds(localStore.getState()))
+      await eraseIncident(transaction, incidentId);
+  });
 }
 
 /**
- * Resolves with the ids of the stored incidents that are absent from `listedIncidents` because they
- * expired, possibly without this device seeing them close. An incident that a server restore lost is
- * also absent but must be retained, so the feed, which still serves an expired incident, decides.
+ * Sets `retentionStartedAt` on the feed of each incident that is absent from `listedIncidents`, and clears it
+ * on the others. Must precede `saveIncidentList`, which drops an unlisted incident and its `closedAt`.
  */
-export async function findUnlistedExpiredIds({ api, localStore, listedIncidents }) {
-  const { values, items } = localStore.getState();
-  const unlistedIds = (values.incidents ?? [])
-    .map(({ id }) => id)
-    .filter((id) => !listedIncidents.some((listed) => listed.id === id) && !hasOutboxItems(items, id));
-  const statuses = await Promise.all(unlistedIds.map((id) => downloadIncidentStatus(api, id)));
-  return unlistedIds.filter((_, index) => statuses[index] === "closed");
-}
-
-/** Skips an incident that has outbox items. The photo library deletes the images of the removed records. */
-export async function eraseIncidents(transaction, incidentIds) {
-  for (const incidentId of incidentIds) {
-    if (hasOutboxItems(transaction.getItems(), incidentId)) continue;
-    await transaction.markIncidentStale(incidentId);
-    await transaction.removeRecords(await transaction.getStaleRecordIds(incidentId));
-    await transaction.saveValues(omitIncident(transaction.getValues(), incidentId));
+export async function updateRetentionPeriods(transaction, listedIncidents) {
+  const { incidents, feeds } = transaction.getValues();
+  for (const [incidentId, feed] of Object.entries(feeds)) {
+    const hasIncidentId = ({ id }) => id === incidentId;
+    const retentionStartedAt = listedIncidents.some(hasIncidentId)
+      ? undefined
+      : (feed.retentionStartedAt ?? incidents?.find(hasIncidentId)?.closedAt ?? transaction.getTimestamp());
+    await saveFeed(transaction, incidentId, { ...feed, retentionStartedAt });
   }
 }
 
-function getExpiredIds({ values, items }) {
-  const closedBefore = Date.now() + values.clockOffsetMs - RETENTION_PERIOD_MS;
-  return (values.incidents ?? [])
-    .filter(({ status, closedAt }) => status === "closed" && Date.parse(closedAt) < closedBefore)
-    .map(({ id }) => id)
-    .filter((id) => !hasOutboxItems(items, id));
+function getExpiredIds({ values: { incidents, feeds, clockOffsetMs }, items }) {
+  const isExpired = (startedAt) => Date.parse(startedAt) < Date.now() + clockOffsetMs - RETENTION_PERIOD_MS;
+  const closedIds = (incidents ?? [])
+    .filter(({ status, closedAt }) => status === "closed" && isExpired(closedAt))
+    .map(({ id }) => id);
+  const unlistedIds = Object.keys(feeds).filter((id) => isExpired(feeds[id].retentionStartedAt));
+  return [...closedIds, ...unlistedIds].filter((id) => !items.some((item) => item.incidentId === id));
 }
 
-function hasOutboxItems(items, incidentId) {
-  return items.some((item) => item.incidentId === incidentId);
-}
-
-/** Resolves with null if the server has no such incident for this user. */
-async function downloadIncidentStatus(api, incidentId) {
-  try {
-    const { incident } = await api.getRecordFeed({ incidentId, cursor: null });
-    return incident.status;
-  } catch (error) {
-    if (error instanceof ApiError && error.code === "not_found") return null;
-    throw error;
-  }
+/** The photo library deletes the images of the removed records. */
+async function eraseIncident(transaction, incidentId) {
+  await transaction.markIncidentStale(incidentId);
+  await transaction.removeRecords(await transaction.getStaleRecordIds(incidentId));
+  await transaction.saveValues(omitIncident(transaction.getValues(), incidentId));
 }
 
 function omitIncident({ incidents, feeds, openIncidentId, facilityNotifications, raisedAlerts }, incidentId) {
