@@ -1,3 +1,4 @@
+import { canCreateRecord } from "~/domain/permissions";
 import { getChangedFields, pickEditableFields } from "~/domain/recordFields";
 
 import { buildUpsert } from "./recordWrites";
@@ -10,9 +11,14 @@ export const RESTORATION_SEQUENCE = { incident: 0, record: 0.25, lostChanges: 0.
 
 /** Tells whether `lostRecord` can hold an edit that `serverRecord`, from a restored server, never had. */
 export function hasLostFields(transaction, { lostRecord, serverRecord }) {
-  if (lostRecord.version < serverRecord.version || hasSameFields(lostRecord, serverRecord)) return false;
+  if (hasSameFields(lostRecord, serverRecord)) return false;
+  const { user, restoredAt } = transaction.getValues();
+  if (lostRecord.version < serverRecord.version) {
+    // Edits since the restore reuse the lost versions. Only the observations then tell a lost edit from an
+    // outdated copy, and only a user who can write every field can resolve the resulting conflict.
+    return canCreateRecord(user) && hasLostObservation({ lostRecord, serverRecord, restoredAt });
+  }
   // A later edit from before the restore was based on `lostRecord`, and another phone has restored it.
-  const { restoredAt } = transaction.getValues();
   const isEditedBeforeRestore = Date.parse(serverRecord.updatedAt) < Date.parse(restoredAt);
   return !(isEditedBeforeRestore && isNewer(serverRecord, lostRecord));
 }
@@ -52,7 +58,17 @@ export function queueRestoration(transaction, { lostRecord, serverRecord }) {
   return replaceUpserts(transaction, ...upserts);
 }
 
-function isNewer(record, otherRecord) {
+/** Tells whether the server has neither the last observation of `lostRecord` nor a restored successor. */
+function hasLostObservation({ lostRecord, serverRecord, restoredAt }) {
+  const observation = lostRecord.observations?.at(-1);
+  if (!observation) return false;
+  const observedAtMs = Date.parse(observation.at);
+  return !serverRecord.observations
+    .map(({ at }) => Date.parse(at))
+    .some((atMs) => atMs === observedAtMs || (atMs > observedAtMs && atMs < Date.parse(restoredAt)));
+}
+
+export function isNewer(record, otherRecord) {
   return Date.parse(record.updatedAt) > Date.parse(otherRecord.updatedAt);
 }
 

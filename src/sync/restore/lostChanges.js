@@ -2,7 +2,7 @@ import { pickEditableFields } from "~/domain/recordFields";
 
 import { getRecordReference, hasItemType } from "../outbox/items";
 import { PRIORITY } from "../outbox/priorities";
-import { RESTORATION_SEQUENCE } from "../outbox/restoration";
+import { isNewer, RESTORATION_SEQUENCE } from "../outbox/restoration";
 import { applyWrite } from "./lostWrites";
 
 /**
@@ -52,5 +52,11 @@ export const lostChangesHandler = {
   ...LOST_CHANGES,
   queue: "lostChanges",
   getPriority: () => PRIORITY.low,
-  applyToView: (view, { payload }) => view && applyLostChanges(view, payload),
+
+  applyToView(view, { payload: { record, writes } }) {
+    if (view === null) return null;
+    // Lost fields must not hide a later edit, such as a new triage category.
+    const isSuperseded = record !== null && isNewer(view, record);
+    return applyLostChanges(view, { record: isSuperseded ? null : record, writes });
+  },
 };

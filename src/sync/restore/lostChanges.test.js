@@ -1,4 +1,4 @@
-import { buildAssessment, buildRecord } from "../../../dev/testing/builders";
+import { buildAssessment, buildNotification, buildRecord, buildUser } from "../../../dev/testing/builders";
 import {
   isFeedRequest,
   isWriteRequest,
@@ -62,4 +62,19 @@ test("replaces an older copy that another phone restores during the upload", asy
 
   expect(server.getRecord(latestRecord.id).triage).toBe("immediate");
   expect(device.getItems()).toEqual([]);
+});
+
+test("shows a receiver a triage category that was set after the lost one", async () => {
+  const { facilityId } = buildNotification();
+  const user = buildUser({ roles: ["receiver"], facilityId });
+  const incomingRecord = buildRecord({ status: "awaiting_transport", destinationFacilityId: facilityId });
+  const lostRecord = { ...incomingRecord, triage: "minor", version: 4, updatedAt: "2026-05-01T10:00:00Z" };
+  const { server, device } = await startServerAndDevice({ user, records: [lostRecord] });
+  server.restoreBackup([incomingRecord]);
+  server.addRecord({ ...incomingRecord, triage: "immediate", version: 2, updatedAt: "2026-05-01T11:00:00Z" });
+
+  await device.syncNow();
+
+  expect(device.getView(lostRecord.id).triage).toBe("immediate");
+  expect(device.getItems()).toMatchObject([{ lastError: "awaiting_restoration" }]);
 });

@@ -88,3 +88,35 @@ test("an edit made since the restore conflicts with an older copy of a higher ve
     server: { triage: "immediate" },
   });
 });
+
+describe("after edits since the restore have passed the stored version", () => {
+  const buildObservation = (triage, at) => ({ triage, at, vitals: null, byName: "Medic 1" });
+  const storedObservation = buildObservation("immediate", "2026-05-01T10:00:00Z");
+  const laterObservation = buildObservation("delayed", "2026-05-01T11:00:00Z");
+
+  function buildObservedRecord(version, observations) {
+    const { triage, at } = observations.at(-1);
+    return { ...backupRecord, version, observations, triage, updatedAt: at };
+  }
+
+  async function getViewAfterRestore(serverObservations) {
+    const records = [buildObservedRecord(2, [storedObservation])];
+    const { server, device } = await startServerAndDevice({ records });
+    server.restoreBackup([backupRecord]);
+    server.addRecord(buildObservedRecord(3, serverObservations));
+    await device.syncNow();
+    return device.getView(backupRecord.id);
+  }
+
+  test("a lost triage change is a conflict", async () => {
+    const { conflict } = await getViewAfterRestore([laterObservation]);
+
+    expect(conflict).toMatchObject({ local: { triage: "immediate" }, server: { triage: "delayed" } });
+  });
+
+  test("an outdated copy is replaced", async () => {
+    const view = await getViewAfterRestore([storedObservation, laterObservation]);
+
+    expect(view).toMatchObject({ triage: "delayed", syncState: "synced" });
+  });
+});
