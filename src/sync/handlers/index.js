@@ -36,6 +36,8 @@ import { statusEventHandler } from "./statusEvent";
  * @property {(api: object, item: Item, photoFiles: object) => Promise<object>} sendItem
  * @property {(api: object, items: Item[]) => Promise<{status: number, body: object}[]>} [sendBatch]
  * @property {(transaction: Transaction, item: Item, body: object) => Promise<void>} storeResponse
+ * @property {(transaction: Transaction, item: Item) => Promise<void>} [storeHiddenResult] Replaces
+ *   `storeResponse` for an applied write whose response the user may no longer see.
  * @property {(transaction: Transaction, item: Item, error: Error) => Promise<void>} [handleRefusal]
  *   Runs after the error has been stored on the item.
  */

@@ -49,6 +49,8 @@ export const recordUpsertHandler = {
     await advanceVersionChain(transaction, item, record.version);
   },
 
+  storeHiddenResult: (transaction, item) => advanceVersionChain(transaction, item, item.payload.version + 1),
+
   handleRefusal(transaction, item, { code, record }) {
     if (code === "version_conflict") return storeConflict(transaction, item, record);
     if (code === "duplicate_tag" && item.payload.fields.tagNumber)

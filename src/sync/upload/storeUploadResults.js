@@ -5,10 +5,13 @@ import { getHandler } from "../handlers";
 import { getOwnerId, isItemRefused, NETWORK_ERROR_CODE } from "../outbox/items";
 
 const FORBIDDEN_STATUS = 403;
+// An earlier attempt applied the write, and the user has since lost sight of its record.
+const HIDDEN_RESULT_CODE = "result_not_visible";
 
 export async function storeUploadResults(transaction, results) {
   for (const { item, body, error } of results) {
-    if (error) await storeFailure(transaction, item, error);
+    if (error?.code === HIDDEN_RESULT_CODE) await storeHiddenResult(transaction, item);
+    else if (error) await storeFailure(transaction, item, error);
     else await storeAcknowledgement(transaction, item, body);
   }
 }
@@ -16,6 +19,11 @@ export async function storeUploadResults(transaction, results) {
 async function storeAcknowledgement(transaction, item, body) {
   await transaction.removeItems([item]);
   await getHandler(item).storeResponse(transaction, item, body);
+}
+
+async function storeHiddenResult(transaction, item) {
+  await transaction.removeItems([item]);
+  await getHandler(item).storeHiddenResult?.(transaction, item);
 }
 
 async function storeFailure(transaction, sentItem, error) {
