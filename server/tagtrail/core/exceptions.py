@@ -10,6 +10,11 @@ class PayloadTooLarge(APIException):
     default_detail = f"The JSON body exceeds {MAX_JSON_BYTES} bytes."
 
 
+class ResultNotVisible(APIException):
+    status_code = status.HTTP_403_FORBIDDEN
+    default_code = "result_not_visible"
+
+
 class IdempotencyKeyReused(APIException):
     status_code = status.HTTP_409_CONFLICT
     default_code = "idempotency_key_reused"

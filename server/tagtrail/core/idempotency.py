@@ -12,13 +12,13 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import QuerySet
 from django.utils import timezone
-from rest_framework.exceptions import APIException, PermissionDenied, ValidationError
+from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.status import is_success
 
 from tagtrail.core.exception_handler import build_error_body
-from tagtrail.core.exceptions import IdempotencyKeyReused
+from tagtrail.core.exceptions import IdempotencyKeyReused, ResultNotVisible
 from tagtrail.core.limits import MAX_IDEMPOTENCY_KEY_LENGTH
 from tagtrail.core.models import IdempotencyResult
 
@@ -126,7 +126,7 @@ def _replay_results(
             results[write] = build_error_result(IdempotencyKeyReused())
         elif stored.body and UUID(stored.body["id"]) not in visible_ids:
             message = f"The write was applied, but {stored.body['id']} is no longer visible."
-            results[write] = build_error_result(PermissionDenied(message))
+            results[write] = build_error_result(ResultNotVisible(message))
         else:
             results[write] = WriteResult(cast(int, stored.status), stored.body)
     return results

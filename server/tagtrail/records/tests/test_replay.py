@@ -49,6 +49,7 @@ def test_replay_does_not_disclose_a_record_that_became_invisible(put_record, res
     replay = put_record(transport, payload, key="a")
 
     assert (first_response.status_code, replay.status_code) == (200, 403)
+    assert replay.json()["code"] == "result_not_visible"
     assert b"Alvarez" not in replay.content
 
 
