@@ -1,9 +1,5 @@
 // Reads PostgreSQL directly, so that no serializer or selector of the server can hide a loss.
-import { execFile } from "node:child_process";
-import path from "node:path";
-import { promisify } from "node:util";
-
-import { SERVER_DIRECTORY } from "../../dev/launcher/processes.mjs";
+import { openSqlSession } from "../support/openSqlSession";
 
 const CREATE_HISTORY_SQL = `
   CREATE TABLE row_history (position bigserial, row_id uuid, data jsonb, PRIMARY KEY (row_id, position));
@@ -22,25 +18,27 @@ const SELECT_RECORDS_SQL = `
       SELECT to_jsonb(child) || jsonb_build_object(
         'history', ARRAY(SELECT data FROM row_history WHERE row_id = child.id ORDER BY position))
       FROM records_notification child WHERE record_id = record.id))
-  FROM records_trackingrecord record WHERE incident_id = %s`;
+  FROM records_trackingrecord record`;
 
 const EXPIRE_INCIDENT_SQL = `
-  UPDATE incidents_incident SET status = 'closed', closed_at = now() - interval '30 days' WHERE id = %s`;
+  UPDATE incidents_incident SET status = 'closed', closed_at = now() - interval '30 days'`;
 
 /** Logs each committed state of a record or notification, so that an overwritten marker remains countable. */
 export const createRowHistory = (env) => runSql(env, CREATE_HISTORY_SQL);
 
 /** Resolves with the incident's record rows, deleted ones included, each with its history and child rows. */
-export const readRecordRows = (env, incidentId) => runSql(env, SELECT_RECORDS_SQL, incidentId);
+export const readRecordRows = async (env, incidentId) =>
+  (await runSql(env, `${SELECT_RECORDS_SQL} WHERE incident_id = '${incidentId}'`)).flat();
 
 /** Removes the incident from every download, which keeps the cost of a round constant. */
-export const expireIncident = (env, incidentId) => runSql(env, EXPIRE_INCIDENT_SQL, incidentId);
+export const expireIncident = (env, incidentId) =>
+  runSql(env, `${EXPIRE_INCIDENT_SQL} WHERE id = '${incidentId}'`);
 
-async function runSql(env, sql, ...parameters) {
-  const { stdout } = await promisify(execFile)(
-    path.join(SERVER_DIRECTORY, ".venv/bin/python"),
-    [path.join(import.meta.dirname, "run_sql.py"), sql, ...parameters],
-    { env: { ...process.env, ...env }, maxBuffer: Infinity },
-  );
-  return JSON.parse(stdout);
+async function runSql(env, sql) {
+  const session = openSqlSession(env);
+  try {
+    return await session.runStatement(sql);
+  } finally {
+    await session.close();
+  }
 }
