@@ -10,7 +10,7 @@ const DEFAULT_VALUES = {
   incidents: null,
   facilities: [],
   units: [],
-  /** `{cursor, resetReason}` by incident id, once the incident's first page is stored. */
+  /** `{cursor, resetReason, retentionStartedAt}` by incident id, once the first page is stored. */
   feeds: {},
   openIncidentId: null,
   clockOffsetMs: 0,
