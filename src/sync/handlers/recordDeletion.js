@@ -1,3 +1,4 @@
+import { getServerRecord } from "../outbox/acknowledgedWrites";
 import { getRecordReference, hasItemType, isItemRefused } from "../outbox/items";
 import { PRIORITY } from "../outbox/priorities";
 import { getReleasedTagKeys } from "../outbox/tagDependencies";
@@ -26,6 +27,10 @@ export const recordDeletionHandler = {
   sendItem: (api, { id, recordId }) => api.deleteRecord({ recordId, idempotencyKey: id }),
 
   async storeResponse(transaction, { recordId }) {
+    // Only a record without status events is deleted. One that has any was restored before this response arrived.
+    const serverRecord = await getServerRecord(transaction, recordId);
+    if (serverRecord?.statusEvents.length > 0) return;
+
     await transaction.removeItems(transaction.getOwnerItems(recordId));
     await transaction.removeRecords([recordId]);
     transaction.invalidateDownloads();
