@@ -6,6 +6,7 @@ from django.template.defaultfilters import pluralize
 from django.utils import dateformat, timezone
 
 from tagtrail.records.models import TrackingRecord, Triage
+from tagtrail.reports.exports import ExportedRecord
 
 DISPOSITION_LABELS = {
     "treated_released": "Treated and released",
@@ -44,7 +45,7 @@ def format_record_name(record: TrackingRecord) -> str:
     return " ".join(filter(None, [record.first_name, record.last_name])) or "Unknown"
 
 
-def format_record_tag(record: TrackingRecord) -> str:
+def format_record_tag(record: TrackingRecord | ExportedRecord) -> str:
     """A possible duplicate has no tag of its own, and is listed under the tag that it collided with."""
     return record.tag_number or record.duplicate_tag_number or "No tag"
 
@@ -64,7 +65,7 @@ def format_age(dob: date | None) -> str:
     return f"{day_count} day{pluralize(day_count)}"
 
 
-def format_record_age(record: TrackingRecord) -> str:
+def format_record_age(record: TrackingRecord | ExportedRecord) -> str:
     """Return the age from the date of birth, or else the estimate."""
     if record.dob or record.estimated_age is None:
         return format_age(record.dob)

@@ -54,12 +54,11 @@ def stream_csv(batches: Iterable[list[ExportedRecord]], time_zone: tzinfo) -> It
     """Yield one chunk per batch. It runs after the middleware has returned, so `time_zone` is no longer active."""
     yield BYTE_ORDER_MARK + encode_rows([COLUMN_HEADERS.values()])
     for batch in batches:
-        rows = (_build_cells(exported_record, time_zone) for exported_record in batch)
+        rows = (_build_cells(record, time_zone) for record in batch)
         yield encode_rows([cells.get(column) for column in COLUMN_HEADERS] for cells in rows)
 
 
-def _build_cells(exported_record: ExportedRecord, time_zone: tzinfo) -> dict[str, Cell]:
-    record, event = exported_record
+def _build_cells(record: ExportedRecord, time_zone: tzinfo) -> dict[str, Cell]:
     return {
         **(record.vitals or {}),
         **(record.location or {}),
@@ -74,13 +73,13 @@ def _build_cells(exported_record: ExportedRecord, time_zone: tzinfo) -> dict[str
         "address": record.address,
         "chief_complaint": record.chief_complaint,
         "status": RecordStatus(record.status).label,
-        "status_time": _convert_to_local_time(event.occurred_at, time_zone) if event else None,
-        "unit": record.unit.name if record.unit else None,
-        "destination": record.destination_facility.name if record.destination_facility else None,
-        "disposition": format_disposition(event.disposition) if event else None,
+        "status_time": record.status_changed_at and _convert_to_local_time(record.status_changed_at, time_zone),
+        "unit": record.unit_name,
+        "destination": record.destination_name,
+        "disposition": format_disposition(record.disposition),
         "notes": record.notes,
         "is_possible_duplicate": "Yes" if record.duplicate_tag_number else "No",
-        "created_by": record.created_by.display_name,
+        "created_by": record.created_by_name,
         "created_at": _convert_to_local_time(record.created_at, time_zone),
         "time_zone": str(time_zone),
         "id": str(record.id),

@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from django.http import Http404, HttpResponse, StreamingHttpResponse
-from django.shortcuts import get_object_or_404, render
+from django.http import Http404, StreamingHttpResponse
+from django.shortcuts import get_object_or_404
+from django.template.loader import render_to_string
 from django.utils import timezone
 from django.views.decorators.http import require_GET
 
 from tagtrail.console.access import ConsoleRequest, can_open_records, is_supervisor, require_console_access
-from tagtrail.console.exports.hics import build_hics_row
+from tagtrail.console.exports.hics import ROWS_PLACEHOLDER, stream_hics_page
 from tagtrail.console.exports.incident_csv import build_csv_filename, stream_csv
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.selectors import get_participant_facilities, get_visible_incidents
@@ -18,9 +19,9 @@ from tagtrail.reports.exports import export_hics_records, export_incident_record
 @require_console_access(is_supervisor)
 def download_csv(request: ConsoleRequest, incident_id: UUID) -> StreamingHttpResponse:
     incident = get_object_or_404(get_visible_incidents(request.user), id=incident_id)
-    batches = export_incident_records(user=request.user, incident=incident)
+    export = export_incident_records(user=request.user, incident=incident)
     return StreamingHttpResponse(
-        stream_csv(batches, timezone.get_current_timezone()),
+        stream_csv(export.batches, timezone.get_current_timezone()),
         content_type="text/csv; charset=utf-8",
         headers={"Content-Disposition": f'attachment; filename="{build_csv_filename(incident)}"'},
     )
@@ -28,19 +29,21 @@ def download_csv(request: ConsoleRequest, incident_id: UUID) -> StreamingHttpRes
 
 @require_GET
 @require_console_access(can_open_records)
-def show_hics_form(request: ConsoleRequest, incident_id: UUID) -> HttpResponse:
+def show_hics_form(request: ConsoleRequest, incident_id: UUID) -> StreamingHttpResponse:
     incident = get_object_or_404(get_visible_incidents(request.user), id=incident_id)
     facility = _get_selected_facility(request, incident) if is_supervisor(request.user) else request.user.facility
-    batches = export_hics_records(user=request.user, incident=incident, facility=facility)
+    export = export_hics_records(user=request.user, incident=incident, facility=facility)
     context = {
         "incident": incident,
         "facility": facility,
         "is_supervisor": is_supervisor(request.user),
         "facility_options": get_participant_facilities(incident).order_by("name"),
-        "rows": [build_hics_row(exported_record) for batch in batches for exported_record in batch],
+        "row_count": export.record_count,
+        "rows_placeholder": ROWS_PLACEHOLDER,
         "prepared_at": timezone.now(),
     }
-    return render(request, "console/exports/hics.html", context)
+    page_html = render_to_string("console/exports/hics.html", context, request)
+    return StreamingHttpResponse(stream_hics_page(page_html, export.batches, timezone.get_current_timezone()))
 
 
 def _get_selected_facility(request: ConsoleRequest, incident: Incident) -> Facility | None:

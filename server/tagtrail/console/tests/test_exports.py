@@ -1,13 +1,16 @@
 import csv
 import io
+import re
 from codecs import BOM_UTF8
 from datetime import UTC, date, datetime
 
 import pytest
 from django.urls import reverse
+from django.utils.html import escape
 
 from tagtrail.accounts.models import Role
 from tagtrail.audit.models import AuditAction, AuditEvent
+from tagtrail.console.exports.hics import ROWS_PLACEHOLDER
 from tagtrail.console.middleware import TIME_ZONE_COOKIE
 from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory
@@ -33,8 +36,12 @@ def download_csv_rows(client, incident):
     return list(csv.DictReader(io.StringIO(text, newline="")))
 
 
+def get_hics_html(client, incident, **query):
+    return request_export(client, "export-hics", incident, **query).getvalue().decode()
+
+
 def get_hics_tags(client, incident, **query):
-    return [row.tag for row in request_export(client, "export-hics", incident, **query).context["rows"]]
+    return re.findall(r'<th scope="row">([^<]+)', get_hics_html(client, incident, **query))
 
 
 def get_export_events():
@@ -105,12 +112,13 @@ def test_csv_uses_browser_time_zone(client, incident):
     assert (row["Registered time"], row["Time zone"]) == ("2025-03-14 16:05:00", "America/Chicago")
 
 
-def test_csv_orders_tags_across_batches(client, incident, monkeypatch):
+def test_orders_tags_across_batches(client, incident, monkeypatch):
     monkeypatch.setattr(exports, "BATCH_SIZE", 2)
     for tag_number in ["T-3", "T-1", "T-2"]:
         RecordFactory(incident=incident, tag_number=tag_number)
 
     assert [row["Tag"] for row in download_csv_rows(client, incident)] == ["T-1", "T-2", "T-3"]
+    assert get_hics_tags(client, incident) == ["T-1", "T-2", "T-3"]
 
 
 def test_omits_deleted_records_and_discharged_duplicates(client, incident):
@@ -137,9 +145,32 @@ def test_hics_formats_name_dob_and_disposition(client, incident):
     fields = {"first_name": "Tom", "last_name": "Okafor", "dob": date(1980, 7, 4), "status": "discharged"}
     StatusEventFactory(record=RecordFactory(incident=incident, **fields), occurred_at=EVENT_TIME)
 
-    html = request_export(client, "export-hics", incident).text
+    html = get_hics_html(client, incident)
 
     assert all(text in html for text in ["Okafor, Tom", "07/04/1980", "Treated and released", "21:05"])
+
+
+def test_hics_uses_browser_time_zone(client, incident):
+    RecordFactory(incident=incident, created_at=EVENT_TIME)
+    client.cookies[TIME_ZONE_COOKIE] = "America/Chicago"
+
+    assert "03/14/2025 16:05" in get_hics_html(client, incident)
+
+
+def test_hics_keeps_incident_name_that_equals_placeholder(client, organisation):
+    incident = IncidentFactory(organisation=organisation, name=ROWS_PLACEHOLDER)
+
+    assert escape(ROWS_PLACEHOLDER) in get_hics_html(client, incident)
+
+
+@pytest.mark.parametrize("route", ROUTES)
+def test_streams_one_query_per_batch(client, incident, monkeypatch, django_assert_num_queries, route):
+    monkeypatch.setattr(exports, "BATCH_SIZE", 2)
+    StatusEventFactory.create_batch(4, record__incident=incident)
+    response = request_export(client, route, incident)
+
+    with django_assert_num_queries(2):
+        response.getvalue()
 
 
 @pytest.mark.parametrize("kind", ["pet", "property"])
@@ -178,7 +209,7 @@ def test_exports_estimated_age(client, incident):
     RecordFactory(incident=incident, estimated_age=40)
 
     assert download_csv_rows(client, incident)[0]["Estimated age"] == "40"
-    assert "about 40 years" in request_export(client, "export-hics", incident).text
+    assert "about 40 years" in get_hics_html(client, incident)
 
 
 def test_exports_ignore_voided_event(client, supervisor, incident):
@@ -186,7 +217,6 @@ def test_exports_ignore_voided_event(client, supervisor, incident):
     void_latest_status_event(user=supervisor, record_id=event.record_id, status_event_id=event.id, reason="Error")
 
     [row] = download_csv_rows(client, incident)
-    [hics_row] = request_export(client, "export-hics", incident).context["rows"]
 
     assert (row["Status"], row["Status time"], row["Disposition"]) == ("Registered", "", "")
-    assert hics_row.disposition == "Registered"
+    assert "<td>Registered<br>" in get_hics_html(client, incident)

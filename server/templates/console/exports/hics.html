@@ -14,7 +14,7 @@
       <h1>HICS 254</h1>
       <p class="muted">
         {% if is_supervisor %}<a href="{% url 'console:incident-board' incident.id %}">{{ incident.name }}</a>{% else %}{{ incident.name }}{% endif %}
-        · {{ rows|length|intcomma }} {{ rows|pluralize:"person,people" }}
+        · {{ row_count|intcomma }} {{ row_count|pluralize:"person,people" }}
       </p>
     </div>
     {% if is_supervisor %}

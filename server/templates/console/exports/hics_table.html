@@ -27,22 +27,12 @@
     </tr>
   </thead>
   <tbody>
-    {% for row in rows %}
-      <tr>
-        <th scope="row">{{ row.tag }}{% if row.is_possible_duplicate %}<br><small>Possible duplicate</small>{% endif %}</th>
-        <td></td>
-        <td>{{ row.name }}</td>
-        <td>{{ row.sex }}</td>
-        <td>{{ row.dob }}<br>{{ row.age }}</td>
-        <td>{{ row.triage }}</td>
-        <td></td>
-        <td>{{ row.disposition }}<br>{{ row.disposition_time }}</td>
-      </tr>
-    {% empty %}
+    {{ rows_placeholder }}
+    {% if not row_count %}
       <tr>
         <td colspan="8"><p class="empty-state">No people to list for this {{ facility|yesno:"facility,incident" }}.</p></td>
       </tr>
-    {% endfor %}
+    {% endif %}
   </tbody>
   <tfoot>
     <tr>
