@@ -98,6 +98,25 @@ test("reports STEMI negative only once the ECG has a time", async () => {
   expect(getResult()).toHaveTextContent(/STEMI negative/);
 });
 
+test("saves ST elevation with the current time as the ECG time", async () => {
+  const scene = await renderAssessment("stemi");
+
+  await selectOption("ST elevation", "Yes");
+
+  const [{ answers, createdAt }] = await saveAndUpload(scene);
+  expect(answers).toEqual({ stElevation: true, ecgTime: expect.any(String) });
+  expect(moment(createdAt).diff(answers.ecgTime, "minutes")).toBe(0);
+});
+
+test("keeps an ECG time that was chosen before ST elevation", async () => {
+  await renderAssessment("stemi");
+
+  await selectOption("ECG time", "10 min ago");
+  await selectOption("ST elevation", "Yes");
+
+  expect(getOption("ECG time", "10 min ago")).toBeChecked();
+});
+
 test("prefills trauma with the vitals that the record has", async () => {
   const scene = await renderAssessment("trauma");
 

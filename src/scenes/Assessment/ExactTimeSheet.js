@@ -7,6 +7,7 @@ import Chip from "~/components/Chip";
 import ChipGroup from "~/components/ChipGroup";
 import Sheet from "~/components/Sheet";
 import TextField from "~/components/TextField";
+import { DATE_TIME_KEYBOARD_TYPE } from "~/containers/keyboardTypes";
 import { parsePastTime } from "~/domain/parsePastTime";
 import useCurrentTime from "~/hooks/useCurrentTime";
 
@@ -53,7 +54,8 @@ export default function ExactTimeSheet({ title, initialTime, onChange, onClose }
       <TextField
         label={t("clockTime")}
         placeholder={t("placeholder")}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={DATE_TIME_KEYBOARD_TYPE}
+        returnKeyType="done"
         selectTextOnFocus
         value={text}
         error={errorCode && t(`errors.${errorCode}`)}

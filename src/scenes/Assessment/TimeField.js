@@ -1,4 +1,3 @@
-import moment from "moment";
 import { useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,6 +9,7 @@ import useCurrentTime from "~/hooks/useCurrentTime";
 
 import ExactTimeSheet from "./ExactTimeSheet";
 import { formatPastTime, formatTimeAgo } from "./formatPastTime";
+import { buildPresetTime } from "./formValues";
 import useClock from "./useClock";
 
 /** Sets a past time with one of `presetMinutes` before now, or exactly in a sheet. */
@@ -25,8 +25,7 @@ export default function TimeField({ name, presetMinutes, canBeUnknown = false })
   const timeText = value?.time ? formatPastTime(value.time, currentTime) : "";
 
   function selectPreset(minutesAgo) {
-    const enteredAtMs = readClock();
-    onChange({ time: subtractMinutes(enteredAtMs, minutesAgo), minutesAgo, enteredAtMs });
+    onChange(buildPresetTime(minutesAgo, readClock()));
   }
 
   function selectTime(time) {
@@ -45,7 +44,7 @@ export default function TimeField({ name, presetMinutes, canBeUnknown = false })
         {presetMinutes.map((minutesAgo) => (
           <Chip
             key={minutesAgo}
-            label={formatTimeAgo(subtractMinutes(currentTime, minutesAgo), currentTime)}
+            label={formatTimeAgo(buildPresetTime(minutesAgo, currentTime).time, currentTime)}
             isSelected={value?.minutesAgo === minutesAgo}
             onPress={() => selectPreset(minutesAgo)}
           />
@@ -64,8 +63,4 @@ export default function TimeField({ name, presetMinutes, canBeUnknown = false })
       )}
     </>
   );
-}
-
-function subtractMinutes(time, minutes) {
-  return moment(time).subtract(minutes, "minutes").toISOString();
 }

@@ -51,6 +51,8 @@ export default function VitalsFields({ vitalsTime }) {
                 label={t(`question.${name}`)}
                 aria-label={t(`domain:vital.${name}`)}
                 keyboardType="number-pad"
+                // The iOS number pad gets a key that closes it only from a returnKeyType.
+                returnKeyType="done"
                 value={value}
                 isInvalid={invalidNames.includes(name)}
                 onChangeText={onChange}

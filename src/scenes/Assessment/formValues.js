@@ -1,5 +1,7 @@
 // One flat form holds all three checklists, so a change of type keeps the answers. A vital is its text
 // as typed, a time is a TimeValue, and any other unanswered question is null.
+import moment from "moment";
+
 import { ANSWER_NAMES_BY_TYPE, ASSESSMENT_TYPES, TRAUMA_VITALS } from "~/domain/assessments";
 import { parseVital } from "~/domain/parseVital";
 import { getInvalidVitals, VITAL_RANGES } from "~/domain/vitals";
@@ -10,6 +12,12 @@ import { getInvalidVitals, VITAL_RANGES } from "~/domain/vitals";
  * @property {number} [minutesAgo] The preset that produced `time`.
  * @property {number} enteredAtMs
  */
+
+/** @returns {TimeValue} */
+export function buildPresetTime(minutesAgo, enteredAtMs) {
+  const time = moment(enteredAtMs).subtract(minutesAgo, "minutes").toISOString();
+  return { time, minutesAgo, enteredAtMs };
+}
 
 export function buildDefaultValues({ vitals }, type) {
   const emptyEntries = ASSESSMENT_TYPES.flatMap(getInputNames).map((name) => [name, null]);

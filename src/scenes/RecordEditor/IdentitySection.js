@@ -1,9 +1,9 @@
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
 import Button from "~/components/Button";
 import SectionHeader from "~/components/SectionHeader";
+import { DATE_TIME_KEYBOARD_TYPE } from "~/containers/keyboardTypes";
 
 import { FieldAccessContext } from "./FieldAccessContext";
 import FormRow from "./FormRow";
@@ -13,9 +13,6 @@ import useOpenScanner from "./useOpenScanner";
 
 // Fits a full date, and leaves two columns on a 320 dp screen.
 const MIN_COLUMN_WIDTH = 136;
-
-// The iOS numeric keypads have no date separator.
-const DATE_KEYBOARD_TYPE = Platform.select({ ios: "numbers-and-punctuation", default: "numeric" });
 
 export default function IdentitySection() {
   const { t } = useTranslation("recordEditor");
@@ -42,7 +39,11 @@ export default function IdentitySection() {
       {(isVisible("dob") || isVisible("sex")) && (
         <FormRow inputNames={["dob"]} minColumnWidth={MIN_COLUMN_WIDTH}>
           {isVisible("dob") && (
-            <FormTextField name="dob" keyboardType={DATE_KEYBOARD_TYPE} placeholder={t("dobPlaceholder")} />
+            <FormTextField
+              name="dob"
+              keyboardType={DATE_TIME_KEYBOARD_TYPE}
+              placeholder={t("dobPlaceholder")}
+            />
           )}
           {isVisible("sex") && <SexField />}
         </FormRow>
