@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import SheetHost from "~/components/SheetHost";
 import DeviceTimeProvider from "~/containers/DeviceTimeProvider";
 import { AdaptersContext } from "~/hooks/contexts";
 import i18n from "~/i18n";
@@ -17,7 +18,9 @@ export default function AppProviders({ adapters, children }) {
           <I18nextProvider i18n={i18n}>
             <AdaptersContext value={adapters}>
               <DeviceTimeProvider>
-                <ThemeProvider>{children}</ThemeProvider>
+                <ThemeProvider>
+                  <SheetHost>{children}</SheetHost>
+                </ThemeProvider>
               </DeviceTimeProvider>
             </AdaptersContext>
           </I18nextProvider>

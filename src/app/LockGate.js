@@ -1,11 +1,12 @@
 import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 
+import { IsConcealedContext } from "~/components/contexts";
+import SheetHost from "~/components/SheetHost";
 import { IsLockedContext } from "~/hooks/contexts";
 import useLockStore from "~/hooks/useLockStore";
 import Lock from "~/scenes/Lock";
 
-/** Covers `children` without unmounting them. Their own portal host keeps their sheets under the lock. */
+/** Covers `children` without unmounting them. Their own SheetHost keeps their sheets under the lock. */
 export default function LockGate({ children }) {
   const isCovered = useLockStore(
     (state) => state.isLocked || (state.passcodeTrust === "missing" && !state.isPasscodeWarningDismissed),
@@ -13,7 +14,9 @@ export default function LockGate({ children }) {
   return (
     <IsLockedContext value={isCovered}>
       <View collapsable={false} aria-hidden={isCovered} style={[styles.content, isCovered && styles.covered]}>
-        <Portal.Host>{children}</Portal.Host>
+        <IsConcealedContext value={isCovered}>
+          <SheetHost>{children}</SheetHost>
+        </IsConcealedContext>
       </View>
       {isCovered && <Lock />}
     </IsLockedContext>

@@ -1,12 +1,11 @@
-import { Portal } from "react-native-paper";
-
+import SheetHost from "~/components/SheetHost";
 import { SessionContext } from "~/hooks/contexts";
 
-/** Sheets render in the nearest portal host, so one inside the context gives them the stores. */
+/** Sheets render in the nearest SheetHost, so one inside the context gives them the stores. */
 export default function SessionProvider({ session, children }) {
   return (
     <SessionContext value={session}>
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
     </SessionContext>
   );
 }

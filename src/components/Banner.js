@@ -5,12 +5,15 @@ import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
+import useAnnouncement from "./useAnnouncement";
 
 /** A full-width status line under the header. `tone` is a key of `theme.tones`; `action` is `{label, onPress}`. */
 export default function Banner({ tone, icon, title, message, action }) {
   const styles = useThemedStyles(getStyles);
   const { fill, text } = useTheme().tones[tone];
   const textProps = { variant: "secondary", color: text, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  // `message` is omitted, because its counts change with every upload.
+  useAnnouncement(title);
   return (
     <View style={[styles.banner, { backgroundColor: fill }]}>
       <Icon name={icon} size={20} color={text} />

@@ -13,6 +13,7 @@ export default function ChoiceCard({
   title,
   lines = [],
   trailing,
+  stacksBelowWidth,
   label,
   isSelected,
   ...props
@@ -36,6 +37,7 @@ export default function ChoiceCard({
         title={title}
         lines={lines}
         trailing={trailing}
+        stacksBelowWidth={stacksBelowWidth}
       />
     </Card>
   );

@@ -4,6 +4,7 @@ import { useThemedStyles } from "~/theme";
 
 import FieldError from "./FieldError";
 import Icon from "./Icon";
+import Text from "./Text";
 import TextField from "./TextField";
 import Touchable from "./Touchable";
 
@@ -20,8 +21,12 @@ export default function FieldButton({ label, text, icon, error, disabled = false
             isInvalid={Boolean(error)}
             readOnly={disabled}
             editable={false}
-            tabIndex={-1}
-            contentStyle={styles.text}
+            // An input would clip a long `text`, and on Android show only its end.
+            render={() => (
+              <View style={styles.text}>
+                <Text>{text}</Text>
+              </View>
+            )}
           />
           {/* TextField's `action` would nest a second button inside this one. */}
           <View style={styles.icon}>{!disabled && <Icon name={icon} color="primary" />}</View>
@@ -32,8 +37,14 @@ export default function FieldButton({ label, text, icon, error, disabled = false
   );
 }
 
-const getStyles = ({ spacing }) => ({
+const getStyles = ({ spacing, targetSizes }) => ({
   field: { gap: spacing.xs },
-  text: { paddingRight: spacing.xxl },
+  text: {
+    minHeight: targetSizes.primary,
+    justifyContent: "center",
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xxl,
+  },
   icon: { position: "absolute", top: spacing.sm, right: spacing.sm, bottom: 0, justifyContent: "center" },
 });

@@ -4,6 +4,7 @@ import { useTheme, useThemedStyles } from "~/theme";
 
 import Icon from "./Icon";
 import Text from "./Text";
+import useAnnouncement from "./useAnnouncement";
 
 const TONE_ICONS = {
   neutral: "information-outline",
@@ -12,6 +13,8 @@ const TONE_ICONS = {
   warning: "alert",
   error: "alert-circle",
 };
+
+const ANNOUNCED_TONES = ["success", "warning", "error"];
 
 /** A tinted message box. `children` are its actions. */
 export default function Notice({
@@ -25,6 +28,7 @@ export default function Notice({
 }) {
   const styles = useThemedStyles(getStyles);
   const { fill, text } = useTheme().tones[tone];
+  useAnnouncement(ANNOUNCED_TONES.includes(tone) ? [title, message].filter(Boolean).join(". ") : null);
   return (
     <View testID={testID} style={[styles.notice, { backgroundColor: fill }, style]}>
       <View accessible role="alert" aria-live="polite" style={styles.summary}>

@@ -1,24 +1,39 @@
+import { useContext, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useThemedStyles } from "~/theme";
+import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
+import { SheetHostContext } from "./contexts";
 import IconButton from "./IconButton";
 import Text from "./Text";
+import useAnnouncement from "./useAnnouncement";
 
 /**
- * A modal panel at the bottom of the screen, within thumb reach. It renders in the theme provider's portal,
+ * A modal panel at the bottom of the screen, within thumb reach. It renders in the nearest SheetHost,
  * not in a native window, so `children` have no access to the scene's navigation or form context.
  */
-export default function Sheet({ isVisible, title, onClose, footer, children }) {
+export default function Sheet({ isVisible, ...props }) {
+  return isVisible ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
   const styles = useThemedStyles(getStyles);
+  const { spacing } = useTheme();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  if (!isVisible) return null;
+  const registerOpenSheet = useContext(SheetHostContext);
+  useLayoutEffect(() => registerOpenSheet(), [registerOpenSheet]);
+  useAnnouncement(title);
+
+  const paddingBottom = Math.max(keyboardHeight, insets.bottom);
+  // On iOS, Paper adds an inner view that does not shrink, so a tall sheet's footer would leave the screen.
+  const maxHeight = windowHeight - insets.top - spacing.xl - paddingBottom;
 
   return (
     <Portal>
@@ -27,16 +42,26 @@ export default function Sheet({ isVisible, title, onClose, footer, children }) {
         onDismiss={onClose}
         overlayAccessibilityLabel={t("dismiss")}
         style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, { paddingBottom: Math.max(keyboardHeight, insets.bottom) }]}
+        contentContainerStyle={[styles.sheet, { paddingBottom }]}
       >
-        <View role="dialog" aria-label={title} style={styles.dialog}>
+        <View role="dialog" aria-label={title} style={[styles.dialog, { maxHeight }]}>
           <View style={styles.header}>
-            <Text role="heading" variant="title" style={styles.title}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t("close")} color="muted" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}

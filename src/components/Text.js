@@ -8,6 +8,8 @@ export default function Text({ variant = "body", color = "text", weight, align, 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      // Unlike View, React Native's Text does not translate `aria-live`.
+      accessibilityLiveRegion={props["aria-live"]}
       style={[
         TEXT_VARIANTS[variant],
         { color: colors[color] ?? color, textAlign: align },

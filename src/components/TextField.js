@@ -4,6 +4,7 @@ import { TextInput } from "react-native-paper";
 import { useThemedStyles } from "~/theme";
 
 import FieldError from "./FieldError";
+import useTypedText from "./useTypedText";
 
 /**
  * An outlined input with `error` under it. `isInvalid` only marks the outline, for fields whose row shows
@@ -19,6 +20,7 @@ export default function TextField({
   ...props
 }) {
   const styles = useThemedStyles(getStyles);
+  const textProps = useTypedText(props);
   return (
     <View style={[styles.field, style]}>
       <TextInput
@@ -46,6 +48,7 @@ export default function TextField({
           )
         }
         {...props}
+        {...textProps}
       />
       <FieldError message={error} />
     </View>
