@@ -21,6 +21,9 @@ module.exports = {
     infoPlist: {
       // HTTPS is required, except for a development server on the local network.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // iOS asks before the first request to a server on the same network, as at a command post.
+      NSLocalNetworkUsageDescription:
+        "Tagtrail connects to your organisation's server when it is on this network.",
     },
     icon: {
       light: `${IMAGE_DIRECTORY}/icon.png`,

@@ -18,7 +18,6 @@ const ALLOWED_PERMISSIONS = {
   ios: [
     "NSCameraUsageDescription",
     "NSFaceIDUsageDescription",
-    // expo-dev-client uses it to discover Metro, and strips it from release builds.
     "NSLocalNetworkUsageDescription",
     "NSLocationWhenInUseUsageDescription",
     // Expo always applies the plugin of expo-task-manager, which adds it.
