@@ -29,6 +29,12 @@
   font-weight: 700;
 }
 
+.administration [type="search"] {
+  flex: auto;
+  width: 10rem;
+  max-width: 20rem;
+}
+
 .section-form {
   max-width: 54rem;
 }
@@ -103,5 +109,14 @@
 
   .section-navigation {
     flex-flow: row wrap;
+  }
+}
+
+@media (width < 56rem) {
+  .administration td.field-email {
+    max-width: 11.5rem;
+    overflow: hidden;
+    text-overflow: ellipsis;
+    white-space: nowrap;
   }
 }

@@ -6,6 +6,7 @@
   position-anchor: --export-button;
   top: calc(anchor(bottom) + var(--space-1));
   right: anchor(right);
+  position-try-fallbacks: flip-inline;
 }
 
 .triage-tiles {
@@ -133,10 +134,6 @@
 
 .record-table tbody tr {
   position: relative;
-}
-
-.identifier-column {
-  min-width: 5rem;
 }
 
 .record-table a {

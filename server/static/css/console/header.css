@@ -12,7 +12,7 @@
 .site-header {
   display: flex;
   gap: 0 var(--space-4);
-  padding-inline: var(--space-6);
+  padding-inline: var(--page-margin);
   background: var(--color-header);
   color: var(--color-on-header);
 }
@@ -71,7 +71,7 @@
 }
 
 .user-menu {
-  inset: 56px var(--space-6) auto auto;
+  inset: 56px var(--page-margin) auto auto;
   width: 17rem;
   padding: var(--space-2);
   border: 1px solid var(--color-divider);

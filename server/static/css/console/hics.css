@@ -32,8 +32,12 @@
   width: 9%;
 }
 
+.hics-dob {
+  width: 12%;
+}
+
 .hics-disposition {
-  width: 22%;
+  width: 19%;
 }
 
 @media screen and (width < 64rem) {

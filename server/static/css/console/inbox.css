@@ -6,6 +6,7 @@
 }
 
 .inbox-patients {
+  container-type: inline-size;
   padding: 0;
 }
 
@@ -172,8 +173,16 @@
   }
 }
 
-@media (width < 48rem) {
+@container (width < 56rem) {
   .inbox-actions {
     grid-column: 1 / -1;
+    justify-content: end;
+  }
+}
+
+@media (width < 56rem) {
+  #inbox-filter,
+  #inbox-filter input {
+    width: 100%;
   }
 }

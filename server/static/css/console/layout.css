@@ -1,4 +1,5 @@
 :root {
+  --page-margin: var(--space-6);
   --target-size: 44px;
 }
 
@@ -28,7 +29,7 @@ a {
   gap: var(--space-4);
   max-width: 120rem;
   margin-inline: auto;
-  padding: var(--space-6);
+  padding: var(--page-margin);
 }
 
 .page-header,
@@ -39,9 +40,15 @@ a {
   gap: var(--space-2) var(--space-3);
 }
 
-.page-header > :first-child,
-.toolbar > :is(h2, h3):first-child {
+/* With a fixed basis, a long title wraps instead of pushing its controls onto the next line. */
+.page-header > :first-child {
+  flex: 1 1 20rem;
+  max-width: max-content;
   margin-right: auto;
+}
+
+.toolbar > :is(h2, h3):first-child {
+  flex: 1 1 8rem;
 }
 
 .card {
@@ -98,4 +105,10 @@ body:not([data-idle]) .idle-notice,
 body[data-idle] [data-hide-when-idle],
 body[data-locked] .page > :not(.idle-notice, .page-header:has(.live-status)) {
   display: none;
+}
+
+@media (width < 64rem) {
+  :root {
+    --page-margin: var(--space-4);
+  }
 }

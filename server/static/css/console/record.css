@@ -39,7 +39,8 @@
 }
 
 .record-vitals {
-  grid-template-columns: repeat(auto-fit, minmax(8.5rem, 1fr));
+  gap: var(--space-2);
+  grid-template-columns: repeat(auto-fit, minmax(8rem, 1fr));
 }
 
 .record-vitals div {
@@ -54,6 +55,7 @@
 }
 
 .record-vitals small {
+  display: inline-block;
   color: var(--color-text-muted);
   font-size: 0.75rem;
   font-weight: 400;

@@ -31,6 +31,10 @@
   background: var(--color-background);
 }
 
+.identifier-column {
+  min-width: 5rem;
+}
+
 .pagination {
   padding-top: var(--space-3);
   font-size: var(--font-size-secondary);
@@ -38,4 +42,10 @@
 
 .pagination p {
   margin-right: auto;
+}
+
+@media (width < 64rem) {
+  .table :where(th, td) {
+    padding-inline: 6px;
+  }
 }

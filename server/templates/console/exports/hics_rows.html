@@ -4,7 +4,7 @@
     <td></td>
     <td>{{ row.name }}</td>
     <td>{{ row.sex }}</td>
-    <td>{{ row.dob }}<br>{{ row.age }}</td>
+    <td><div>{{ row.dob }}</div>{{ row.age }}</td>
     <td>{{ row.triage }}</td>
     <td></td>
     <td>{{ row.disposition }}<br>{{ row.disposition_time }}</td>

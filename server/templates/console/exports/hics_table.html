@@ -1,7 +1,7 @@
 {# The form's header and footer are table sections, so the browser repeats them on each printed page. #}
 <table class="hics-table" aria-labelledby="hics-title">
   <colgroup>
-    <col><col><col class="hics-name"><col class="hics-sex"><col><col><col><col class="hics-disposition">
+    <col><col><col class="hics-name"><col class="hics-sex"><col class="hics-dob"><col><col><col class="hics-disposition">
   </colgroup>
   <thead>
     <tr>
