@@ -40,7 +40,7 @@ export default function FieldButton({ label, text, icon, error, disabled = false
 const getStyles = ({ spacing, targetSizes }) => ({
   field: { gap: spacing.xs },
   text: {
-    minHeight: targetSizes.primary,
+    minHeight: targetSizes.control,
     justifyContent: "center",
     paddingVertical: spacing.md,
     paddingLeft: spacing.lg,
