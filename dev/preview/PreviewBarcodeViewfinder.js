@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import Button from "~/components/Button";
+import Icon from "~/components/Icon";
 
 import { buildLicencePayload } from "../fakes/buildLicencePayload";
 
@@ -23,8 +24,11 @@ const SAMPLES_BY_MODE = {
 /** Offers sample barcodes, and reports the chosen one on every frame, as a camera does. */
 export default function PreviewBarcodeViewfinder({ mode, isTorchOn, onScan, style }) {
   const [sampleText, setSampleText] = useState(null);
+  const [hasStoredBarcode, setHasStoredBarcode] = useState(false);
   const readFrame = useEffectEvent(() => {
-    const text = sampleText ?? sessionStorage.getItem(BARCODE_STORAGE_KEY);
+    const storedText = sessionStorage.getItem(BARCODE_STORAGE_KEY);
+    setHasStoredBarcode(Boolean(storedText));
+    const text = sampleText ?? storedText;
     if (text) onScan(text);
   });
 
@@ -35,16 +39,20 @@ export default function PreviewBarcodeViewfinder({ mode, isTorchOn, onScan, styl
 
   return (
     <View style={[styles.samples, isTorchOn && styles.torch, style]}>
-      {SAMPLES_BY_MODE[mode].map(({ label, icon, getText }) => (
-        <Button
-          key={label}
-          label={label}
-          icon={icon}
-          variant="tonal"
-          isCompact
-          onPress={() => setSampleText(getText())}
-        />
-      ))}
+      {hasStoredBarcode ? (
+        <Icon name="barcode" size={112} color="text" />
+      ) : (
+        SAMPLES_BY_MODE[mode].map(({ label, icon, getText }) => (
+          <Button
+            key={label}
+            label={label}
+            icon={icon}
+            variant="tonal"
+            isCompact
+            onPress={() => setSampleText(getText())}
+          />
+        ))
+      )}
     </View>
   );
 }

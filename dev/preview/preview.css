@@ -1,3 +1,8 @@
+/* Otherwise the closed drawer widens the page, which scrollIntoView then shifts sideways. */
+#root {
+  overflow: clip;
+}
+
 .preview {
   --primary: #1864ab;
   --background: #dde4ec;
