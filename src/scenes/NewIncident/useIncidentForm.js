@@ -36,6 +36,7 @@ export default function useIncidentForm() {
     await selectIncident(incidentId).catch(() => navigation.goBack());
   }
 
-  const submitForm = handleSubmit((values) => runSave(() => saveIncident(values)));
+  // A second tap during the closing transition would create a second incident.
+  const submitForm = handleSubmit((values) => navigation.isFocused() && runSave(() => saveIncident(values)));
   return { control, setFocus, submitForm, isSaving, saveError, discardDialog };
 }
