@@ -29,6 +29,31 @@ const REACT_PACKAGE_PATTERN = "^(react|react-.*|expo|expo-.*|@react-.*|@expo/.*)
 // src/components wraps these with the theme's font and with a role, a state and pressed feedback.
 const WRAPPED_PRIMITIVES = ["Text", "TextInput", "Pressable", "TouchableOpacity", "Button", "Alert"];
 
+// Node and browsers have these APIs, so no test fails when a phone lacks them.
+const MISSING_API_MESSAGE = "Hermes and the React Native and Expo polyfills do not guarantee this API.";
+const MISSING_GLOBALS = ["Buffer", "crypto", "document", "localStorage", "navigator", "window"];
+const MISSING_PROPERTIES = [
+  ...["toSorted", "throwIfAborted", "toBase64", "fromBase64"].map((property) => ({ property })),
+  ...[
+    "union",
+    "intersection",
+    "difference",
+    "symmetricDifference",
+    "isSubsetOf",
+    "isSupersetOf",
+    "isDisjointFrom",
+  ].map((property) => ({ property })),
+  ...["DisplayNames", "DurationFormat", "ListFormat", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+  { object: "Array", property: "fromAsync" },
+  { object: "Map", property: "groupBy" },
+  { object: "Object", property: "groupBy" },
+  { object: "signal", property: "reason" },
+];
+const ITERATOR_HELPER_SELECTOR =
+  "MemberExpression[object.callee.property.name=/^(entries|keys|values)$/][object.arguments.length=0][property.name!='next']";
+
 module.exports = defineConfig([
   globalIgnores([
     "**/dist/",
@@ -59,12 +84,15 @@ module.exports = defineConfig([
         "error",
         { zones: [...layerZones, { target: ["./src", "./index.js"], from: "./dev" }] },
       ],
+      "no-restricted-globals": [
+        "error",
+        ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_API_MESSAGE })),
+      ],
       "no-restricted-properties": [
         "error",
-        { property: "toSorted", message: "Hermes does not implement Array.prototype.toSorted." },
-        { object: "Object", property: "groupBy", message: "Hermes does not implement Object.groupBy." },
-        { object: "Map", property: "groupBy", message: "Hermes does not implement Map.groupBy." },
+        ...MISSING_PROPERTIES.map((entry) => ({ ...entry, message: MISSING_API_MESSAGE })),
       ],
+      "no-restricted-syntax": ["error", { selector: ITERATOR_HELPER_SELECTOR, message: MISSING_API_MESSAGE }],
     },
   },
   {
