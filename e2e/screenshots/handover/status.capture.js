@@ -1,0 +1,52 @@
+import { SERVER_URL } from "../../support/environment.js";
+import { getRecordRow } from "../../support/screens.js";
+import { captureState } from "../captureState.js";
+import { captureSheet, FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
+import { submitLoginForm, test } from "./fixtures.js";
+
+async function openStatus(page) {
+  await getRecordRow(page, "Maria").click();
+  await pressButtons(page, "Status");
+}
+
+test("the status of a registered patient", async ({ page, createPatient, openApp }) => {
+  await createPatient("T-2001");
+  await openApp("supervisor");
+  await openStatus(page);
+  await captureState(page, "status-registered");
+
+  await pressButtons(page, "Choose destination");
+  await captureSheet(page, "status-destination");
+
+  await pressButtons(page, "Treat and release", "Release");
+  await captureState(page, "status-release-error");
+
+  await page.getByRole("dialog").getByRole("radio").first().click();
+  await pressButtons(page, "Release");
+  await waitForText(page, "Not transported");
+  await captureState(page, "status-released");
+});
+
+test("the status of a transport", async ({ page, accounts, api, createPatient, sendPatient, openApp }) => {
+  const record = await createPatient("T-2001");
+  const pet = { kind: "pet", firstName: "Sir Reginald Fluffington", ownerId: record.id };
+  await sendPatient(record);
+  await sendPatient(await api.createRecord({ incidentId: record.incidentId, ...pet }));
+  await openApp("supervisor");
+  await openStatus(page);
+  await pressButtons(page, "Mark picked up");
+  await captureState(page, "status-belongings");
+
+  await pressButtons(page, "Mark 2 picked up", "Arrived at another facility");
+  await captureSheet(page, "status-other-arrival");
+  await captureState(page, "status-in-transport");
+
+  const consolePage = await page.context().newPage();
+  await consolePage.goto(`${SERVER_URL}/console/records/${record.id}`);
+  await submitLoginForm(consolePage, accounts.supervisor);
+  await pressButtons(consolePage, "Void");
+  await consolePage.getByLabel("Reason").fill("The crew loaded a different patient");
+  await pressButtons(consolePage, "Void status");
+  await waitForText(page, "Corrected by");
+  await captureState(page, "status-corrected", FULL_HEIGHT);
+});
