@@ -7,10 +7,9 @@ import useDirectoryNames from "~/hooks/useDirectoryNames";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useInboxStore from "~/hooks/useInboxStore";
 
-import IncidentTabs from "./IncidentTabs";
 import useGroupHeaderAction from "./useGroupHeaderAction";
 
-export default function FacilityScreen({ facilityId }) {
+export default function FacilityScreen({ facilityId, children }) {
   const { t } = useTranslation("facilityInbox");
   const navigation = useNavigation();
   const facilityName = useDirectoryNames().getFacilityName(facilityId);
@@ -30,7 +29,7 @@ export default function FacilityScreen({ facilityId }) {
       headerActions={[groupAction, scanAction]}
       hasBottomInset={false}
     >
-      <IncidentTabs />
+      {children}
     </Screen>
   );
 }

@@ -5,6 +5,9 @@ import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import Incident from ".";
 
+const CURRENT_TIME = Date.now();
+const getPastTime = (minutes) => new Date(CURRENT_TIME - minutes * 60_000).toISOString();
+
 test("shows a responder the record list without a tab bar", async () => {
   await renderScene(Incident);
 
@@ -24,6 +27,18 @@ test.each([
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   expect(screen.getByRole("tab", { name })).toBeSelected();
+});
+
+test.each([
+  ["an active", { status: "active", closedAt: null }, /^Mass casualty · 3 h \d+ min$/],
+  ["a closed", { status: "closed", closedAt: getPastTime(157) }, "Mass casualty · 43 min"],
+])("shows the duration of %s incident on the Summary tab", async (_description, fields, expectedText) => {
+  const incident = buildIncident({ startedAt: getPastTime(200), ...fields });
+  await renderScene(Incident, { user: buildUser({ roles: ["supervisor"] }), incident });
+
+  await userEvent.press(screen.getByRole("tab", { name: "Summary" }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
 test.each([

@@ -1,30 +1,19 @@
-import { useTranslation } from "react-i18next";
-
 import Screen from "~/containers/Screen";
-import { getCountedRecords } from "~/domain/duplicates";
-import useRecordsStore from "~/hooks/useRecordsStore";
-import { joinParts } from "~/i18n/joinParts";
 
-import IncidentTabs from "./IncidentTabs";
 import useGroupHeaderAction from "./useGroupHeaderAction";
+import useIncidentSubtitle from "./useIncidentSubtitle";
 
-export default function IncidentScreen({ incident }) {
-  const { t } = useTranslation("recordList");
-  const recordCount = useRecordsStore((state) => getCountedRecords(state.recordsById).length);
-  const loadState = useRecordsStore((state) => state.loadState);
+export default function IncidentScreen({ incident, children }) {
+  const subtitle = useIncidentSubtitle(incident);
   const groupAction = useGroupHeaderAction();
   return (
     <Screen
       title={incident.name}
-      subtitle={joinParts(
-        t(`domain:incidentType.${incident.type}`),
-        loadState === "loading" && t("loading"),
-        loadState === "ready" && t("recordCount", { count: recordCount }),
-      )}
+      subtitle={subtitle}
       headerActions={[incident.status === "active" && groupAction]}
       hasBottomInset={false}
     >
-      <IncidentTabs />
+      {children}
     </Screen>
   );
 }

@@ -51,6 +51,7 @@ function PeopleGroup({ titleKey, icon, records }) {
 }
 
 const getStyles = ({ spacing }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  name: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  // An enlarged badge wraps under the name.
+  name: { flexGrow: 1, flexBasis: "55%" },
 });
