@@ -12,6 +12,7 @@ export default function ArrivalReportsLink() {
   if (count === 0) return null;
   return (
     <Button
+      isCompact
       icon="walk"
       label={t("review.link", { count })}
       onPress={() => navigation.navigate("ArrivalReports")}

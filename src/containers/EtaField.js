@@ -36,6 +36,7 @@ export default function EtaField({ value, onChange, ref }) {
           <IconButton
             icon="minus"
             label={t("decrement")}
+            accessibilityValue={{ text: value }}
             style={styles.decrement}
             onPress={() => applyStep(decrementEta)}
           />
@@ -43,6 +44,7 @@ export default function EtaField({ value, onChange, ref }) {
         <IconButton
           icon="plus"
           label={t("increment")}
+          accessibilityValue={{ text: value }}
           style={styles.increment}
           onPress={() => applyStep(incrementEta)}
         />

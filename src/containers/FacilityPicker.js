@@ -16,6 +16,9 @@ import { useThemedStyles } from "~/theme";
 
 import FacilityWarnings from "./FacilityWarnings";
 
+// In a narrower window, "On diversion" beside a facility's name would break its words.
+const MIN_INLINE_BADGE_WIDTH = 340;
+
 /** Lists the facilities that `records` can go to. `value` is the id of the one that shows its warnings. */
 export default function FacilityPicker({ records, incident, value, onChange }) {
   const { t } = useTranslation("notifyFacility");
@@ -43,7 +46,8 @@ export default function FacilityPicker({ records, incident, value, onChange }) {
               title={facility.name}
               lines={[joinParts(...capabilities), ...capacityLines]}
               label={[facility.name, ...capabilities, availability, ...capacityLines].join(", ")}
-              trailing={<Badge label={availability} tone={tone} style={styles.badge} />}
+              trailing={<Badge label={availability} tone={tone} />}
+              stacksBelowWidth={MIN_INLINE_BADGE_WIDTH}
               isSelected={isSelected}
               onPress={() => onChange(facility.id)}
             />
@@ -71,5 +75,4 @@ function formatCapacityLines(capacity, records, currentTime) {
 
 const getStyles = ({ spacing }) => ({
   list: { gap: spacing.sm },
-  badge: { maxWidth: "45%" },
 });

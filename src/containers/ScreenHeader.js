@@ -1,14 +1,16 @@
 import { DrawerActions, useNavigation, useNavigationState, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
-import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
+import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
 const TEXT_PROPS = { color: "onHeader", numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+// The logo is omitted if it would leave the titles and their padding less than this width at font scale 1.
+const MIN_TITLES_WIDTH = 196;
 
 export default function ScreenHeader({ title, subtitle, actions = [] }) {
   const { t } = useTranslation();
@@ -17,14 +19,19 @@ export default function ScreenHeader({ title, subtitle, actions = [] }) {
   const navigation = useNavigation();
   const route = useRoute();
   const isFirstRoute = useNavigationState((state) => state.routes[0].key === route.key);
+  const { width, fontScale } = useWindowDimensions();
+  const visibleActions = actions.filter(Boolean);
+  const iconsWidth = useTheme().targetSizes.control * (visibleActions.length + 2);
+  const hasLogo = isFirstRoute && width - iconsWidth >= MIN_TITLES_WIDTH * fontScale;
 
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
-      {isFirstRoute ? (
+      {hasLogo && (
         <View style={styles.logo}>
           <Icon name="tag-heart" color="onHeader" size={28} />
         </View>
-      ) : (
+      )}
+      {!isFirstRoute && (
         <IconButton
           icon="arrow-left"
           label={t("back")}
@@ -42,7 +49,7 @@ export default function ScreenHeader({ title, subtitle, actions = [] }) {
           </Text>
         ) : null}
       </View>
-      {actions.filter(Boolean).map((action) => (
+      {visibleActions.map((action) => (
         <IconButton key={action.label} color="onHeader" {...action} />
       ))}
       <IconButton

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import SummaryRow from "~/components/SummaryRow";
 import Touchable from "~/components/Touchable";
@@ -9,12 +9,13 @@ import { useThemedStyles } from "~/theme";
 
 import ReplyBadge from "./ReplyBadge";
 
-// Below this width the badge wraps under the text.
+// Below this width times the font scale, the badge wraps under the text.
 const MIN_SUMMARY_WIDTH = 200;
 
 /** Shows `title` over the unit and due time. With a reply badge, it opens the reply timeline. */
 export default function TransportSummary({ record, leading, title }) {
   const styles = useThemedStyles(getStyles);
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const transportText = useTransportText(record);
   const notification = getCurrentNotification(record);
@@ -26,7 +27,7 @@ export default function TransportSummary({ record, leading, title }) {
       style={styles.row}
       onPress={() => navigation.navigate("FacilityReply", { recordId: record.id })}
     >
-      <View style={styles.summary}>{summary}</View>
+      <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>{summary}</View>
       <ReplyBadge notification={notification} />
     </Touchable>
   );
@@ -34,5 +35,5 @@ export default function TransportSummary({ record, leading, title }) {
 
 const getStyles = ({ spacing }) => ({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_SUMMARY_WIDTH },
+  summary: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { LOCK_TIMEOUT_MS } from "~/auth/lockPolicy";
 
@@ -33,6 +34,21 @@ test("a diversion shows on another screen, with sound and vibration", async () =
   );
   expect(adapters.sound.getPlayCount()).toBe(1);
   expect(adapters.haptics.signals).toContain("alert");
+});
+
+test("announces an alert on iOS, which has no live regions", async () => {
+  const announceMock = AccessibilityInfo.announceForAccessibilityWithOptions;
+  const { emitReply } = await renderSender();
+  announceMock.mockClear();
+
+  emitReply("diverted");
+  await screen.findByTestId("alert-banner");
+
+  const expectedTexts = Platform.select({
+    ios: ["Diverted by Mercy General, T-1001 · CT down"],
+    android: [],
+  });
+  await waitFor(() => expect(announceMock.mock.calls.map(([text]) => text)).toEqual(expectedTexts));
 });
 
 test("shows the newest alert with a count, and the next one once it is acknowledged", async () => {

@@ -5,6 +5,7 @@ import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import useAnnouncement from "~/components/useAnnouncement";
 import useAlertsStore from "~/hooks/useAlertsStore";
 import useDelayedFlag from "~/hooks/useDelayedFlag";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
@@ -46,7 +47,13 @@ export default function AlertRow({ alert, alertCount, sameTypeIds }) {
   const textProps = { variant: "secondary", color: text, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   const triageText = triage && t(`domain:triage.${triage}`);
   const detail = errorCode ? formatErrorCode(errorCode, entity) : (reason ?? triageText);
+  const title = t(`title.${type}`, {
+    context: entity,
+    facility: getFacilityName(facilityId) ?? t("unknownFacility"),
+  });
+  const message = joinParts(tagNumber ?? t("noTag"), detail);
   const bulkLabel = t(`acknowledgeAll.${type}`, { total: sameTypeIds.length });
+  useAnnouncement(`${title}, ${message}`);
 
   return (
     <View testID="alert-banner" style={[styles.banner, { backgroundColor: fill, borderColor: text }]}>
@@ -54,13 +61,10 @@ export default function AlertRow({ alert, alertCount, sameTypeIds }) {
         <Icon name={icon} color={text} />
         <View accessible role="alert" aria-live="assertive" style={styles.lines}>
           <Text weight="bold" numberOfLines={2} {...textProps}>
-            {t(`title.${type}`, {
-              context: entity,
-              facility: getFacilityName(facilityId) ?? t("unknownFacility"),
-            })}
+            {title}
           </Text>
           <Text numberOfLines={2} {...textProps}>
-            {joinParts(tagNumber ?? t("noTag"), detail)}
+            {message}
           </Text>
         </View>
         <Touchable

@@ -1,21 +1,23 @@
 import { useTranslation } from "react-i18next";
 
-import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import Notice from "~/components/Notice";
 import SummaryRow from "~/components/SummaryRow";
+import Touchable from "~/components/Touchable";
 import TriageChip from "~/containers/TriageChip";
 import { canConfirmArrival } from "~/domain/arrivalReports";
 import { PRE_ARRIVAL_STATUSES } from "~/domain/enums";
 import useOpenRecord from "~/hooks/useOpenRecord";
 import useStatusText from "~/hooks/useStatusText";
 import { formatRecordName } from "~/i18n/formatRecord";
+import { useThemedStyles } from "~/theme";
 
 import ConfirmAction from "./ConfirmAction";
 
 /** A record under the tag of `report`, with its confirmation or the reason why it has none. */
 export default function MatchingRecord({ report, record, facilityName }) {
   const { t } = useTranslation("arrivals");
+  const styles = useThemedStyles(getStyles);
   const openRecord = useOpenRecord();
   const title = formatRecordName(record);
   const lines = [useStatusText(record), record.chiefComplaint];
@@ -24,14 +26,18 @@ export default function MatchingRecord({ report, record, facilityName }) {
 
   return (
     <>
-      <Card label={spokenParts.filter(Boolean).join(", ")} onPress={() => openRecord(record)}>
+      <Touchable
+        style={styles.record}
+        label={spokenParts.filter(Boolean).join(", ")}
+        onPress={() => openRecord(record)}
+      >
         <SummaryRow
           leading={<TriageChip triage={record.triage} kind={record.kind} />}
           title={title}
           lines={lines}
           trailing={<Icon name="chevron-right" color="muted" />}
         />
-      </Card>
+      </Touchable>
       {!PRE_ARRIVAL_STATUSES.includes(record.status) && (
         <Notice
           tone={canConfirm ? "info" : "warning"}
@@ -44,3 +50,12 @@ export default function MatchingRecord({ report, record, facilityName }) {
     </>
   );
 }
+
+const getStyles = ({ colors, spacing }) => ({
+  record: {
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import SummaryRow from "~/components/SummaryRow";
 import Text from "~/components/Text";
@@ -40,8 +40,8 @@ export default function CardSummary({ record, notification, contextText }) {
 function CardTime({ value, caption, isOverdue }) {
   const textProps = { align: "right", maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
-    <View style={styles.time}>
-      <Text variant="headline" color={isOverdue ? "error" : "text"} {...textProps}>
+    <View>
+      <Text variant={isOverdue ? "title" : "headline"} color={isOverdue ? "error" : "text"} {...textProps}>
         {value}
       </Text>
       <Text variant="caption" color={isOverdue ? "error" : "muted"} {...textProps}>
@@ -50,7 +50,3 @@ function CardTime({ value, caption, isOverdue }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  time: { maxWidth: "35%" },
-});

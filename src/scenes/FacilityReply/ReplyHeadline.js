@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import useAnnouncement from "~/components/useAnnouncement";
 import { REPLY_TONES } from "~/containers/ReplyBadge";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
 import { useTheme, useThemedStyles } from "~/theme";
@@ -23,6 +24,10 @@ export default function ReplyHeadline({ notification, replyState }) {
   const facility = useDirectoryNames().getFacilityName(notification.facilityId) ?? t("unknownFacility");
   // A cancelled notification keeps the text of its confirmation, which no longer applies.
   const reply = replyState === "cancelled" ? null : notification.reply;
+  const title = t(`headline.${replyState}`);
+  const message = t(reply ? "quotedReply" : `explanation.${replyState}`, { facility, reply });
+  useAnnouncement(`${title}, ${message}`);
+
   return (
     <View
       accessible
@@ -33,10 +38,10 @@ export default function ReplyHeadline({ notification, replyState }) {
     >
       <Icon name={REPLY_ICONS[replyState]} size={44} color={text} />
       <Text variant="headline" color={text} align="center">
-        {t(`headline.${replyState}`)}
+        {title}
       </Text>
       <Text color={text} align="center">
-        {t(reply ? "quotedReply" : `explanation.${replyState}`, { facility, reply })}
+        {message}
       </Text>
     </View>
   );

@@ -8,6 +8,7 @@ import SendAction from "~/containers/SendAction";
 import useNotificationForm from "~/hooks/useNotificationForm";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useSaveAction from "~/hooks/useSaveAction";
+import { COMPACT_FONT_SCALE } from "~/theme";
 
 import CapabilityNotice from "./CapabilityNotice";
 import RecordsNotice from "./RecordsNotice";
@@ -41,7 +42,7 @@ export default function NotifySheet({ candidates, onSubmit, onClose }) {
         <>
           <SaveErrorNotice error={saveError} />
           {redirectedRecords.length > 0 && (
-            <Text variant="label" color="warning" align="center">
+            <Text variant="label" color="warning" align="center" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
               {redirectText}
             </Text>
           )}

@@ -53,5 +53,5 @@ const getStyles = ({ colors, spacing }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
   },
-  selected: { backgroundColor: colors.primaryContainer },
+  selected: { backgroundColor: colors.primaryContainer, borderBottomColor: colors.surface },
 });

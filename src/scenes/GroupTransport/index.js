@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 
 import Screen from "~/containers/Screen";
 import SyncBanner from "~/containers/SyncBanner";
@@ -56,6 +57,8 @@ export default function GroupTransport() {
   }
 
   const isListShown = !result && !isScanning;
+  // Above the keyboard, the footer would cover the matching records on a 640 dp screen.
+  const isSearching = useKeyboardState((keyboard) => keyboard.isVisible) && isListShown;
   const hiddenCount = selectedRecords.length - query.records.filter(({ id }) => selectedIds.has(id)).length;
   const ActionSheet = action === "notify" ? NotifySheet : StepSheet;
 
@@ -70,14 +73,16 @@ export default function GroupTransport() {
         hasUnusedSelection && { icon: "playlist-remove", label: t("clear"), onPress: clearGroup },
       ]}
       footer={
-        <>
-          <ActionButtons actions={getGroupActions(user)} records={selectedRecords} onSelect={openAction} />
-          {result ? (
-            <ResultControls onNewGroup={clearGroup} />
-          ) : (
-            <ScanToggle isScanning={isScanning} onChange={setIsScanning} />
-          )}
-        </>
+        !isSearching && (
+          <>
+            <ActionButtons actions={getGroupActions(user)} records={selectedRecords} onSelect={openAction} />
+            {result ? (
+              <ResultControls onNewGroup={clearGroup} />
+            ) : (
+              <ScanToggle isScanning={isScanning} onChange={setIsScanning} />
+            )}
+          </>
+        )
       }
     >
       <SyncBanner isIncidentScoped={!isOnlyReceiver(user)} />

@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import ChoiceCard from "~/components/ChoiceCard";
 import SectionHeader from "~/components/SectionHeader";
@@ -35,7 +34,7 @@ export default function AttachmentsField({ assessments, excludedIds, onChange })
             role="checkbox"
             title={title}
             label={[title, t(`assessment:result.${getAssessmentResult(assessment)}`)].join(", ")}
-            trailing={<AssessmentBadge assessment={assessment} style={styles.badge} />}
+            trailing={<AssessmentBadge assessment={assessment} />}
             isSelected={!excludedIds.includes(assessment.id)}
             onPress={() => toggleAssessment(assessment.id)}
           />
@@ -44,7 +43,3 @@ export default function AttachmentsField({ assessments, excludedIds, onChange })
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  badge: { maxWidth: "45%" },
-});

@@ -39,7 +39,9 @@ export default function ReportArrival({ route: { params } }) {
   if (!incident) {
     return (
       <Screen title={t("title")} subtitle={facilityName}>
-        <EmptyState icon="walk" title={t("noIncident.title")} message={t("noIncident.message")} />
+        <ScrollPage>
+          <EmptyState icon="walk" title={t("noIncident.title")} message={t("noIncident.message")} />
+        </ScrollPage>
       </Screen>
     );
   }

@@ -5,6 +5,7 @@ import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import SectionHeader from "~/components/SectionHeader";
 import SummaryRow from "~/components/SummaryRow";
+import Text from "~/components/Text";
 import TriageChip from "~/containers/TriageChip";
 import { formatDateOfBirth } from "~/domain/dateOfBirth";
 import { formatAttachmentCounts } from "~/i18n/formatAttachmentCounts";
@@ -17,17 +18,24 @@ export default function CandidateCard({ label, record, currentTime, onPress }) {
   const { t } = useTranslation("resolveDuplicate");
   const name = formatRecordName(record);
   const statusText = t(`domain:status.${record.status}`);
-  const lines = [
-    joinParts(
-      t(`domain:kind.${record.kind}`),
-      record.sex !== "unknown" && t(`domain:sex.${record.sex}`),
-      formatDateOfBirth(record.dob) || formatEstimatedAge(record.estimatedAge),
-    ),
-    record.chiefComplaint,
+  const identityText = joinParts(
+    t(`domain:kind.${record.kind}`),
+    record.sex !== "unknown" && t(`domain:sex.${record.sex}`),
+    formatDateOfBirth(record.dob) || formatEstimatedAge(record.estimatedAge),
+  );
+  const originText = joinParts(
     formatAttachmentCounts(record),
     t("created", { name: record.createdByName, time: formatClockTime(record.createdAt, currentTime) }),
+  );
+  const detailLines = [record.chiefComplaint, originText].filter(Boolean);
+  const spokenParts = [
+    label,
+    t(`domain:triage.${record.triage}`),
+    name,
+    statusText,
+    identityText,
+    ...detailLines,
   ];
-  const spokenParts = [label, t(`domain:triage.${record.triage}`), name, statusText, ...lines];
 
   return (
     <Card label={spokenParts.filter(Boolean).join(", ")} onPress={onPress}>
@@ -37,9 +45,14 @@ export default function CandidateCard({ label, record, currentTime, onPress }) {
       <SummaryRow
         leading={<TriageChip triage={record.triage} kind={record.kind} />}
         title={name}
-        lines={lines}
+        lines={[identityText]}
         trailing={<Icon name="chevron-right" color="muted" />}
       />
+      {detailLines.map((line) => (
+        <Text key={line} variant="secondary" color="muted">
+          {line}
+        </Text>
+      ))}
     </Card>
   );
 }
