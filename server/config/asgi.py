@@ -3,9 +3,11 @@
 Django's own ASGI handler starts a thread per request, so a burst would exhaust the database pool.
 """
 
+import gc
 import logging
 import os
 import sys
+from importlib import import_module
 from typing import cast
 
 from a2wsgi import WSGIMiddleware
@@ -42,3 +44,7 @@ application = LongPollMiddleware(
     long_poll_application=WSGIMiddleware(wsgi_application, workers=settings.LONG_POLL_THREAD_COUNT),
     listener=listener,
 )
+
+# A full garbage collection stops every thread, so the objects of the imported views and libraries are exempted.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()

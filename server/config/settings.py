@@ -198,7 +198,7 @@ REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["tagtrail.accounts.authentication.DeviceSessionAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["tagtrail.core.parsers.BoundedJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["tagtrail.core.renderers.OrjsonRenderer"],
     "DEFAULT_SCHEMA_CLASS": "tagtrail.core.schema.AutoSchema",
     "DEFAULT_THROTTLE_CLASSES": ["tagtrail.core.throttling.ApiThrottle"],
     "EXCEPTION_HANDLER": "tagtrail.core.exception_handler.handle_exception",

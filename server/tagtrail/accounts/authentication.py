@@ -11,6 +11,7 @@ class AuthenticatedRequest(Request):
     """The static type of a request that has passed `IsAuthenticated`."""
 
     user: User
+    auth: DeviceSession
 
 
 class DeviceSessionAuthentication(BaseAuthentication):

@@ -5,16 +5,20 @@ from rest_framework_simplejwt.tokens import Token
 from tagtrail.accounts.models import DeviceSession, User
 from tagtrail.accounts.tokens import decode_session_id, decode_unverified_session_id
 
+# Built once, because every API request filters it.
+UNREVOKED_SESSIONS = DeviceSession.objects.select_related("user").filter(revoked_at=None)
+
 
 def get_active_device_session(*, token_class: type[Token], encoded_token: str) -> DeviceSession | None:
-    """Return the token's session with its user and organisation, in one query, or None if it has ended."""
+    """Return the token's session with its user, in one query, or None if it has ended."""
     session_id = decode_session_id(token_class, encoded_token)
     if session_id is None:
         return None
-    session = DeviceSession.objects.select_related("user__organisation").filter(id=session_id, revoked_at=None).first()
-    if session is None or not is_sign_in_valid(user=session.user, auth_hash=session.auth_hash):
+    try:
+        session = UNREVOKED_SESSIONS.get(id=session_id)
+    except DeviceSession.DoesNotExist:
         return None
-    return session
+    return session if is_sign_in_valid(user=session.user, auth_hash=session.auth_hash) else None
 
 
 def is_erasure_required(*, refresh_token: str) -> bool:

@@ -13,6 +13,8 @@ from tagtrail.incidents.permissions import can_resolve_arrival_report, can_view_
 from tagtrail.organisations.models import Facility, Organisation, Unit
 
 CLOSED_INCIDENT_LISTING_PERIOD = timedelta(days=7)
+# Annotating before filtering gives the aggregate its own join, so it lists every participant.
+ANNOTATED_INCIDENTS = Incident.objects.annotate(participant_ids=ArrayAgg("participants", distinct=True))
 
 
 def get_visible_incidents(user: User) -> QuerySet[Incident]:
@@ -81,9 +83,7 @@ def _filter_by_participation(incidents: QuerySet[Incident], user: User) -> Query
 
 
 def _get_annotated_incidents(user: User) -> QuerySet[Incident]:
-    # Annotating before filtering gives the aggregate its own join, so it lists every participant.
-    incidents = Incident.objects.annotate(participant_ids=ArrayAgg("participants", distinct=True))
-    return _filter_by_participation(incidents, user)
+    return _filter_by_participation(ANNOTATED_INCIDENTS, user)
 
 
 def _get_related_organisations(user: User) -> QuerySet[Organisation]:

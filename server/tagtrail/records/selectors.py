@@ -1,7 +1,7 @@
-from typing import NamedTuple
+from typing import Any, NamedTuple, TypeVar
 from uuid import UUID
 
-from django.db.models import BooleanField, Exists, ExpressionWrapper, OuterRef, Prefetch, Q, QuerySet
+from django.db.models import BooleanField, Exists, ExpressionWrapper, Model, OuterRef, Prefetch, Q, QuerySet
 
 from tagtrail.accounts.models import User
 from tagtrail.incidents.models import ArrivalReport, Incident
@@ -18,7 +18,7 @@ from tagtrail.records.models import (
 from tagtrail.records.permissions import build_visibility_filter, get_assignment_ids, has_field_role
 
 RECORD_FIELD_NAMES = [field.name for field in TrackingRecord._meta.fields if not field.primary_key]
-OBSERVATION_FIELD_NAMES = [field.name for field in Observation._meta.fields]
+DEFERRED_USER_FIELD_NAMES = [field.name for field in User._meta.fields if field.name not in ("id", "display_name")]
 IS_DISCHARGED_DUPLICATE = Exists(
     StatusEvent.objects.exclude_voided().filter(record=OuterRef("id"), disposition=DUPLICATE_DISPOSITION)
 )
@@ -28,6 +28,23 @@ class RecordChange(NamedTuple):
     record_id: UUID
     revision: int
     is_visible: bool
+
+
+ModelT = TypeVar("ModelT", bound=Model)
+
+
+def _select_author_names(rows: QuerySet[ModelT], *author_paths: str) -> QuerySet[ModelT]:
+    deferred_paths = [f"{path}__{name}" for path in author_paths for name in DEFERRED_USER_FIELD_NAMES]
+    return rows.select_related(*author_paths).defer(*deferred_paths)
+
+
+CHILDREN_BY_RELATION: dict[str, QuerySet[Any]] = {
+    "assessments": _select_author_names(Assessment.objects.all(), "created_by"),
+    "observations": _select_author_names(Observation.objects.all(), "created_by"),
+    "photos": _select_author_names(Photo.objects.all(), "taken_by"),
+    "status_events": _select_author_names(StatusEvent.objects.all(), "created_by", "correction__created_by"),
+    "notifications": _select_author_names(Notification.objects.all(), "sent_by", "replied_by"),
+}
 
 
 def get_visible_records(user: User) -> QuerySet[TrackingRecord]:
@@ -68,29 +85,9 @@ def get_visible_notifications(user: User) -> QuerySet[Notification]:
 def preload_relations(records: QuerySet[TrackingRecord]) -> QuerySet[TrackingRecord]:
     """Load everything that a record's API representation reads, in a constant number of queries."""
     prefetches = [
-        Prefetch("assessments", Assessment.objects.select_related("created_by"), to_attr="preloaded_assessments"),
-        Prefetch(
-            "observations",
-            Observation.objects.select_related("created_by").only(*OBSERVATION_FIELD_NAMES, "created_by__display_name"),
-            to_attr="preloaded_observations",
-        ),
-        Prefetch("photos", Photo.objects.select_related("taken_by"), to_attr="preloaded_photos"),
-        Prefetch(
-            "status_events",
-            StatusEvent.objects.select_related("created_by", "correction__created_by"),
-            to_attr="preloaded_status_events",
-        ),
-        Prefetch(
-            "notifications",
-            Notification.objects.select_related("sent_by", "replied_by"),
-            to_attr="preloaded_notifications",
-        ),
+        Prefetch(name, rows.all(), to_attr=f"preloaded_{name}") for name, rows in CHILDREN_BY_RELATION.items()
     ]
-    return (
-        records.select_related("created_by", "updated_by")
-        .only(*RECORD_FIELD_NAMES, "created_by__display_name", "updated_by__display_name")
-        .prefetch_related(*prefetches)
-    )
+    return _select_author_names(records, "created_by", "updated_by").prefetch_related(*prefetches)
 
 
 def get_effective_status_events(record: TrackingRecord) -> list[StatusEvent]:

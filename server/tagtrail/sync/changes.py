@@ -11,17 +11,16 @@ from uuid import UUID
 from tagtrail.accounts.models import User
 from tagtrail.sync.cursor import compute_scope
 from tagtrail.sync.exceptions import InvalidCursor
-from tagtrail.sync.selectors import get_current_epoch, get_handover_revisions
+from tagtrail.sync.selectors import get_handover_revisions
 
 CHANGES_CURSOR_PATTERN = re.compile(r"[0-9a-f]{8}(\.[0-9a-f]{12})*")
 
 
-def read_changes(*, user: User, since: str | None) -> dict[str, Any]:
+def read_changes(*, user: User, epoch: str, since: str | None) -> dict[str, Any]:
     """Return the `Changes` after the cursor `since`. A restore or a new scope reports every incident again."""
     if since and not CHANGES_CURSOR_PATTERN.fullmatch(since):
         raise InvalidCursor
     known_digests = set((since or "").split("."))
-    epoch = get_current_epoch()
     digests = {
         incident_id: _compute_digest(user, epoch, incident_id, revision)
         for incident_id, revision in get_handover_revisions(user).items()

@@ -7,13 +7,13 @@ from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.incidents.models import IncidentStatus
 from tagtrail.incidents.selectors import get_facility_statement_revision, get_incident
-from tagtrail.incidents.serializers import serialize_incidents
 from tagtrail.records.selectors import get_record_changes
 from tagtrail.records.services.revision import audit_records
 from tagtrail.sync.cursor import Cursor, compute_scope, decode_cursor, encode_cursor
 from tagtrail.sync.exceptions import ScopeChanged, ServerRestored
 from tagtrail.sync.record_cache import get_serialized_records
-from tagtrail.sync.selectors import INITIAL_EPOCH, get_current_epoch, get_epoch_start
+from tagtrail.sync.selectors import INITIAL_EPOCH, get_epoch_start
+from tagtrail.sync.statement_cache import serialize_feed_incident
 
 # The first page is small so that rows appear early on a slow link.
 FIRST_PAGE_SIZE = 100
@@ -21,13 +21,13 @@ PAGE_SIZE = 1000
 
 
 def read_feed_page(
-    *, user: User, incident_id: UUID, since: str | None, omit_empty: bool = False
+    *, user: User, epoch: str, incident_id: UUID, since: str | None, omit_empty: bool = False
 ) -> dict[str, Any] | None:
     """Return the `RecordFeed` page that follows the cursor `since`, and audit the read.
 
     With `omit_empty`, return None in place of a page that holds nothing new for `user`.
     """
-    cursor = _resolve_cursor(user, incident_id, since)
+    cursor = _resolve_cursor(user, epoch, incident_id, since)
     incident = get_incident(user, incident_id)
     if cursor.revision > incident.revision:
         raise ServerRestored
@@ -44,10 +44,10 @@ def read_feed_page(
     last_revision = changes[-1].revision if has_more else incident.revision
 
     visible_changes = [change for change in changes if change.is_visible]
-    records = get_serialized_records(user=user, epoch=cursor.epoch, changes=visible_changes)
+    records = get_serialized_records(user=user, epoch=epoch, changes=visible_changes)
     audit_records(user=user, action=AuditAction.RECORD_READ, incident_id=incident.id, record_ids=list(records))
     page: dict[str, Any] = {
-        "incident": serialize_incidents(user, [incident])[0],
+        "incident": serialize_feed_incident(user=user, epoch=epoch, incident=incident),
         "records": list(records.values()),
         "removedIds": [str(change.record_id) for change in changes if not change.is_visible],
         "cursor": encode_cursor(cursor._replace(revision=last_revision, is_incident_closed=is_incident_closed)),
@@ -58,8 +58,8 @@ def read_feed_page(
     return page
 
 
-def _resolve_cursor(user: User, incident_id: UUID, since: str | None) -> Cursor:
-    initial_cursor = Cursor(revision=0, scope=compute_scope(user, incident_id), epoch=get_current_epoch())
+def _resolve_cursor(user: User, epoch: str, incident_id: UUID, since: str | None) -> Cursor:
+    initial_cursor = Cursor(revision=0, scope=compute_scope(user, incident_id), epoch=epoch)
     cursor = decode_cursor(since) if since else initial_cursor
     # A restore takes precedence: after scope_changed, a phone drops the records that the server lacks.
     if cursor.epoch != initial_cursor.epoch:

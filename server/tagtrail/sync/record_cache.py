@@ -1,13 +1,15 @@
 """Serializes each record revision once per process, however many phones download it."""
 
 from collections.abc import Sequence
-from typing import Any
+from threading import Lock
 from uuid import UUID
 
 from django.core.cache.backends.locmem import LocMemCache
+from orjson import Fragment
 
 from tagtrail.accounts.models import User
-from tagtrail.records.api.record_serializers import RecordSerializer
+from tagtrail.core.renderers import encode_json
+from tagtrail.records.api.record_serializers import record_serializer
 from tagtrail.records.selectors import RecordChange, get_visible_records, preload_relations
 
 # A typical entry takes 1.3 kB.
@@ -15,23 +17,35 @@ MAX_CACHED_RECORDS = 15_000
 
 # Not an alias of settings.CACHES, so that no configuration can move patient data out of the process.
 record_cache = LocMemCache(__name__, {"TIMEOUT": None, "OPTIONS": {"MAX_ENTRIES": MAX_CACHED_RECORDS}})
-record_serializer = RecordSerializer()
+# One write wakes many requests, which would otherwise all serialize the same records at once.
+fill_lock = Lock()
 
 
-def get_serialized_records(*, user: User, epoch: str, changes: Sequence[RecordChange]) -> dict[UUID, dict[str, Any]]:
-    """Return the API representations by record id, in the order of `changes`.
+def get_serialized_records(*, user: User, epoch: str, changes: Sequence[RecordChange]) -> dict[UUID, Fragment]:
+    """Return the encoded API representations by record id, in the order of `changes`.
 
     A record that changed again after `changes` was read is returned at its newer revision, or omitted if it
     is no longer visible. The feed reports that change in a later page either way.
     """
     keys_by_id = {change.record_id: _build_key(epoch, change.record_id, change.revision) for change in changes}
     representations = record_cache.get_many(keys_by_id.values())
+    if missing_keys := {record_id: key for record_id, key in keys_by_id.items() if key not in representations}:
+        with fill_lock:
+            representations |= _fill_cache(user, epoch, missing_keys)
+    return {
+        record_id: Fragment(representations[key]) for record_id, key in keys_by_id.items() if key in representations
+    }
+
+
+def _fill_cache(user: User, epoch: str, keys_by_id: dict[UUID, str]) -> dict[str, bytes]:
+    """Return the representations by key, and serialize only those that no other thread has cached meanwhile."""
+    representations = record_cache.get_many(keys_by_id.values())
     if missing_ids := [record_id for record_id, key in keys_by_id.items() if key not in representations]:
         for record in preload_relations(get_visible_records(user).filter(id__in=missing_ids)):
-            representation = record_serializer.to_representation(record)
+            representation = encode_json(record_serializer.to_representation(record))
             record_cache.set(_build_key(epoch, record.id, record.revision), representation)
             representations[keys_by_id[record.id]] = representation
-    return {record_id: representations[key] for record_id, key in keys_by_id.items() if key in representations}
+    return representations
 
 
 def _build_key(epoch: str, record_id: UUID, revision: int) -> str:

@@ -16,6 +16,7 @@ from tagtrail.records.permissions import get_assignment_ids
 from tagtrail.sync.changes import read_changes
 from tagtrail.sync.feed import read_feed_page
 from tagtrail.sync.long_poll import WAIT_TIMEOUT_SECONDS, WAIT_TOPICS_HEADER
+from tagtrail.sync.selectors import get_session_epoch
 from tagtrail.sync.serializers import (
     BatchItemSerializer,
     BatchResultSerializer,
@@ -51,8 +52,13 @@ class RecordFeedView(APIView):
     )
     def get(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Read an incident's changes in commit order. After a 410, download again without `since`."""
-        since = request.query_params.get("since")
-        page = read_feed_page(user=request.user, incident_id=id, since=since, omit_empty=is_long_poll(request))
+        page = read_feed_page(
+            user=request.user,
+            epoch=get_session_epoch(request.auth.id),
+            incident_id=id,
+            since=request.query_params.get("since"),
+            omit_empty=is_long_poll(request),
+        )
         return Response(page) if page else build_wait_response([id])
 
 
@@ -64,7 +70,8 @@ class ChangesView(APIView):
     )
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the incidents with a changed notification, destination, unit or arrival report for the user."""
-        changes = read_changes(user=request.user, since=request.query_params.get("since"))
+        epoch = get_session_epoch(request.auth.id)
+        changes = read_changes(user=request.user, epoch=epoch, since=request.query_params.get("since"))
         if is_long_poll(request) and not changes["incidentIds"]:
             topics = [request.user.id, *get_assignment_ids(request.user)]
             if can_resolve_arrival_report(request.user):

@@ -41,11 +41,11 @@ def assert_session_ended(tokens):
     assert refresh_tokens(tokens["refresh_token"]).json()["error"] == "invalid_grant"
 
 
-def test_loads_session_user_and_organisation_in_one_query(tokens, organisation, django_assert_num_queries):
+def test_loads_session_and_user_in_one_query(tokens, organisation, django_assert_num_queries):
     with django_assert_num_queries(1):
         device_session = get_active_device_session(token_class=AccessToken, encoded_token=tokens["access_token"])
 
-        assert device_session.user.organisation == organisation
+        assert device_session.user.organisation_id == organisation.id
 
 
 def test_refresh_does_not_rotate_refresh_token(tokens):

@@ -117,3 +117,8 @@ class RecordWithIdSerializer(RecordUpsertSerializer):
 
 class AssignmentSerializer(serializers.Serializer[None]):
     unitId = serializers.UUIDField(source="unit_id", allow_null=True)
+
+
+# Shared between requests because building a serializer's fields costs more than using them.
+record_serializer = RecordSerializer()
+record_with_id_serializer = RecordWithIdSerializer()

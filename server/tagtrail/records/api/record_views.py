@@ -8,7 +8,12 @@ from rest_framework.views import APIView
 
 from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, get_idempotency_key, run_idempotent_request
-from tagtrail.records.api.record_serializers import AssignmentSerializer, RecordSerializer, RecordUpsertSerializer
+from tagtrail.records.api.record_serializers import (
+    AssignmentSerializer,
+    RecordSerializer,
+    RecordUpsertSerializer,
+    record_serializer,
+)
 from tagtrail.records.api.upsert import build_upsert_write, run_upsert_writes
 from tagtrail.records.selectors import get_visible_records
 from tagtrail.records.services.record import assign_unit, delete_record
@@ -47,6 +52,6 @@ class AssignmentView(APIView):
         def execute() -> WriteResult:
             arguments = AssignmentSerializer().run_validation(request.data)
             record = assign_unit(user=request.user, record_id=id, **arguments)
-            return WriteResult(status.HTTP_200_OK, RecordSerializer(record).data)
+            return WriteResult(status.HTTP_200_OK, record_serializer.to_representation(record))
 
         return run_idempotent_request(request, execute=execute, visible_entities=get_visible_records(request.user))

@@ -8,7 +8,7 @@ from rest_framework.exceptions import APIException, ValidationError
 
 from tagtrail.accounts.models import User
 from tagtrail.core.idempotency import Write, WriteResult, build_error_result, run_idempotent_writes
-from tagtrail.records.api.record_serializers import RecordSerializer, RecordWithIdSerializer
+from tagtrail.records.api.record_serializers import record_serializer, record_with_id_serializer
 from tagtrail.records.exceptions import RecordConflict
 from tagtrail.records.permissions import EDITABLE_FIELDS
 from tagtrail.records.selectors import get_visible_records
@@ -30,12 +30,11 @@ def run_upsert_writes(user: User, writes: Sequence[Write]) -> list[WriteResult]:
 
 
 def _execute_writes(user: User, writes: list[Write]) -> list[WriteResult]:
-    serializer = RecordWithIdSerializer()
     results: dict[Write, WriteResult] = {}
     valid_payloads: dict[Write, dict[str, Any]] = {}
     for write in writes:
         try:
-            valid_payloads[write] = serializer.run_validation(write.payload)
+            valid_payloads[write] = record_with_id_serializer.run_validation(write.payload)
         except ValidationError as error:
             results[write] = build_error_result(error)
     if valid_payloads:
@@ -53,8 +52,7 @@ def _upsert_payloads(user: User, payloads: list[dict[str, Any]]) -> list[WriteRe
     outcomes = upsert_records(
         user=user, incident_id=incident_id, upserts=[_build_upsert(payload) for payload in payloads]
     )
-    serializer = RecordSerializer()
-    return [_build_result(outcome, serializer) for outcome in outcomes]
+    return [_build_result(outcome) for outcome in outcomes]
 
 
 def _build_upsert(payload: dict[str, Any]) -> RecordUpsert:
@@ -67,10 +65,10 @@ def _build_upsert(payload: dict[str, Any]) -> RecordUpsert:
     )
 
 
-def _build_result(outcome: UpsertOutcome, serializer: RecordSerializer) -> WriteResult:
+def _build_result(outcome: UpsertOutcome) -> WriteResult:
     if isinstance(outcome, RecordConflict):
-        return build_error_result(outcome, record=serializer.to_representation(outcome.record))
+        return build_error_result(outcome, record=record_serializer.to_representation(outcome.record))
     if isinstance(outcome, APIException):
         return build_error_result(outcome)
     status_code = status.HTTP_201_CREATED if outcome.version == 1 else status.HTTP_200_OK
-    return WriteResult(status_code, serializer.to_representation(outcome))
+    return WriteResult(status_code, record_serializer.to_representation(outcome))

@@ -10,6 +10,7 @@ from tagtrail.records.models import TrackingRecord
 from tagtrail.records.services.upsert import RecordUpsert, upsert_records
 from tagtrail.records.tests.factories import RecordFactory, build_edit_payload, build_record_payload
 from tagtrail.sync import feed
+from tagtrail.sync.selectors import INITIAL_EPOCH
 from tagtrail.sync.tests.factories import build_batch
 
 pytestmark = pytest.mark.django_db(transaction=True)
@@ -72,7 +73,7 @@ def test_paged_download_skips_no_delayed_commit(responder, incident, monkeypatch
         record_ids, cursor = [], None
         while True:
             are_writers_finished = len(finished_writers) == len(commit_delays_seconds)
-            page = feed.read_feed_page(user=responder, incident_id=incident.id, since=cursor)
+            page = feed.read_feed_page(user=responder, epoch=INITIAL_EPOCH, incident_id=incident.id, since=cursor)
             record_ids += [record["id"] for record in page["records"]]
             cursor = page["cursor"]
             if are_writers_finished and not page["hasMore"]:

@@ -2,6 +2,8 @@ import uuid
 
 import pytest
 
+from tagtrail.accounts.tests.factories import UserFactory
+from tagtrail.organisations.tests.factories import FacilityFactory
 from tagtrail.records.services.arrival_report import create_arrival_report
 from tagtrail.records.services.capacity import set_capacity
 from tagtrail.records.tests.factories import RecordFactory, build_edit_payload
@@ -69,3 +71,13 @@ def test_arrival_report_wakes_the_changes_of_a_supervisor(
 
     assert set(awaited_topics) & set(published_topics)
     assert send_long_poll().json()["incidentIds"] == [str(incident.id)]
+
+
+def test_cached_arrival_report_is_hidden_from_another_facility(get_feed, incident, receiver, supervisor):
+    other_facility = FacilityFactory(organisation=receiver.organisation)
+    other_receiver = UserFactory(organisation=receiver.organisation, roles=receiver.roles, facility=other_facility)
+    report_arrival(receiver, incident)
+
+    pages = [get_feed(user).json() for user in (supervisor, receiver, other_receiver)]
+
+    assert [len(page["incident"]["arrivalReports"]) for page in pages] == [1, 1, 0]

@@ -56,14 +56,25 @@ def test_batch_of_edits_and_creations(api_client, incident, records, django_asse
 def test_feed_loads_records_only_on_a_cache_miss(api_client, incident, django_assert_num_queries):
     with django_assert_num_queries(11):
         api_client.get(f"/incidents/{incident.id}/records")
-    with django_assert_num_queries(5):
+    with django_assert_num_queries(4):
         api_client.get(f"/incidents/{incident.id}/records")
+
+
+@pytest.mark.usefixtures("facility_statements")
+def test_feed_reads_unchanged_facility_statements_once(
+    create_api_client, supervisor, incident, django_assert_num_queries
+):
+    api_client = create_api_client(supervisor)
+    expected_page = api_client.get(f"/incidents/{incident.id}/records").json()
+
+    with django_assert_num_queries(4):
+        assert api_client.get(f"/incidents/{incident.id}/records").json() == expected_page
 
 
 def test_idle_feed(api_client, incident, django_assert_num_queries):
     cursor = api_client.get(f"/incidents/{incident.id}/records").json()["cursor"]
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         api_client.get(f"/incidents/{incident.id}/records", {"since": cursor})
 
 
@@ -72,7 +83,7 @@ def test_idle_long_poll_reads_no_facility_statement(create_api_client, superviso
     api_client = create_api_client(supervisor)
     cursor = api_client.get(f"/incidents/{incident.id}/records").json()["cursor"]
 
-    with django_assert_num_queries(3):
+    with django_assert_num_queries(2):
         response = api_client.get(f"/incidents/{incident.id}/records", {"since": cursor, "wait": "true"})
 
     assert response.status_code == 204
