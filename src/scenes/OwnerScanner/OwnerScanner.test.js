@@ -24,6 +24,15 @@ test("links the scanned owner offline and goes back", async () => {
   expect(getOwnerId(scene)).toBe(owner.id);
 });
 
+test("links an unresolved duplicate whose tag has no holder", async () => {
+  const untagged = buildRecord({ duplicateTagNumber: "T-5" });
+  const scene = await renderScene(OwnerScanner, { records: [pet, untagged], params: { recordId: pet.id } });
+
+  await scanBarcode(scene.adapters.camera, "T-5");
+
+  await waitFor(() => expect(getOwnerId(scene)).toBe(untagged.id));
+});
+
 test.each([
   ["T-9", "No record has tag T-9"],
   ["T-2", "T-2 is this record’s own tag"],

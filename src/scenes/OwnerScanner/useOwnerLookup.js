@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { getOwnerError } from "~/domain/belongings";
-import { findCounterpart } from "~/domain/duplicates";
+import { findCounterpart, getCountedRecords } from "~/domain/duplicates";
 import useAdapters from "~/hooks/useAdapters";
 import useRecordsStore from "~/hooks/useRecordsStore";
 
@@ -19,8 +19,10 @@ export default function useOwnerLookup({ belongingId, onOwner }) {
     setError({ textKey, tagNumber });
   }
 
-  function handleLookup(tagNumber, taggedRecord) {
-    // The lookup returns the tag's holder, who may not be the scanned person while a duplicate is unresolved.
+  function handleLookup(tagNumber, holder) {
+    const taggedRecord =
+      holder ?? getCountedRecords(recordsById).find((record) => record.duplicateTagNumber === tagNumber);
+    // While a duplicate is unresolved, either record can be the scanned person's.
     const isAmbiguous = taggedRecord && findCounterpart(recordsById, taggedRecord);
     const ownerError = isAmbiguous ? "ambiguousTag" : getOwnerError(taggedRecord, belongingId);
     if (ownerError) showError(`belongings:errors.${ownerError}`, tagNumber);
@@ -30,7 +32,7 @@ export default function useOwnerLookup({ belongingId, onOwner }) {
   function submitTag(tagNumber) {
     setError(null);
     findRecordByTag(tagNumber).then(
-      (taggedRecord) => handleLookup(tagNumber, taggedRecord),
+      (holder) => handleLookup(tagNumber, holder),
       () => showError("scanner:tagPrompt.lookupFailed", tagNumber),
     );
   }

@@ -3,6 +3,7 @@ import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
 import { createFakeCamera } from "../../../dev/fakes/createFakeCamera";
 import { buildIncident, buildRecord, buildUser } from "../../../dev/testing/builders";
+import { buildDuplicatePair } from "../../../dev/testing/duplicateScenarios";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
 import { scanBarcode } from "../../../dev/testing/scanBarcode";
@@ -123,6 +124,40 @@ test("keeps the last rapid triage entry visible beside an invalid barcode's warn
 
   expect(screen.getByText(/web link/)).toBeOnTheScreen();
   expect(screen.getByText(/saved as Immediate/)).toBeOnTheScreen();
+});
+
+test("ignores a tag, without vibrating, while the guide is open for another", async () => {
+  const { camera, haptics } = await renderScanner({ params: { mode: "rapid" } });
+  await scanBarcode(camera, "T-1");
+  await pressButton("Guide me");
+
+  await scanBarcode(camera, "T-2");
+
+  expect(screen.getByRole("heading", { name: "T-1" })).toBeOnTheScreen();
+  expect(haptics.signals).toEqual(["success"]);
+});
+
+describe("the tag of an unresolved duplicate", () => {
+  const { holder, untagged } = buildDuplicatePair({ untagged: { firstName: "Luis" } });
+  const expectedRoute = { name: "RecordDetail", params: { recordId: untagged.id } };
+
+  test("opens it if the tag has no holder", async () => {
+    const { camera, getCurrentRoute } = await renderScanner({ records: [untagged] });
+
+    await scanBarcode(camera, "T-1");
+
+    await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+  });
+
+  test("offers it beside the tag's holder", async () => {
+    const { camera, getCurrentRoute } = await renderScanner({ records: [holder, untagged] });
+
+    await scanBarcode(camera, "T-1");
+    expect(await screen.findAllByRole("button", { name: /^T-1/ })).toHaveLength(2);
+    await pressButton(/Luis/);
+
+    await waitFor(() => expect(getCurrentRoute()).toMatchObject(expectedRoute));
+  });
 });
 
 describe("camera", () => {

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import Icon from "~/components/Icon";
 import Sheet from "~/components/Sheet";
 import SummaryRow from "~/components/SummaryRow";
 import Text from "~/components/Text";
@@ -9,10 +10,11 @@ import useDirectoryStore from "~/hooks/useDirectoryStore";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 import { joinParts } from "~/i18n/joinParts";
 
-/** Shows the "ambiguous" `prompt` of useTagLookup: a tag is unique only within one incident. */
+/** Shows the "ambiguous" `prompt` of useTagLookup, for a tag that several incidents or duplicates share. */
 export default function TagMatchesSheet({ prompt: { tagNumber, records, onSelect }, onClose }) {
   const { t } = useTranslation("scanner", { keyPrefix: "tagPrompt.ambiguous" });
   const incidents = useDirectoryStore((state) => state.incidents);
+  const isOneIncident = records.every(({ incidentId }) => incidentId === records[0].incidentId);
 
   function selectRecord(record) {
     onClose();
@@ -21,13 +23,17 @@ export default function TagMatchesSheet({ prompt: { tagNumber, records, onSelect
 
   function renderRecord(record) {
     const title = formatRecordTitle(record);
-    const lines = [incidents.find(({ id }) => id === record.incidentId)?.name, record.chiefComplaint];
+    const origin = isOneIncident
+      ? t("createdBy", { name: record.createdByName })
+      : incidents.find(({ id }) => id === record.incidentId)?.name;
+    const lines = [origin, record.chiefComplaint];
     return (
       <Touchable key={record.id} label={joinParts(title, ...lines)} onPress={() => selectRecord(record)}>
         <SummaryRow
           leading={<TriageChip triage={record.triage} kind={record.kind} />}
           title={title}
           lines={lines}
+          trailing={<Icon name="chevron-right" color="muted" />}
         />
       </Touchable>
     );
@@ -35,7 +41,7 @@ export default function TagMatchesSheet({ prompt: { tagNumber, records, onSelect
 
   return (
     <Sheet isVisible title={t("title", { tagNumber })} onClose={onClose}>
-      <Text>{t("message")}</Text>
+      <Text>{t(isOneIncident ? "duplicateMessage" : "message")}</Text>
       {records.map(renderRecord)}
     </Sheet>
   );

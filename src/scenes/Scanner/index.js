@@ -39,10 +39,15 @@ export default function Scanner({ route: { params = {} } }) {
   const openManualEntry = () => (mode === "licence" ? openEditor() : setEntryMode("tag"));
   const closeManualEntry = () => setEntryMode(null);
 
-  function renderRapidViewfinder({ onTag, overlay }) {
+  function renderRapidViewfinder({ isPaused, onTag, overlay }) {
     return (
       <>
-        <TagScanArea {...areaProps} isPaused={entryMode !== null} onTag={onTag} overlay={overlay} />
+        <TagScanArea
+          {...areaProps}
+          isPaused={isPaused || entryMode !== null}
+          onTag={onTag}
+          overlay={overlay}
+        />
         {entryMode === "rapid" && <TagEntrySheet onTag={onTag} onClose={closeManualEntry} />}
       </>
     );

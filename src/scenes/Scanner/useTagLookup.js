@@ -8,12 +8,15 @@ import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
 import useUser from "~/hooks/useUser";
 
+import { getRecordsUnderTag } from "./getRecordsUnderTag";
+
 /** Acts on a scanned or typed tag. `prompt` is `{type, tagNumber, onConfirm?}` when the user must respond. */
 export default function useTagLookup({ incident, record, draftFields, canCreate, openEditor }) {
   const navigation = useNavigation();
   const user = useUser();
   const findRecordByTag = useRecordsStore((state) => state.findRecordByTag);
   const updateRecord = useRecordsStore((state) => state.updateRecord);
+  const recordsById = useRecordsStore((state) => state.recordsById);
   const inboxRecords = useInboxStore((state) => state.records);
   const openRecordWithIncident = useOpenRecord();
   const { runSave, isSaving, saveError } = useSaveAction();
@@ -65,10 +68,12 @@ export default function useTagLookup({ incident, record, draftFields, canCreate,
   function getMatchingRecords(tagNumber, taggedRecord) {
     const inboxMatches = canCreate
       ? []
-      : inboxRecords.filter(
-          (candidate) => candidate.tagNumber === tagNumber && candidate.incidentId !== incident?.id,
-        );
-    return taggedRecord ? [taggedRecord, ...inboxMatches] : inboxMatches;
+      : getRecordsUnderTag(inboxRecords, tagNumber).filter(({ incidentId }) => incidentId !== incident?.id);
+    // While the incident is loading, `recordsById` can lack `taggedRecord`.
+    const duplicates = getRecordsUnderTag(recordsById.values(), tagNumber).filter(
+      ({ id }) => id !== taggedRecord?.id,
+    );
+    return [taggedRecord, ...duplicates, ...inboxMatches].filter(Boolean);
   }
 
   function openRecord(taggedRecord) {

@@ -2,6 +2,7 @@ import { View } from "react-native";
 
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
+import useAnnouncement from "~/components/useAnnouncement";
 import useDelayedFlag from "~/hooks/useDelayedFlag";
 import { useThemedStyles } from "~/theme";
 
@@ -11,9 +12,10 @@ import { DOUBLE_TAP_LOCK_MS } from "./triageState";
 export default function GuideQuestion({ caption, text, options, onAnswer }) {
   const styles = useThemedStyles(getStyles);
   const isEnabled = useDelayedFlag(true, DOUBLE_TAP_LOCK_MS);
+  useAnnouncement(text);
   return (
     <>
-      <View aria-live="polite" style={styles.question}>
+      <View accessible aria-live="polite" style={styles.question}>
         <Text variant="label" color="muted">
           {caption}
         </Text>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import Button from "~/components/Button";
 import Text from "~/components/Text";
+import useAnnouncement from "~/components/useAnnouncement";
 import useDelayedFlag from "~/hooks/useDelayedFlag";
 
 import CategoryButton from "./CategoryButton";
@@ -13,11 +14,13 @@ export default function GuideSuggestion({ guideName, triage, hasTarget, onConfir
   // The confirm button appears where the last answer was, so a double tap would otherwise save.
   const isEnabled = useDelayedFlag(hasTarget, DOUBLE_TAP_LOCK_MS);
   const triageLabel = t(`domain:triage.${triage}`);
+  const caption = t("guide.suggestion", { guide: t(`guide.names.${guideName}`) });
+  useAnnouncement(`${caption} ${triageLabel}`);
   return (
     <>
       <View accessible aria-live="polite" style={styles.summary}>
         <Text variant="label" color="muted">
-          {t("guide.suggestion", { guide: t(`guide.names.${guideName}`) })}
+          {caption}
         </Text>
         <Text variant="display">{triageLabel}</Text>
         <Text color="muted">{t(hasTarget ? "guide.confirmHint" : "guide.scanHint")}</Text>

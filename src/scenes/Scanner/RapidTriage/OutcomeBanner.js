@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { ThemeProvider } from "react-native-paper";
 
 import Banner from "~/components/Banner";
+import { DARK_THEME } from "~/theme";
 
 import formatTargetName from "./formatTargetName";
 
@@ -24,14 +26,16 @@ export default function OutcomeBanner({ failedTriage, skippedTarget, lastEntry, 
   }
   if (!lastEntry) return null;
   return (
-    <Banner
-      tone="neutral"
-      icon="check-circle"
-      title={t("saved", {
-        name: formatTargetName(lastEntry),
-        triage: t(`domain:triage.${lastEntry.triage}`),
-      })}
-      action={{ label: t("change"), onPress: () => onSelectTarget(lastEntry) }}
-    />
+    <ThemeProvider theme={DARK_THEME}>
+      <Banner
+        tone="neutral"
+        icon="check-circle"
+        title={t("saved", {
+          name: formatTargetName(lastEntry),
+          triage: t(`domain:triage.${lastEntry.triage}`),
+        })}
+        action={{ label: t("change"), onPress: () => onSelectTarget(lastEntry) }}
+      />
+    </ThemeProvider>
   );
 }

@@ -4,8 +4,12 @@ import { View } from "react-native";
 import Badge from "~/components/Badge";
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
+import useAnnouncement from "~/components/useAnnouncement";
 import TriageBadge from "~/containers/TriageBadge";
+import { isPossibleDuplicate } from "~/domain/duplicates";
 import { getFullName } from "~/domain/recordFields";
+import useRecordsStore from "~/hooks/useRecordsStore";
+import { joinParts } from "~/i18n/joinParts";
 import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
 const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
@@ -14,7 +18,10 @@ const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE
 export default function TargetHeader({ targetName, isTagged, record, canTriage }) {
   const { t } = useTranslation("rapidTriage");
   const styles = useThemedStyles(getStyles);
-  const fullName = record && getFullName(record);
+  const isDuplicate = useRecordsStore((state) => record && isPossibleDuplicate(state.recordsById, record));
+  const detail = joinParts(isDuplicate && t("recordList:possibleDuplicate"), record && getFullName(record));
+  useAnnouncement(joinParts(targetName, detail));
+
   return (
     <View accessible aria-live="polite" testID="triage-target" style={styles.header}>
       {!targetName && <Icon name="barcode-scan" color="muted" />}
@@ -23,9 +30,9 @@ export default function TargetHeader({ targetName, isTagged, record, canTriage }
         <Text variant="headline" color={targetName ? "text" : "muted"} ellipsizeMode="head" {...LINE_PROPS}>
           {targetName ?? t("scanPrompt")}
         </Text>
-        {fullName ? (
-          <Text variant="secondary" color="muted" {...LINE_PROPS}>
-            {fullName}
+        {detail ? (
+          <Text variant="secondary" color={isDuplicate ? "warning" : "muted"} {...LINE_PROPS}>
+            {detail}
           </Text>
         ) : null}
       </View>

@@ -14,7 +14,7 @@ import OutcomeBanner from "./OutcomeBanner";
 import TargetHeader from "./TargetHeader";
 import useRapidTriage from "./useRapidTriage";
 
-/** `renderViewfinder({onTag, overlay})` returns the camera area, which reports each tag that comes into view. */
+/** `renderViewfinder({isPaused, onTag, overlay})` returns the camera area, which reports each tag in view. */
 export default function RapidTriage({ renderViewfinder }) {
   const { t } = useTranslation("rapidTriage");
   const styles = useThemedStyles(getStyles);
@@ -34,11 +34,8 @@ export default function RapidTriage({ renderViewfinder }) {
   const [isGuideOpen, setIsGuideOpen] = useState(false);
   const targetName = target && formatTargetName(target);
   const canTriage = target !== null && (!record || getFieldsForKind(record.kind).includes("triage"));
-
-  function handleTag(tagNumber) {
-    // The camera points elsewhere during an examination, and the answers belong to the current target.
-    if (!(isGuideOpen && canTriage)) scanTag(tagNumber);
-  }
+  // The camera points elsewhere during an examination, and the answers belong to the current target.
+  const isPaused = isGuideOpen && canTriage;
 
   function closeGuide() {
     setIsGuideOpen(false);
@@ -64,7 +61,7 @@ export default function RapidTriage({ renderViewfinder }) {
 
   return (
     <>
-      <View style={styles.camera}>{renderViewfinder({ onTag: handleTag, overlay })}</View>
+      <View style={styles.camera}>{renderViewfinder({ isPaused, onTag: scanTag, overlay })}</View>
       <View style={styles.panel}>
         <TargetHeader
           targetName={targetName}

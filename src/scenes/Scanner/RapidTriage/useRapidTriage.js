@@ -3,6 +3,7 @@ import { useEffect, useReducer } from "react";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
 
+import { getRecordsUnderTag } from "../getRecordsUnderTag";
 import { INITIAL_TRIAGE_STATE, reduceTriageState } from "./triageState";
 
 /** Returns the triage state, the target's existing `record` if it has one, and the actions. */
@@ -55,5 +56,5 @@ export default function useRapidTriage() {
 function findTargetRecord(recordsById, target) {
   if (target?.recordId) return recordsById.get(target.recordId);
   if (!target?.tagNumber) return undefined;
-  return [...recordsById.values()].find(({ tagNumber }) => tagNumber === target.tagNumber);
+  return getRecordsUnderTag(recordsById.values(), target.tagNumber)[0];
 }
