@@ -14,6 +14,8 @@ import { formatFieldValue } from "./formatFieldValue";
 
 // A longer value is hard to read in half the screen's width.
 const MAX_COLUMN_TEXT_LENGTH = 60;
+// A word of this length would break in the middle in a column of a 320 dp screen.
+const LONG_WORD_PATTERN = /\S{13}/;
 
 /** Shows the local and the server value of one field as a radio group. */
 export default function FieldChoice({ choice, labels, onSelect }) {
@@ -30,7 +32,8 @@ export default function FieldChoice({ choice, labels, onSelect }) {
     isSelected: side === selectedSide,
   }));
   const hasColumns =
-    fontScale <= COMPACT_FONT_SCALE && options.every(({ text }) => text.length <= MAX_COLUMN_TEXT_LENGTH);
+    fontScale <= COMPACT_FONT_SCALE &&
+    options.every(({ text }) => text.length <= MAX_COLUMN_TEXT_LENGTH && !LONG_WORD_PATTERN.test(text));
 
   return (
     <View style={styles.section}>

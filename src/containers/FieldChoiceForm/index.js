@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import ScrollPage from "~/components/ScrollPage";
 import Text from "~/components/Text";
+import useAnnouncement from "~/components/useAnnouncement";
 import { applyConflictChoices, getConflictChoices } from "~/domain/conflicts";
 import useSaveAction from "~/hooks/useSaveAction";
 import { formatRecordTitle } from "~/i18n/formatRecord";
@@ -27,6 +28,8 @@ export default function FieldChoiceForm({ record, conflict, labels, onSave, chil
     selectedSide: sideByField[choice.field] ?? choice.preselected,
   }));
   const undecidedLabels = choices.filter((choice) => !choice.selectedSide).map((choice) => choice.label);
+  const undecidedText = undecidedLabels.length > 0 && t("undecided", { fields: undecidedLabels.join(", ") });
+  useAnnouncement(undecidedText);
   // Fields that need a decision come first, where they are visible without scrolling.
   const orderedChoices = [
     ...choices.filter((choice) => !choice.preselected),
@@ -36,9 +39,9 @@ export default function FieldChoiceForm({ record, conflict, labels, onSave, chil
   const footer = (
     <>
       <SaveErrorNotice error={saveError} />
-      {undecidedLabels.length > 0 && (
+      {undecidedText && (
         <Text aria-live="polite" variant="secondary" color="muted" align="center" numberOfLines={2}>
-          {t("undecided", { fields: undecidedLabels.join(", ") })}
+          {undecidedText}
         </Text>
       )}
       <Button

@@ -44,7 +44,7 @@ export default function IncidentPicker() {
         />
       )}
       <ScrollPage testID="incident-list" refreshControl={refreshControl}>
-        <LocationNotice />
+        {hasCachedList && <LocationNotice />}
         <IncidentList canCreate={canCreate} />
       </ScrollPage>
     </Screen>

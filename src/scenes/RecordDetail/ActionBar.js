@@ -27,6 +27,8 @@ export default function ActionBar({ actions }) {
             variant="secondary"
             weight="semibold"
             color="primary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {t(name)}

@@ -7,6 +7,8 @@ import { formatVitals, MISSING_VITAL_TEXT } from "~/i18n/formatRecord";
 import { useThemedStyles } from "~/theme";
 
 const TREND_ICONS = { up: "arrow-up-bold", down: "arrow-down-bold" };
+// Each fits its widest value and a trend arrow, so that the columns of the history align.
+const MIN_COLUMN_WIDTHS = { hr: 36, bp: 76, rr: 34, spo2: 48, gcs: 42 };
 
 /** `trends` is the result of getVitalTrends. Blood pressure shows the trend of sbp. */
 export default function VitalReadings({ vitals, trends }) {
@@ -22,7 +24,7 @@ export default function VitalReadings({ vitals, trends }) {
         accessible
         role="group"
         aria-label={trend ? `${spokenValue}, ${t(`trend.${trend.direction}`, trend)}` : spokenValue}
-        style={styles.reading}
+        style={[styles.reading, { minWidth: MIN_COLUMN_WIDTHS[name] }]}
       >
         <View style={styles.label}>
           <Text variant="caption" color="muted">
@@ -41,7 +43,7 @@ export default function VitalReadings({ vitals, trends }) {
 }
 
 const getStyles = ({ spacing }) => ({
-  readings: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
+  readings: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
   reading: { flexGrow: 1 },
   label: { flexDirection: "row", alignItems: "center" },
 });

@@ -1,9 +1,11 @@
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Button from "~/components/Button";
 import SectionHeader from "~/components/SectionHeader";
 import { DATE_TIME_KEYBOARD_TYPE } from "~/containers/keyboardTypes";
+import { useThemedStyles } from "~/theme";
 
 import { FieldAccessContext } from "./FieldAccessContext";
 import FormRow from "./FormRow";
@@ -16,22 +18,26 @@ const MIN_COLUMN_WIDTH = 136;
 
 export default function IdentitySection() {
   const { t } = useTranslation("recordEditor");
+  const styles = useThemedStyles(getStyles);
   const { visibleFields, editableFields } = useContext(FieldAccessContext);
   const openScanner = useOpenScanner();
   const isVisible = (fieldName) => visibleFields.includes(fieldName);
+  const canScanLicence = isVisible("dob") && editableFields.includes("dob");
   return (
     <>
-      <SectionHeader title={t("section.identity")}>
-        {isVisible("dob") && editableFields.includes("dob") && (
-          <Button
-            label={t("scanLicence")}
-            icon="card-account-details-outline"
-            variant="text"
-            isCompact
-            onPress={() => openScanner("licence")}
-          />
-        )}
-      </SectionHeader>
+      <View style={canScanLicence && styles.headerWithButton}>
+        <SectionHeader title={t("section.identity")}>
+          {canScanLicence && (
+            <Button
+              label={t("scanLicence")}
+              icon="card-account-details-outline"
+              variant="text"
+              isCompact
+              onPress={() => openScanner("licence")}
+            />
+          )}
+        </SectionHeader>
+      </View>
       <FormRow inputNames={["firstName", "lastName"]} minColumnWidth={MIN_COLUMN_WIDTH}>
         <FormTextField name="firstName" autoCapitalize="words" />
         {isVisible("lastName") && <FormTextField name="lastName" autoCapitalize="words" />}
@@ -60,3 +66,8 @@ export default function IdentitySection() {
     </>
   );
 }
+
+const getStyles = ({ spacing }) => ({
+  // The button's touch target would otherwise space this header further from its fields than the others.
+  headerWithButton: { marginVertical: -spacing.sm },
+});

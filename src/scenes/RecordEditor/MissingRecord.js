@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
+import ScrollPage from "~/components/ScrollPage";
 import Screen from "~/containers/Screen";
 
 export default function MissingRecord() {
@@ -10,13 +11,15 @@ export default function MissingRecord() {
   const navigation = useNavigation();
   return (
     <Screen title={t("title.edit")}>
-      <EmptyState
-        icon="tag-off-outline"
-        title={t("missingRecord.title")}
-        message={t("missingRecord.message")}
-      >
-        <Button label={t("missingRecord.action")} variant="tonal" onPress={() => navigation.goBack()} />
-      </EmptyState>
+      <ScrollPage>
+        <EmptyState
+          icon="tag-off-outline"
+          title={t("missingRecord.title")}
+          message={t("missingRecord.message")}
+        >
+          <Button label={t("missingRecord.action")} variant="tonal" onPress={() => navigation.goBack()} />
+        </EmptyState>
+      </ScrollPage>
     </Screen>
   );
 }
