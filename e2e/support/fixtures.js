@@ -10,7 +10,17 @@ import { signIn } from "./signIn.js";
 
 export { expect };
 
+/** Against the dev servers, saving a source file would reload the app in the middle of a test. */
+function blockHotReload(context) {
+  return context.routeWebSocket(/\/(hot|message)$/, () => {});
+}
+
 export const test = base.extend({
+  context: async ({ context }, provide) => {
+    await blockHotReload(context);
+    await provide(context);
+  },
+
   /** The supervisor's API session. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern.
   api: async ({}, provide) => {
@@ -31,8 +41,7 @@ export const test = base.extend({
       const context = await browser.newContext();
       contexts.push(context);
       context.on("weberror", (webError) => uncaughtErrors.push(webError.error()));
-      // Against the dev servers, saving a source file would reload the app in the middle of a test.
-      await context.routeWebSocket(/\/(hot|message)$/, () => {});
+      await blockHotReload(context);
 
       const page = await context.newPage();
       await page.goto("/");

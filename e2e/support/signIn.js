@@ -9,8 +9,8 @@ export async function openLoginPopup(page, app = page) {
   return popup;
 }
 
-/** Signs a demo account in through the login popup. */
-export async function signIn(page, username, app = page) {
+/** Enters a demo account's credentials in the login popup, and waits until it closes. */
+export async function submitLogin(page, username, app = page) {
   const popup = await openLoginPopup(page, app);
   await popup.getByLabel("Username").fill(username);
   await popup.getByLabel(/^Password/).fill(getDemoAccount(username).password);
@@ -18,6 +18,11 @@ export async function signIn(page, username, app = page) {
     popup.waitForEvent("close"),
     popup.getByRole("button", { name: "Sign in" }).click({ noWaitAfter: true }),
   ]);
+}
+
+/** Signs a demo account in through the login popup. */
+export async function signIn(page, username, app = page) {
+  await submitLogin(page, username, app);
   // An account without roles has no menu.
   await app
     .getByRole("button", { name: /^(Menu|Sign out)$/ })

@@ -1,0 +1,92 @@
+import { SERVER_URL } from "../support/environment.js";
+import { createRecord, getButton, getVisibleText, setAirplaneMode } from "../support/screens.js";
+import { signIn, submitLogin } from "../support/signIn.js";
+import { captureState } from "./captureState.js";
+import { RESPONDER, test } from "./fieldFixtures.js";
+
+/** Does what the preview's control panel does, which a phone-sized window does not show. */
+function resumeApp(page, options) {
+  return page.evaluate(({ hasPasscode, shouldLock }) => {
+    localStorage.setItem("preview.hasPasscode", hasPasscode);
+    new BroadcastChannel("preview.resume").postMessage({ shouldLock });
+  }, options);
+}
+
+test("sign-in and no access", async ({ page }) => {
+  await page.goto("/");
+  await getButton(page, "Sign in with your organisation").waitFor();
+  await captureState(page, "sign-in");
+
+  await page.route(`${SERVER_URL}/auth/token`, (route) => route.abort(), { times: 1 });
+  await submitLogin(page, "no_role");
+  await getButton(page, "Retry sign-in").waitFor();
+  await captureState(page, "sign-in-failed");
+
+  await signIn(page, "no_role");
+  await getButton(page, "Check again").click();
+  await getVisibleText(page, "Your account still has no role.").waitFor();
+  await captureState(page, "no-access");
+});
+
+test("unavailable storage", async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem("credentials", "unreadable"));
+  await page.goto("/");
+  await getButton(page, "Retry").waitFor();
+  await captureState(page, "storage-unavailable");
+});
+
+test("drawer, lock and lost key", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await page.route(`${SERVER_URL}/**`, (route) => route.abort());
+  await createRecord(page, { Triage: "Minor" });
+  await getButton(page, "Menu").click();
+  await captureState(page, "drawer");
+  await getButton(page, "Sign out").click();
+  await captureState(page, "sign-out-unsent");
+  await getButton(page, "Stay signed in").click();
+
+  await resumeApp(page, { hasPasscode: true, shouldLock: true });
+  await captureState(page, "lock");
+  await getButton(page, "Unlock").click();
+  await resumeApp(page, { hasPasscode: false, shouldLock: false });
+  await captureState(page, "passcode-warning");
+  await resumeApp(page, { hasPasscode: false, shouldLock: true });
+  await captureState(page, "lock-without-passcode");
+
+  await page.evaluate(() =>
+    localStorage.removeItem(Object.keys(localStorage).find((key) => /data.?key/i.test(key))),
+  );
+  await page.reload();
+  await getButton(page, "Erase and sign in again").waitFor();
+  await captureState(page, "storage-key-lost");
+  await getButton(page, "Erase and sign in again").click();
+  await captureState(page, "storage-erase");
+});
+
+test("incident picker and new incident", async ({ incident, page }) => {
+  const incidentsUrl = `${SERVER_URL}/incidents`;
+  await page.route(incidentsUrl, (route) => route.abort());
+  // This feed also delivers incidents.
+  await page.route(`${SERVER_URL}/changes*`, () => {});
+  await page.goto("/");
+  await signIn(page, "supervisor");
+  await getButton(page, "Retry").waitFor();
+  await captureState(page, "incident-picker-error");
+
+  await page.route(incidentsUrl, (route) => route.fulfill({ json: [] }));
+  await page.reload();
+  await getVisibleText(page, "No active incidents").waitFor();
+  await captureState(page, "incident-picker-empty");
+
+  await page.unroute(incidentsUrl);
+  await page.reload();
+  await getVisibleText(page, incident.name).waitFor();
+  await captureState(page, "incident-picker");
+  await getButton(page, "Not now").click();
+  await setAirplaneMode(page, true);
+  await captureState(page, "incident-picker-offline");
+
+  await getButton(page, "New incident").click();
+  await getButton(page, "Start incident").click();
+  await captureState(page, "new-incident-invalid");
+});

@@ -1,0 +1,22 @@
+import { getButton, getRadio, getRecordRow } from "../support/screens.js";
+import { captureState } from "./captureState.js";
+import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
+
+test("assessments", async ({ api, incident, openDevice }) => {
+  const { tagNumber } = await api.createRecord({ incidentId: incident.id, ...LONG_RECORD_FIELDS });
+  const page = await openDevice(RESPONDER);
+  await getRecordRow(page, tagNumber).click();
+  await getButton(page, "Assess").click();
+  await getRadio(page, "Yes").click();
+  await captureState(page, "assessment-stemi");
+
+  await getRadio(page, "Trauma").click();
+  await captureState(page, "assessment-trauma");
+
+  await getRadio(page, "Stroke").click();
+  await getRadio(page, "Abnormal").first().click();
+  await getRadio(page, "2 h ago").click();
+  await captureState(page, "assessment-stroke");
+  await page.getByRole("button", { name: "Last known well" }).click();
+  await captureState(page, "assessment-exact-time");
+});
