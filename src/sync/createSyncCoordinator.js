@@ -34,6 +34,7 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
     status,
     signal,
     onFeedReset: refreshDirectory,
+    waitForFeedRefresh: downloader.waitForFeedRefresh,
   });
   const pushGateway = adapters.createPushGateway({ createApi, signal, onOutcome: status.reportOutcome });
   let isStarted = false;

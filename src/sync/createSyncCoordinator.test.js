@@ -1,4 +1,7 @@
+import { buildRecord } from "../../dev/testing/builders";
 import {
+  holdNextResponse,
+  isFeedRequest,
   isWriteRequest,
   openSyncedDevice,
   rejectRequests,
@@ -49,6 +52,26 @@ test("uploads a save at once, and a second device's poll shows it", async () => 
   await waitUntil(() => secondDevice.getView(id));
 
   expect(secondDevice.getView(id).firstName).toBe("Ana");
+});
+
+test.each([
+  ["a poll", () => jest.advanceTimersByTimeAsync(MAX_POLL_INTERVAL_MS)],
+  ["a push", ({ adapters }, incidentId) => adapters.pushGateway.emitMessage({ incidentIds: [incidentId] })],
+])("%s during a refresh does not download the same page again", async (_trigger, triggerDownload) => {
+  const { server, device } = await startRunningDevice();
+  const { incidentId } = server.addRecord(buildRecord());
+  server.requests.length = 0;
+  const getCursors = () => server.requests.filter(isFeedRequest).map(({ query }) => query.since);
+  const heldRequest = holdNextResponse(server, isFeedRequest);
+  device.syncNow();
+  const releaseResponse = await heldRequest;
+
+  await triggerDownload(device, incidentId);
+  await device.refreshDirectory();
+  releaseResponse();
+  await waitUntil(() => getCursors().length > 1);
+
+  expect(getCursors()[1]).not.toBe(getCursors()[0]);
 });
 
 test("the timed retry uploads while connectivity reports offline", async () => {

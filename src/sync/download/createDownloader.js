@@ -10,11 +10,12 @@ import { runPollLoop } from "./runPollLoop";
 /** Refreshes the directory and follows the open incident's feed, until `signal` aborts. Never rejects. */
 export function createDownloader({ createApi, localStore, status, signal, onReconnect }) {
   const refreshDirectory = createRestartableTask(runDirectoryDownload, signal);
-  const refreshFeed = createRestartableTask(runFeedDownload, signal);
+  const restartFeedRefresh = createRestartableTask(runFeedDownload, signal);
   const followFeed = createRestartableTask(
     (runSignal) => runPollLoop(() => pollFeed(runSignal), { signal: runSignal }),
     signal,
   );
+  let feedRefresh = Promise.resolve();
   let isFeedUnreachable = false;
   let isDirectoryOutdated = false;
 
@@ -31,7 +32,16 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
     }
   }
 
-  function pollFeed(runSignal) {
+  function refreshFeed() {
+    feedRefresh = restartFeedRefresh();
+    return feedRefresh;
+  }
+
+  /** Another download of the open feed during a refresh would fetch the same pages over the same link. */
+  const waitForFeedRefresh = () => feedRefresh;
+
+  async function pollFeed(runSignal) {
+    await waitForFeedRefresh();
     const { isOffline, failedIncidentId } = status.getState();
     // A held request would delay the report that the server is reachable again.
     return runFeedDownload(runSignal, { wait: !isOffline && failedIncidentId === null });
@@ -69,6 +79,7 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
   return {
     refreshDirectory,
     refreshFeed,
+    waitForFeedRefresh,
     /** Long-polls the open incident's feed. Another call abandons the held request. */
     followFeed,
 

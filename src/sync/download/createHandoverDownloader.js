@@ -8,7 +8,14 @@ import { downloadRecords } from "./downloadRecords";
 const PERMANENT_ERROR_CODES = ["not_found", "permission_denied"];
 
 /** Downloads the feeds of incidents, open or not, and the notifications to the user's facility. Never rejects. */
-export function createHandoverDownloader({ api, localStore, status, signal, onFeedReset }) {
+export function createHandoverDownloader({
+  api,
+  localStore,
+  status,
+  signal,
+  onFeedReset,
+  waitForFeedRefresh,
+}) {
   // A push during a download queues another. Restarting instead would never finish on a slow link.
   const enqueueTask = createSerialQueue();
   // A server restore ends every session, so one download of each stored feed per session detects it.
@@ -58,6 +65,7 @@ export function createHandoverDownloader({ api, localStore, status, signal, onFe
   }
 
   async function downloadFeed(incidentId) {
+    if (!isUnfollowed(incidentId)) await waitForFeedRefresh();
     outdatedIncidentIds.delete(incidentId);
     const needsRetry = await attemptDownload(() =>
       downloadRecords({ api, localStore, incidentId, signal, onFeedReset }),
