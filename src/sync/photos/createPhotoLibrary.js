@@ -14,6 +14,8 @@ export function createPhotoLibrary({ adapters, localStore, photoFiles, coordinat
   // Spares the commits of all other records a directory listing.
   const recordIdsWithImages = new Set();
   const downloadsByName = new Map();
+  // Android runs five requests per host, so concurrent image downloads would delay every upload.
+  const enqueueDownload = createSerialQueue();
 
   const enqueueBackgroundTask = (task) => enqueueTask(task).catch(status.reportOutcome);
 
@@ -51,7 +53,7 @@ export function createPhotoLibrary({ adapters, localStore, photoFiles, coordinat
   }
 
   async function downloadImage(key) {
-    const bytes = await api.downloadPhoto(key);
+    const bytes = await enqueueDownload(() => api.downloadPhoto(key));
     // The session can close, or the record leave the device, during the download.
     await enqueueBackgroundTask(async () => {
       if (signal.aborted) return;
