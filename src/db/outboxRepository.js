@@ -1,5 +1,3 @@
-import { mapInBatches } from "./batches";
-
 /**
  * @typedef {object} OutboxItem
  * @property {string} id Also the write's idempotency key.
@@ -17,18 +15,29 @@ import { mapInBatches } from "./batches";
  */
 
 export function createOutboxRepository({ connection, cipher }) {
+  function buildItem({ ciphertext, ...columns }) {
+    let plaintext = null;
+    const getPlaintext = () => (plaintext ??= cipher.decryptJson(ciphertext));
+    return Object.defineProperties(columns, {
+      subject: { enumerable: true, get: () => getPlaintext().subject },
+      payload: { enumerable: true, get: () => getPlaintext().payload },
+    });
+  }
+
   return {
-    /** @returns {Promise<OutboxItem[]>} */
+    /**
+     * Each item is decrypted when its `subject` or `payload` is first read, because decrypting 2,000 items
+     * would delay the launch by a second.
+     *
+     * @returns {Promise<OutboxItem[]>}
+     */
     async getItems() {
       const rows = await connection.getAllAsync(
         `SELECT id, sequence, entity, op, incident_id AS incidentId, record_id AS recordId, state,
            attempts, last_error AS lastError, created_at AS createdAt, ciphertext
          FROM outbox ORDER BY sequence`,
       );
-      return mapInBatches(rows, ({ ciphertext, ...columns }) => ({
-        ...columns,
-        ...cipher.decryptJson(ciphertext),
-      }));
+      return rows.map(buildItem);
     },
 
     saveItem: (item) =>

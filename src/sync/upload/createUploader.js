@@ -1,3 +1,5 @@
+import { mapInBatches } from "~/db/batches";
+
 import { isFileUpload } from "../handlers";
 import { getOwnerId, getOwnerItems } from "../outbox/items";
 import { createBackoff } from "./createBackoff";
@@ -6,7 +8,7 @@ import { getQueueKey, selectReadyItems } from "./selectReadyItems";
 import { BatchFailedError, sendItems } from "./sendItems";
 import { storeUploadResults } from "./storeUploadResults";
 
-// Android allows five concurrent requests per host, and the download needs one of them.
+// Android allows five concurrent requests per host, and the long polls hold two of them.
 const MAX_CONCURRENT_REQUESTS = 3;
 
 /** Schedules the requests that empty the outbox, until `signal` aborts. */
@@ -17,10 +19,25 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
   const unbatchedIds = new Set();
   const backoff = createBackoff(startRequests);
   let resetCount = 0;
+  let isOutboxDecrypted = false;
+  let outboxDecryption = null;
 
   signal.addEventListener("abort", backoff.resetAllItems);
 
+  /** Selecting items reads every payload, which would decrypt a stored backlog without yielding. */
+  async function decryptOutbox() {
+    await mapInBatches(localStore.getState().items, (item) => item.payload);
+    isOutboxDecrypted = true;
+    startRequests();
+  }
+
   function startRequests() {
+    if (!isOutboxDecrypted) {
+      outboxDecryption ??= decryptOutbox()
+        .catch(status.reportOutcome)
+        .finally(() => (outboxDecryption = null));
+      return;
+    }
     const freeSlotCount = MAX_CONCURRENT_REQUESTS - itemsByRequest.size;
     if (signal.aborted || freeSlotCount === 0) return;
 
@@ -74,6 +91,7 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
     /** Resolves once every remaining item is blocked, delayed, failed or in conflict. Never rejects. */
     async uploadDueItems() {
       startRequests();
+      await outboxDecryption;
       while (itemsByRequest.size > 0) await Promise.all(itemsByRequest.keys());
     },
 
