@@ -1,12 +1,16 @@
-import { gzipSync, strToU8 } from "fflate";
+import { createSerialQueue } from "~/db/createSerialQueue";
 
 import { BULK_TIMEOUT_MS } from "../createTransport";
+import { gzipJson } from "../gzipJson";
 import { callLongPoll } from "../longPoll";
 import { isEntityList, isErrorResponse, isNoContentResponse, isSuccessStatus } from "../responses";
 
 /** @typedef {import("../api").components["schemas"]} Schemas */
 
 export function createRecordCalls(callApi) {
+  // Concurrent batches would each compress a chunk in the same turn of the event loop.
+  const enqueueCompression = createSerialQueue();
+
   return {
     /** @returns {Promise<Schemas["RecordFeed"] | null>} Null if a `wait` found no change. */
     getRecordFeed: ({ incidentId, cursor, wait, signal }) =>
@@ -36,11 +40,11 @@ export function createRecordCalls(callApi) {
      * @param {Schemas["BatchItemRequest"][]} writes
      * @returns {Promise<Schemas["BatchResult"][]>}
      */
-    putRecordBatch: (writes) =>
+    putRecordBatch: async (writes) =>
       callApi({
         method: "post",
         url: "/records/batch",
-        data: gzipSync(strToU8(JSON.stringify(writes))),
+        data: await enqueueCompression(() => gzipJson(writes)),
         // React Native on Android requires Content-Type for a binary body and removes its
         // Content-Encoding, so the server identifies gzip by the magic bytes.
         headers: { "Content-Type": "application/json", "Content-Encoding": "gzip" },

@@ -1,4 +1,3 @@
-import { hasItemType } from "../outbox/items";
 import { lostChangesHandler } from "../restore/lostChanges";
 import { arrivalReportHandler } from "./arrivalReport";
 import { arrivalResolutionHandler } from "./arrivalResolution";
@@ -61,8 +60,11 @@ const HANDLERS = [
   statusEventHandler,
 ];
 
+const getTypeKey = ({ entity, op }) => `${entity}/${op}`;
+const HANDLERS_BY_TYPE = new Map(HANDLERS.map((handler) => [getTypeKey(handler), handler]));
+
 export function getHandler(item) {
-  return HANDLERS.find((handler) => hasItemType(item, handler));
+  return HANDLERS_BY_TYPE.get(getTypeKey(item));
 }
 
 export function isFileUpload(item) {

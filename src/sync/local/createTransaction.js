@@ -1,9 +1,14 @@
+import { mapInBatches } from "~/db/batches";
+
 import { createOutboxOperations } from "./createOutboxOperations";
 import { createRecordOperations } from "./createRecordOperations";
 import { getViewsById } from "./viewQueries";
 import { buildRecordView } from "./views";
 
 /** @typedef {ReturnType<typeof createTransaction>["transaction"]} Transaction */
+
+/** Building the views of a whole feed page at once would block the thread for about 50 ms. */
+const VIEW_BATCH_SIZE = 250;
 
 /** Each operation writes to SQLite and to a draft of `state`, which a rollback discards. */
 export function createTransaction({ state, repositories, encryptRecords, ownVersionRanges, random }) {
@@ -43,8 +48,9 @@ export function createTransaction({ state, repositories, encryptRecords, ownVers
     // The records that this transaction saved need no decryption.
     const unsavedIds = [...changes.recordIds].filter((id) => !changes.savedRecordsById.has(id));
     const viewsById = await getViewsById(draft, repositories.records, unsavedIds);
-    changes.savedRecordsById.forEach((record, id) => viewsById.set(id, buildRecordView(draft, id, record)));
-    return viewsById;
+    const buildEntry = ([id, record]) => [id, buildRecordView(draft, id, record)];
+    const savedEntries = await mapInBatches([...changes.savedRecordsById], buildEntry, VIEW_BATCH_SIZE);
+    return new Map([...viewsById, ...savedEntries]);
   }
 
   async function buildNextState() {

@@ -1,0 +1,11 @@
+import { gunzipSync } from "node:zlib";
+
+import { gzipJson } from "./gzipJson";
+
+test.each([
+  ["less than one chunk", { name: "José" }],
+  ["exactly two chunks", "a".repeat(47_998)],
+  ["many chunks", Array.from({ length: 20_000 }, (_, index) => `Sofía ${index * 7919}`)],
+])("zlib restores a value of %s", async (_description, value) => {
+  expect(JSON.parse(gunzipSync(await gzipJson(value)))).toEqual(value);
+});
