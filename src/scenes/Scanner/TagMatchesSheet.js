@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import Sheet from "~/components/Sheet";
 import SummaryRow from "~/components/SummaryRow";
 import Text from "~/components/Text";
-import Touchable from "~/components/Touchable";
 import TriageChip from "~/containers/TriageChip";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
 import { formatRecordTitle } from "~/i18n/formatRecord";
@@ -28,14 +28,14 @@ export default function TagMatchesSheet({ prompt: { tagNumber, records, onSelect
       : incidents.find(({ id }) => id === record.incidentId)?.name;
     const lines = [origin, record.chiefComplaint];
     return (
-      <Touchable key={record.id} label={joinParts(title, ...lines)} onPress={() => selectRecord(record)}>
+      <Card key={record.id} label={joinParts(title, ...lines)} onPress={() => selectRecord(record)}>
         <SummaryRow
           leading={<TriageChip triage={record.triage} kind={record.kind} />}
           title={title}
           lines={lines}
           trailing={<Icon name="chevron-right" color="muted" />}
         />
-      </Touchable>
+      </Card>
     );
   }
 
