@@ -1,8 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { IsConcealedContext } from "~/components/contexts";
+import { IsLockedContext } from "~/components/contexts";
 import SheetHost from "~/components/SheetHost";
-import { IsLockedContext } from "~/hooks/contexts";
 import useLockStore from "~/hooks/useLockStore";
 import Lock from "~/scenes/Lock";
 
@@ -14,9 +13,7 @@ export default function LockGate({ children }) {
   return (
     <IsLockedContext value={isCovered}>
       <View collapsable={false} aria-hidden={isCovered} style={[styles.content, isCovered && styles.covered]}>
-        <IsConcealedContext value={isCovered}>
-          <SheetHost>{children}</SheetHost>
-        </IsConcealedContext>
+        <SheetHost>{children}</SheetHost>
       </View>
       {isCovered && <Lock />}
     </IsLockedContext>

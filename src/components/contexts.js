@@ -1,5 +1,5 @@
 import { createContext } from "react";
 
-/** True for content that the user must not perceive, such as the screens under the lock. */
-export const IsConcealedContext = createContext(false);
+/** True for the content that the lock screen covers. */
+export const IsLockedContext = createContext(false);
 export const SheetHostContext = createContext(null);

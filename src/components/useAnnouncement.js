@@ -2,18 +2,18 @@ import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
 import { AccessibilityInfo, Platform } from "react-native";
 
-import { IsConcealedContext } from "./contexts";
+import { IsLockedContext } from "./contexts";
 
 /** Makes VoiceOver speak `text` when it appears or changes. `aria-live` has an effect only on Android. */
 export default function useAnnouncement(text) {
   const navigation = useContext(NavigationContext);
-  const isConcealed = useContext(IsConcealedContext);
+  const isLocked = useContext(IsLockedContext);
 
   useEffect(() => {
     // The routes under the focused one stay mounted, each with its own banners.
-    const isPerceivable = !isConcealed && (navigation?.isFocused() ?? true);
+    const isPerceivable = !isLocked && (navigation?.isFocused() ?? true);
     if (Platform.OS === "ios" && text && isPerceivable) {
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
-  }, [text, isConcealed, navigation]);
+  }, [text, isLocked, navigation]);
 }

@@ -2,7 +2,7 @@ import { NavigationContext } from "@react-navigation/native";
 import { renderHook } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 
-import { IsConcealedContext } from "./contexts";
+import { IsLockedContext } from "./contexts";
 import useAnnouncement from "./useAnnouncement";
 
 const announceMock = AccessibilityInfo.announceForAccessibilityWithOptions;
@@ -19,7 +19,7 @@ test("announces each new text once, on iOS only", () => {
 });
 
 test.each([
-  ["under the lock", IsConcealedContext, true],
+  ["under the lock", IsLockedContext, true],
   ["on an unfocused route", NavigationContext, { isFocused: () => false }],
 ])("announces nothing %s", (_description, Context, value) => {
   const wrapper = ({ children }) => <Context value={value}>{children}</Context>;

@@ -3,6 +3,5 @@ import { createContext } from "react";
 export const AdaptersContext = createContext(null);
 export const AuthStoreContext = createContext(null);
 export const DeviceTimeContext = createContext(null);
-export const IsLockedContext = createContext(false);
 export const LockStoreContext = createContext(null);
 export const SessionContext = createContext(null);
