@@ -46,7 +46,7 @@ export function createDatabase(env, { reset = false } = {}) {
   if (reset) rmSync(env.MEDIA_ROOT, { recursive: true, force: true });
 }
 
-export function migrateDatabase(env) {
+function migrateDatabase(env) {
   runServerTool("python", ["manage.py", "migrate", "--verbosity", "0"], { env });
 }
 

@@ -2,43 +2,37 @@ import { View } from "react-native";
 
 import { useThemedStyles } from "~/theme";
 
-import FieldError from "./FieldError";
 import Icon from "./Icon";
 import Text from "./Text";
 import TextField from "./TextField";
 import Touchable from "./Touchable";
 
 /** Looks like a TextField that holds `text`, and opens a picker. */
-export default function FieldButton({ label, text, icon, error, disabled = false, style, ...props }) {
+export default function FieldButton({ label, text, icon, disabled = false, ...props }) {
   const styles = useThemedStyles(getStyles);
   return (
-    <View style={[styles.field, style]}>
-      <Touchable label={text ? `${label}, ${text}` : label} disabled={disabled} {...props}>
-        <View aria-hidden pointerEvents="none">
-          <TextField
-            label={label}
-            value={text}
-            isInvalid={Boolean(error)}
-            readOnly={disabled}
-            editable={false}
-            // An input would clip a long `text`, and on Android show only its end.
-            render={() => (
-              <View style={styles.text}>
-                <Text>{text}</Text>
-              </View>
-            )}
-          />
-          {/* TextField's `action` would nest a second button inside this one. */}
-          <View style={styles.icon}>{!disabled && <Icon name={icon} color="primary" />}</View>
-        </View>
-      </Touchable>
-      <FieldError message={error} />
-    </View>
+    <Touchable label={text ? `${label}, ${text}` : label} disabled={disabled} {...props}>
+      <View aria-hidden pointerEvents="none">
+        <TextField
+          label={label}
+          value={text}
+          readOnly={disabled}
+          editable={false}
+          // An input would clip a long `text`, and on Android show only its end.
+          render={() => (
+            <View style={styles.text}>
+              <Text>{text}</Text>
+            </View>
+          )}
+        />
+        {/* TextField's `action` would nest a second button inside this one. */}
+        <View style={styles.icon}>{!disabled && <Icon name={icon} color="primary" />}</View>
+      </View>
+    </Touchable>
   );
 }
 
 const getStyles = ({ spacing, targetSizes }) => ({
-  field: { gap: spacing.xs },
   text: {
     minHeight: targetSizes.control,
     justifyContent: "center",

@@ -6,13 +6,13 @@ import { useThemedStyles } from "~/theme";
 const FOCUSED_FIELD_OFFSET = 128;
 
 /** The scrolling body of a screen, with the page margin. It keeps the focused field above the keyboard. */
-export default function ScrollPage({ contentStyle, ...props }) {
+export default function ScrollPage(props) {
   const styles = useThemedStyles(getStyles);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOCUSED_FIELD_OFFSET}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, contentStyle]}
+      contentContainerStyle={styles.content}
       {...props}
     />
   );

@@ -57,11 +57,7 @@ function OpenSheet({ title, onClose, footer, children }) {
             </Text>
             <IconButton icon="close" label={t("close")} color="muted" onPress={onClose} />
           </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-
-            contentContainerStyle={styles.content}
-          >
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
           {footer && <View style={styles.footer}>{footer}</View>}
