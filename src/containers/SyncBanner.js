@@ -5,7 +5,7 @@ import Banner from "~/components/Banner";
 import useDelayedFlag from "~/hooks/useDelayedFlag";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useSyncStore from "~/hooks/useSyncStore";
-import { formatElapsedTime } from "~/i18n/formatTime";
+import { formatDuration } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
 import { isItemRefused } from "~/sync/outbox/items";
 
@@ -24,7 +24,7 @@ export default function SyncBanner({ isIncidentScoped = true }) {
   const { t } = useTranslation("syncQueue", { keyPrefix: "banner" });
   const isClosed = useOpenIncident()?.status === "closed" && isIncidentScoped;
   const clockErrorText = useSyncStore(({ clockOffsetMs }) =>
-    Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS ? formatElapsedTime(0, Math.abs(clockOffsetMs)) : null,
+    Math.abs(clockOffsetMs) > MAX_CLOCK_OFFSET_MS ? formatDuration(Math.abs(clockOffsetMs)) : null,
   );
 
   return (

@@ -1,4 +1,4 @@
-import { formatClockTime, formatElapsedTime } from "./formatTime";
+import { formatClockTime, formatDurationWithMinutes, formatElapsedTime } from "./formatTime";
 
 const CURRENT_TIME = "2027-01-09T21:14:00";
 
@@ -18,4 +18,14 @@ test.each([
   ["2027-01-07T20:00:00", "2 d"],
 ])("formatElapsedTime shows %s as %s", (time, expected) => {
   expect(formatElapsedTime(time, CURRENT_TIME)).toBe(expected);
+});
+
+test.each([
+  [0, "1 min"],
+  [43, "43 min"],
+  [60, "1 h"],
+  [66, "1 h 6 min"],
+  [1_446, "1 d"],
+])("formatDurationWithMinutes shows %d minutes as %s", (minutes, expected) => {
+  expect(formatDurationWithMinutes(minutes * 60_000)).toBe(expected);
 });
