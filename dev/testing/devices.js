@@ -1,12 +1,11 @@
 // Simulated phones for tests in Node: a real user session on fake adapters, without React.
 import { setTimeout as delay } from "node:timers/promises";
 
-import { createUserSession } from "~/app/createUserSession";
-
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { startInMemoryServer } from "../in-memory-server";
 import { buildIncident, buildUser } from "./builders";
 import { createDeviceDriver } from "./createDeviceDriver";
+import { createSignedInSession } from "./createSignedInSession";
 
 const WAIT_TIMEOUT_MS = 10_000;
 const WAIT_INTERVAL_MS = 5;
@@ -31,16 +30,7 @@ export async function openDevice(
   server,
   { user = buildUser(), adapters = createFakeAdapters(), ...options } = {},
 ) {
-  const { access_token: accessToken } = server.addUser(user);
-  const session = await createUserSession({
-    adapters,
-    serverUrl: server.url,
-    userId: user.id,
-    profile: user,
-    getAccessToken: () => accessToken,
-    refreshAccessToken: async () => accessToken,
-    ...options,
-  });
+  const session = await createSignedInSession({ server, user, adapters, ...options });
   openResources.push(session);
   return createDeviceDriver({ adapters, session });
 }

@@ -3,11 +3,11 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { renderAsync } from "@testing-library/react-native";
 
 import AppProviders from "~/app/AppProviders";
-import { createUserSession } from "~/app/createUserSession";
 import SessionProvider from "~/app/SessionProvider";
 
 import { createFakeAdapters } from "../fakes/createFakeAdapters";
 import { buildIncident, buildUser } from "./builders";
+import { createSignedInSession } from "./createSignedInSession";
 import { registerTeardown } from "./registerTeardown";
 import { startSeededServer } from "./startSeededServer";
 
@@ -89,15 +89,7 @@ export async function renderScene(
 }
 
 async function startSession({ adapters, server, user }) {
-  const { access_token: accessToken } = server.addUser(user);
-  const session = await createUserSession({
-    adapters,
-    serverUrl: server.url,
-    userId: user.id,
-    profile: user,
-    getAccessToken: () => accessToken,
-    refreshAccessToken: async () => accessToken,
-  });
+  const session = await createSignedInSession({ server, user, adapters });
   registerTeardown(() => session.close({ erase: false }));
   session.start();
   return session;
