@@ -25,7 +25,12 @@ test("lists active incidents newest first, and closed ones in their own section"
     incidents: [
       buildIncident({ id: randomUUID(), name: "Older", startedAt: "2020-03-14T10:00:00Z" }),
       buildIncident({ id: randomUUID(), name: "Newer", startedAt: "2020-03-14T11:00:00Z" }),
-      buildIncident({ id: randomUUID(), name: "Closed", status: "closed", closedAt: "2020-03-14T12:00:00Z" }),
+      buildIncident({
+        id: randomUUID(),
+        name: "Closed",
+        status: "closed",
+        closedAt: new Date().toISOString(),
+      }),
     ],
   });
 
