@@ -44,7 +44,9 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
     const dueItems = selectReadyItems(localStore.getState().items).filter(
       (item) => !backoff.isItemDelayed(item.id) && !busyQueueKeys.has(getQueueKey(item)),
     );
-    groupIntoRequests(limitFileUploads(dueItems), unbatchedIds).slice(0, freeSlotCount).forEach(startRequest);
+    const isIdle = itemsByRequest.size === 0;
+    const requests = groupIntoRequests(limitFileUploads(dueItems), { unbatchedIds, isIdle });
+    requests.slice(0, freeSlotCount).forEach(startRequest);
   }
 
   function limitFileUploads(items) {

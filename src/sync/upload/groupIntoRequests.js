@@ -2,8 +2,16 @@ import { MAX_BATCH_SIZE } from "~/domain/limits";
 
 import { getHandler } from "../handlers";
 
-/** Returns the items of each request, ordered by their first item. A batch has one type and one incident. */
-export function groupIntoRequests(items, unbatchedIds) {
+// Equal batches that start together share the link and arrive together. A smaller first one delivers the
+// most urgent records sooner, and the server stores it while the others are still in transit.
+const FIRST_BATCH_SIZE = MAX_BATCH_SIZE / 2;
+
+/**
+ * Returns the items of each request, ordered by their first item. A batch has one type and one incident.
+ * `isIdle` means that no upload is in flight.
+ */
+export function groupIntoRequests(items, { unbatchedIds, isIdle }) {
+  const firstBatchSize = isIdle && items.length > MAX_BATCH_SIZE ? FIRST_BATCH_SIZE : MAX_BATCH_SIZE;
   const requests = [];
   const openBatchesByKey = new Map();
 
@@ -11,7 +19,8 @@ export function groupIntoRequests(items, unbatchedIds) {
     const isBatchable = getHandler(item).sendBatch !== undefined && !unbatchedIds.has(item.id);
     const batchKey = isBatchable ? `${item.incidentId}/${item.entity}/${item.op}` : item.id;
     const openBatch = openBatchesByKey.get(batchKey);
-    if (openBatch && openBatch.length < MAX_BATCH_SIZE) {
+    const maxSize = openBatch === requests[0] ? firstBatchSize : MAX_BATCH_SIZE;
+    if (openBatch && openBatch.length < maxSize) {
       openBatch.push(item);
     } else {
       const batch = [item];

@@ -77,7 +77,7 @@ test("uploads the items of an incident that is no longer open", async () => {
 });
 
 describe("backlog", () => {
-  test("is sent in batches of at most 100, immediate patients first", async () => {
+  test("is sent in batches, immediate patients in a smaller first one", async () => {
     const { server, device } = await startServerAndDevice();
     await createRecords(device, 119);
     const immediateId = await device.createRecord({ triage: "immediate" });
@@ -85,8 +85,8 @@ describe("backlog", () => {
     await device.syncNow();
 
     const batches = server.requests.filter(isWriteRequest).map(({ body }) => body);
-    batches.sort((first, second) => second.length - first.length);
-    expect(batches.map((batch) => batch.length)).toEqual([100, 20]);
+    batches.sort((first, second) => first.length - second.length);
+    expect(batches.map((batch) => batch.length)).toEqual([50, 70]);
     expect(batches[0][0].record.id).toBe(immediateId);
     expect(device.getItems()).toEqual([]);
   });
