@@ -34,6 +34,16 @@ export function getReplyState({ status, deliveredAt }, currentTime) {
   return currentTime - Date.parse(deliveredAt) >= REPLY_TIMEOUT_MS ? "noResponse" : "pending";
 }
 
+export const PENDING_NOTIFICATION_FIELDS = {
+  status: "pending",
+  reply: null,
+  repliedBy: null,
+  repliedByName: null,
+  repliedAt: null,
+  cancelledAt: null,
+  cancellationReason: null,
+};
+
 /** Returns the undelivered notification that `user` sends about `record` with the request `fields`. */
 export function buildPendingNotification(user, record, fields) {
   return {
@@ -44,12 +54,6 @@ export function buildPendingNotification(user, record, fields) {
     sentBy: user.id,
     sentByName: user.displayName,
     deliveredAt: null,
-    status: "pending",
-    reply: null,
-    repliedBy: null,
-    repliedByName: null,
-    repliedAt: null,
-    cancelledAt: null,
-    cancellationReason: null,
+    ...PENDING_NOTIFICATION_FIELDS,
   };
 }

@@ -89,7 +89,7 @@ export function isAssignedCrew(user, record) {
   return hasRole(user, "transport") && Boolean(user.unitId) && record.unitId === user.unitId;
 }
 
-export function isDestinationReceiver(user, record) {
+function isDestinationReceiver(user, record) {
   return (
     hasRole(user, "receiver") && Boolean(user.facilityId) && record.destinationFacilityId === user.facilityId
   );

@@ -27,7 +27,7 @@ export function getUpserts(transaction, recordId) {
   return transaction.getOwnerItems(recordId).filter(isUpsert);
 }
 
-export function mergeUpsertFields(upserts) {
+function mergeUpsertFields(upserts) {
   return Object.assign({}, ...upserts.map(({ payload }) => payload.fields));
 }
 

@@ -1,4 +1,5 @@
 import { applyNotification, applyReply, applyStatusEvent, findNotification } from "~/domain/handover";
+import { PENDING_NOTIFICATION_FIELDS } from "~/domain/notifications";
 import {
   canAssess,
   canAssignUnit,
@@ -14,16 +15,6 @@ import { getEffectiveStatusEvents } from "~/domain/status";
  * @property {string} entity That of the outbox item which repeats the write.
  * @property {object} value The lost entity, as the server had sent it.
  */
-
-const PENDING_NOTIFICATION_FIELDS = {
-  status: "pending",
-  reply: null,
-  repliedBy: null,
-  repliedByName: null,
-  repliedAt: null,
-  cancelledAt: null,
-  cancellationReason: null,
-};
 
 const RULES_BY_ENTITY = {
   assessment: {
