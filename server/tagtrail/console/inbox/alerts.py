@@ -7,9 +7,9 @@ from django.db.models import Count, Max, OuterRef, Q, Subquery
 from django.db.models.functions import Coalesce
 
 from tagtrail.accounts.models import User
-from tagtrail.console.inbox.former_patients import get_former_notifications
-from tagtrail.console.inbox.selectors import get_facility_records, join_open_notification
-from tagtrail.records.models import RecordStatus, StatusEvent, Triage
+from tagtrail.console.inbox.former_patients import ENDED_AT, get_former_notifications, get_former_routing_events
+from tagtrail.console.inbox.selectors import ROUTING_STATUSES, get_facility_records, join_open_notification
+from tagtrail.records.models import StatusEvent, Triage
 from tagtrail.records.services.status_event import TRANSPORT_STATUSES
 
 
@@ -23,9 +23,7 @@ class InboxAlert:
 
 def get_inbox_alert(user: User, since: datetime) -> InboxAlert | None:
     """Count the patients who were routed to the user's facility, or away from it by a sender, after `since`."""
-    routing_events = StatusEvent.objects.exclude_voided().filter(
-        record=OuterRef("id"), to_status__in=[RecordStatus.AWAITING_TRANSPORT, RecordStatus.ARRIVED]
-    )
+    routing_events = StatusEvent.objects.exclude_voided().filter(record=OuterRef("id"), to_status__in=ROUTING_STATUSES)
     # Both are server times, so an upload that waited in an outbox still alerts.
     routed_at = Coalesce("open_notification__delivered_at", Subquery(routing_events.reverse().values("logged_at")[:1]))
     routed = (
@@ -39,16 +37,15 @@ def get_inbox_alert(user: User, since: datetime) -> InboxAlert | None:
             latest_at=Max("routed_at"),
         )
     )
-    cancelled = (
-        get_former_notifications(user)
-        .filter(cancelled_at__gt=since)
-        .aggregate(count=Count("id"), latest_at=Max("cancelled_at"))
-    )
-    if not routed["count"] and not cancelled["count"]:
+    cancellations = [
+        *get_former_notifications(user).filter(cancelled_at__gt=since).values_list("record", ENDED_AT),
+        *get_former_routing_events(user).filter(ended_at__gt=since).values_list("record", "ended_at"),
+    ]
+    if not routed["count"] and not cancellations:
         return None
     return InboxAlert(
         new_count=routed["count"],
         immediate_count=routed["immediate_count"],
-        cancelled_count=cancelled["count"],
-        latest_at=max(routed["latest_at"] or since, cancelled["latest_at"] or since),
+        cancelled_count=len({record_id for record_id, _ in cancellations}),
+        latest_at=max([routed["latest_at"] or since, *(ended_at for _, ended_at in cancellations)]),
     )

@@ -42,6 +42,8 @@ STATUSES_BY_SECTION: dict[str, list[RecordStatus]] = {
     Section.ARRIVED: [RecordStatus.ARRIVED],
     Section.RECEIVED: [RecordStatus.RECEIVED],
 }
+# A transition to one of these sets the record's destination.
+ROUTING_STATUSES = (RecordStatus.AWAITING_TRANSPORT, RecordStatus.ARRIVED)
 
 
 @dataclass(frozen=True)

@@ -5,11 +5,13 @@ import pytest
 from django.urls import reverse
 from django.utils import timezone
 
-from tagtrail.accounts.idle import BACKGROUND_HEADER, LAST_ACTIVITY_SESSION_KEY
+from tagtrail.accounts.idle import BACKGROUND_HEADER
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.console.inbox.views import PAGE_SIZE
 from tagtrail.organisations.tests.factories import FacilityFactory
+from tagtrail.records.services.correction import void_latest_status_event
 from tagtrail.records.services.notification import send_notification
+from tagtrail.records.services.reply import reply_to_notification
 from tagtrail.records.services.status_event import create_status_event
 from tagtrail.records.tests.factories import AssessmentFactory, NotificationFactory, PhotoFactory, RecordFactory
 
@@ -44,8 +46,8 @@ def redirect_record(user, record):
     send_notification(user=user, notification_id=uuid4(), record_id=record.id, facility_id=facility.id, eta_minutes=5)
 
 
-def route_record(user, facility):
-    record = RecordFactory(incident__organisation=user.organisation)
+def route_record(user, facility, **fields):
+    record = RecordFactory(incident__organisation=user.organisation, **fields)
     create_status_event(
         user=user,
         record_id=record.id,
@@ -55,6 +57,24 @@ def route_record(user, facility):
         facility_id=facility.id,
     )
     return record
+
+
+def log_arrival_elsewhere(user, record):
+    facility = FacilityFactory(organisation=user.organisation, name="Northside")
+    for from_status, to_status in [("awaiting_transport", "in_transport"), ("in_transport", "arrived")]:
+        create_status_event(
+            user=user,
+            record_id=record.id,
+            event_id=uuid4(),
+            from_status=from_status,
+            to_status=to_status,
+            facility_id=facility.id,
+        )
+
+
+def void_routing(user, record):
+    event = record.status_events.get()
+    void_latest_status_event(user=user, record_id=record.id, status_event_id=event.id, reason="Wrong patient")
 
 
 @pytest.mark.parametrize("role", ["responder", "transport", "supervisor"])
@@ -90,13 +110,18 @@ def test_omits_incident_that_the_organisation_left(client, record):
     assert "T-1012" not in refresh_inbox(client).text
 
 
-def test_bounds_page_size_and_query_count(client, receiver, record, django_assert_max_num_queries):
+def test_bounds_query_count_of_a_full_page(client, receiver, record, django_assert_max_num_queries):
     NotificationFactory.create_batch(PAGE_SIZE, facility=receiver.facility, record__incident=record.incident)
 
     with django_assert_max_num_queries(PAGE_SIZE + 5):
         response = refresh_inbox(client)
 
     assert len(get_listed_records(response)) == PAGE_SIZE
+
+
+def test_lists_records_beyond_the_page_size_on_the_next_page(client, receiver, record):
+    NotificationFactory.create_batch(PAGE_SIZE, facility=receiver.facility, record__incident=record.incident)
+
     assert len(get_listed_records(refresh_inbox(client, page=2))) == 1
 
 
@@ -127,10 +152,60 @@ def test_alerts_for_new_and_cancelled_patients_in_any_section(client, receiver, 
     assert refresh_inbox(client, alerts_since=alert.latest_at.isoformat()).context["alert"] is None
 
 
-def test_idle_inbox_alerts_without_identity_actions_or_filter(client, record):
-    session = client.session
-    session[LAST_ACTIVITY_SESSION_KEY] = 0
-    session.save()
+@pytest.mark.parametrize("reroute_record", [redirect_record, log_arrival_elsewhere, void_routing])
+def test_alerts_when_an_unnotified_patient_is_rerouted(client, receiver, supervisor, reroute_record):
+    record = route_record(supervisor, receiver.facility)
+    alerts_since = timezone.now().isoformat()
+    reroute_record(supervisor, record)
+
+    assert refresh_inbox(client, alerts_since=alerts_since).context["alert"].cancelled_count == 1
+
+
+@pytest.mark.parametrize(
+    ("reroute_record", "expected_reason"),
+    [
+        (redirect_record, "Going to another facility"),
+        (log_arrival_elsewhere, "Arrived at another facility"),
+        (void_routing, "Withdrawn by a supervisor"),
+    ],
+)
+def test_unnotified_former_destination_keeps_only_tag_and_reason(
+    client, receiver, supervisor, reroute_record, expected_reason
+):
+    record = route_record(supervisor, receiver.facility, tag_number="T-1012", last_name="Reyes", triage="expectant")
+    reroute_record(supervisor, record)
+
+    content = refresh_inbox(client).text
+
+    assert "T-1012" in content
+    assert expected_reason in content
+    assert [text for text in ("Reyes", "expectant", "Northside") if text in content] == []
+
+
+def test_second_reroute_does_not_alert_the_first_destination(client, receiver, responder):
+    record = route_record(responder, receiver.facility)
+    other_facility = FacilityFactory(organisation=responder.organisation)
+    send_notification(
+        user=responder, notification_id=uuid4(), record_id=record.id, facility_id=other_facility.id, eta_minutes=5
+    )
+    alerts_since = timezone.now().isoformat()
+    redirect_record(responder, record)
+
+    assert refresh_inbox(client, alerts_since=alerts_since).context["alert"] is None
+
+
+def test_own_diversion_does_not_alert(client, receiver, responder):
+    record = route_record(responder, receiver.facility)
+    alerts_since = timezone.now().isoformat()
+    notification = NotificationFactory(facility=receiver.facility, record=record)
+    reply_to_notification(user=receiver, notification_id=notification.id, status="diverted", reply="CT down")
+    redirect_record(responder, record)
+
+    assert refresh_inbox(client, alerts_since=alerts_since).context["alert"] is None
+
+
+def test_idle_inbox_alerts_without_identity_actions_or_filter(client, sign_in, receiver, record):
+    sign_in(receiver, is_idle=True)
 
     content = refresh_inbox(client, query="okafor", alerts_since=record.created_at.isoformat()).text
 

@@ -20,7 +20,7 @@
     {% for patient in former_patients %}
       <div class="inbox-former">
         <p class="toolbar">
-          {% triage_badge patient.triage %}<strong>{{ patient.tag_number }}</strong>
+          {% if patient.triage %}{% triage_badge patient.triage %}{% endif %}<strong>{{ patient.tag_number }}</strong>
           {% if patient.cancellation_reason and patient.ended_at > alerts_since %}<span class="badge inbox-new">New</span>{% endif %}
         </p>
         <p class="muted">
@@ -32,7 +32,7 @@
         </p>
       </div>
     {% empty %}
-      <p class="muted">No notification was diverted or cancelled in the last 12 hours.</p>
+      <p class="muted">No patient was diverted or cancelled in the last 12 hours.</p>
     {% endfor %}
     {% if former_patients|length == former_patient_limit %}<p class="muted">Only the latest {{ former_patient_limit }} are shown.</p>{% endif %}
   </section>
