@@ -21,6 +21,7 @@ ACTION_GROUPS: dict[str, list[str]] = {
         AuditAction.RECORD_RESTORED,
         AuditAction.UNIT_ASSIGNED,
         AuditAction.STATUS_CHANGED,
+        AuditAction.STATUS_EVENT_VOIDED,
         AuditAction.NOTIFICATION_SENT,
         AuditAction.NOTIFICATION_CONFIRMED,
         AuditAction.NOTIFICATION_DIVERTED,

@@ -25,11 +25,6 @@ def privacy_officer(client, organisation):
     return user
 
 
-@pytest.fixture
-def incident(organisation):
-    return IncidentFactory(organisation=organisation)
-
-
 def create_event(user, *records, action=AuditAction.RECORD_READ):
     with patch("django.utils.timezone.now", return_value=EVENT_TIME):
         return create_audit_event(
@@ -127,6 +122,12 @@ def test_applies_filters(client, responder, filters, expected_count):
     create_event(responder)
 
     assert len(get_events(client, **filters)) == expected_count
+
+
+def test_record_changes_filter_includes_voided_status_events(client, supervisor):
+    create_event(supervisor, action=AuditAction.STATUS_EVENT_VOIDED)
+
+    assert len(get_events(client, event_action="All record changes")) == 1
 
 
 @pytest.mark.parametrize(
