@@ -9,15 +9,9 @@ from tagtrail.accounts.idle import BACKGROUND_HEADER, LAST_ACTIVITY_SESSION_KEY
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.console.incidents.selectors import MAX_ATTENTION_ROW_COUNT
 from tagtrail.console.incidents.views import RECORD_PAGE_SIZE
-from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.organisations.tests.factories import FacilityFactory
 from tagtrail.records.services.revision import save_record_revision
 from tagtrail.records.tests.factories import NotificationFactory, RecordFactory, StatusEventFactory
-
-
-@pytest.fixture
-def incident(organisation):
-    return IncidentFactory(organisation=organisation)
 
 
 @pytest.fixture

@@ -41,11 +41,6 @@ def reset_session_timestamp(client, key):
 
 
 @pytest.fixture
-def incident(organisation):
-    return IncidentFactory(organisation=organisation)
-
-
-@pytest.fixture
 def users(responder, transport, receiver, supervisor):
     return {"responder": responder, "transport": transport, "receiver": receiver, "supervisor": supervisor}
 
