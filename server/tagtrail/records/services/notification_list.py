@@ -13,6 +13,13 @@ from tagtrail.records.permissions import can_list_facility_notifications
 from tagtrail.records.selectors import get_visible_notifications, get_visible_records
 from tagtrail.records.services.revision import audit_records_by_incident
 
+LISTED_FIELD_NAMES = [
+    *(field.name for field in Notification._meta.fields),
+    *(f"record__{name}" for name in ("incident", "tag_number", "duplicate_tag_number", "unit", "destination_facility")),
+    "sent_by__display_name",
+    "replied_by__display_name",
+]
+
 
 def read_record_notifications(*, user: User, record_id: UUID) -> list[Notification]:
     if not get_visible_records(user).filter(id=record_id).exists():
@@ -32,7 +39,7 @@ def read_facility_notifications(*, user: User, facility_id: UUID) -> list[Notifi
 
 
 def _read_notifications(user: User, queryset: QuerySet[Notification]) -> list[Notification]:
-    notifications = list(queryset.select_related("record", "sent_by", "replied_by").reverse())
+    notifications = list(queryset.select_related("record", "sent_by", "replied_by").only(*LISTED_FIELD_NAMES).reverse())
     records = (notification.record for notification in notifications)
     audit_records_by_incident(user=user, action=AuditAction.NOTIFICATION_READ, records=records)
     return notifications
