@@ -3,6 +3,7 @@ import { createTestDatabase } from "../support/createTestDatabase";
 import { downloadIncidentCsv } from "../support/downloadIncidentCsv";
 import { openPhone } from "../support/openPhone";
 import { startServer } from "../support/startServer";
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import {
   ACCOUNTS,
@@ -16,7 +17,7 @@ import {
   ST_LUKES,
 } from "./participants";
 import { PHASES } from "./phases";
-import { getIncident, getRecord, getRecords, waitForEmptyOutbox } from "./phoneActions";
+import { getIncident, getRecord, getRecords } from "./phoneActions";
 
 const EXPECTED_COUNTS = {
   total: 60,

@@ -1,4 +1,5 @@
 // A bus crash with 60 patients. No step requests a sync: every change arrives through the app's own loops.
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { buildPatient, formatTag, getRange, LAKESHORE, MERCY, NORTHSIDE, ST_LUKES } from "./participants";
 import {
@@ -16,7 +17,6 @@ import {
   resolveAsDifferentPatient,
   resolveAsSamePatient,
   runGroupAction,
-  waitForEmptyOutbox,
   waitForRecords,
 } from "./phoneActions";
 

@@ -35,10 +35,6 @@ export function waitForRecords(phone, numbers, expectedFields) {
   );
 }
 
-export function waitForEmptyOutbox(phone) {
-  return waitForValue(phone.getItems, []);
-}
-
 export async function registerPatients(phone, numbers) {
   for (const number of numbers) await phone.createRecord(buildPatient(number));
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { ACCOUNTS } from "./support/accounts";
 import { buildJpegCapture } from "./support/buildJpegCapture";
@@ -11,7 +12,7 @@ import {
   isWriteRequest,
 } from "./support/interceptors";
 import { setUpFixture } from "./support/setUpFixture";
-import { reconnectAndUpload, waitForEmptyOutbox, waitForItemErrors, waitUntilLoaded } from "./support/waits";
+import { reconnectAndUpload, waitForItemErrors, waitUntilLoaded } from "./support/waits";
 
 const FIRST_PAGE_SIZE = 100;
 

@@ -11,6 +11,7 @@ import { openPhone } from "../support/openPhone";
 import { startServer } from "../support/startServer";
 import { startSmtpServer } from "../support/startSmtpServer";
 import { startTcpProxy } from "../support/startTcpProxy";
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 
 const DEFAULT_REDIS_PORT = 6379;
@@ -112,7 +113,7 @@ async function expectRecoveryWithoutLoss() {
   await load.waitForProgress();
   const expectedRecords = sortById(await load.stop());
 
-  for (const phone of phones) await waitForValue(phone.getItems, []);
+  for (const phone of phones) await waitForEmptyOutbox(phone);
   const serverRecords = sortById(await api.listRecords(incidentId));
   expect(serverRecords).toMatchObject(expectedRecords);
 

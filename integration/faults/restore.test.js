@@ -4,10 +4,11 @@ import { openApiSession } from "../../dev/launcher/apiSession.mjs";
 import { runServerTool } from "../../dev/launcher/processes.mjs";
 import { createDatabase } from "../../dev/launcher/server.mjs";
 import { ACCOUNTS, MERCY, ORGANISATIONS } from "../drill/participants";
-import { getFacilityId, waitForEmptyOutbox } from "../drill/phoneActions";
+import { getFacilityId } from "../drill/phoneActions";
 import { createTestDatabase } from "../support/createTestDatabase";
 import { openPhone } from "../support/openPhone";
 import { startServer } from "../support/startServer";
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { buildJpegCapture } from "./support/buildJpegCapture";
 

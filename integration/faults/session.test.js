@@ -4,6 +4,7 @@ import { jwtDecode } from "jwt-decode";
 
 import { loadCredentials, saveCredentials } from "~/auth/credentials";
 
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { ACCOUNTS } from "./support/accounts";
 import { buildJpegCapture } from "./support/buildJpegCapture";
@@ -16,7 +17,7 @@ import {
   waitForever,
 } from "./support/interceptors";
 import { setUpFixture } from "./support/setUpFixture";
-import { reconnectAndUpload, waitForEmptyOutbox, waitForItemErrors, waitUntilLoaded } from "./support/waits";
+import { reconnectAndUpload, waitForItemErrors, waitUntilLoaded } from "./support/waits";
 
 const fixture = setUpFixture("session");
 

@@ -6,11 +6,11 @@ import { buildSync } from "esbuild";
 import { getDueTime } from "~/domain/notifications";
 
 import { ROOT_DIRECTORY } from "../../dev/launcher/processes.mjs";
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { ACCOUNTS } from "./support/accounts";
 import { interceptRequests } from "./support/interceptors";
 import { setUpFixture } from "./support/setUpFixture";
-import { waitForEmptyOutbox } from "./support/waits";
 
 const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;

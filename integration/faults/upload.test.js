@@ -1,12 +1,13 @@
 import { isPossibleDuplicate, planMerge } from "~/domain/duplicates";
 import errorMessages from "~/i18n/en/errors.json";
 
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { ACCOUNTS } from "./support/accounts";
 import { buildJpegCapture } from "./support/buildJpegCapture";
 import { interceptRequests, isWriteRequest, waitForever } from "./support/interceptors";
 import { setUpFixture } from "./support/setUpFixture";
-import { reconnectAndUpload, waitForEmptyOutbox, waitForItemErrors } from "./support/waits";
+import { reconnectAndUpload, waitForItemErrors } from "./support/waits";
 
 const FAILING_NOTES = "Violates a database constraint";
 

@@ -2,6 +2,7 @@
 import { applyConflictChoices } from "~/domain/conflicts";
 import { buildMergeConflict, planMerge } from "~/domain/duplicates";
 
+import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
 import { buildMarkedCapture, buildMarkedPatient, LOCATION, markTag, markText } from "./markers";
 
@@ -11,7 +12,7 @@ const FAILING_CONSTRAINT_SQL = `ALTER TABLE records_trackingrecord ADD CHECK (es
 
 export async function syncPhones(...phones) {
   for (const phone of phones) {
-    await waitForValue(phone.getItems, []);
+    await waitForEmptyOutbox(phone);
     await phone.syncNow();
   }
 }

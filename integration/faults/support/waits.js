@@ -1,8 +1,5 @@
+import { waitForEmptyOutbox } from "../../support/waitForEmptyOutbox";
 import { waitForValue } from "../../support/waitForValue";
-
-export function waitForEmptyOutbox(phone) {
-  return waitForValue(phone.getItems, []);
-}
 
 export function waitUntilLoaded(phone) {
   return waitForValue(() => phone.getRecordsState().loadState, "ready");

@@ -1,0 +1,5 @@
+import { waitForValue } from "./waitForValue";
+
+export function waitForEmptyOutbox(phone) {
+  return waitForValue(phone.getItems, []);
+}
