@@ -1,13 +1,8 @@
 import { randomInt } from "node:crypto";
 
-import { openApiSession } from "../dev/launcher/apiSession.mjs";
-import { SERVER_URL } from "./support/environment.js";
+import { getProfile } from "./support/accounts.js";
 import { expect, test } from "./support/fixtures.js";
 import { editRecord, getButton, getInboxCard, getRecordRow, setAirplaneMode } from "./support/screens.js";
-
-async function getProfile(username) {
-  return (await openApiSession({ serverUrl: SERVER_URL, username })).profile;
-}
 
 test("a crew's offline vitals reach the receiver as a trend with time and author", async ({
   api,

@@ -1,6 +1,5 @@
-import { openApiSession } from "../dev/launcher/apiSession.mjs";
+import { getProfile } from "./support/accounts.js";
 import { countTaps } from "./support/countTaps.js";
-import { SERVER_URL } from "./support/environment.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getRadio, getVisibleText, setAirplaneMode } from "./support/screens.js";
 
@@ -16,10 +15,6 @@ function countActionTaps(page, buttonNames, resultText) {
     for (const name of buttonNames) await getButton(page, name).click();
     await expect(page.getByRole("alert").filter({ hasText: resultText })).toBeVisible();
   });
-}
-
-async function getProfile(username) {
-  return (await openApiSession({ serverUrl: SERVER_URL, username })).profile;
 }
 
 test("a bus of 50 goes from the scene to received in at most 5 taps for each action", async ({

@@ -1,5 +1,4 @@
-import { openApiSession } from "../dev/launcher/apiSession.mjs";
-import { SERVER_URL } from "./support/environment.js";
+import { getProfile } from "./support/accounts.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getRecordRow, getVisibleText, setAirplaneMode } from "./support/screens.js";
 
@@ -8,7 +7,7 @@ test("a crew's offline pickup and arrival reach the history with time, user and 
   incident,
   openDevice,
 }) => {
-  const { profile: crewProfile } = await openApiSession({ serverUrl: SERVER_URL, username: "transport" });
+  const crewProfile = await getProfile("transport");
   const unit = (await api.listUnits()).find(({ id }) => id === crewProfile.unitId);
   const [facility] = await api.listFacilities();
   const record = await api.createRecord({ incidentId: incident.id, tagNumber: "T-3001" });

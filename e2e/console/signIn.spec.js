@@ -4,7 +4,7 @@ import { URI } from "otpauth";
 
 import { createAccount } from "../support/accounts.js";
 import { SERVER_URL } from "../support/environment.js";
-import { openLoginPopup } from "../support/signIn.js";
+import { openLoginPopup, submitCode, submitLoginForm } from "../support/signIn.js";
 import { startOidcProvider } from "../support/startOidcProvider.js";
 import { test as base, expect, expectNoAxeViolations } from "./support.js";
 
@@ -21,17 +21,6 @@ const test = base.extend({
   },
 });
 
-async function submitPassword(page, { username, password }) {
-  await page.getByLabel("Username or email").fill(username);
-  await page.getByLabel(/^Password/).fill(password);
-  await page.getByRole("button", { name: "Sign in" }).click();
-}
-
-async function submitCode(page, code) {
-  await page.getByRole("textbox", { name: "Code" }).fill(code);
-  await page.getByRole("button", { name: "Verify" }).click();
-}
-
 async function submitWorkAccount(page, { username, email, password }) {
   await page.getByLabel("Username or email").fill(username);
   await page.getByRole("button", { name: "Use my work account" }).click();
@@ -44,7 +33,7 @@ test("a new user enrols an authenticator before the app signs in", async ({ page
   const account = createAccount();
   await page.goto("/");
   const popup = await openLoginPopup(page);
-  await submitPassword(popup, account);
+  await submitLoginForm(popup, account);
 
   const totp = URI.parse(await popup.getByRole("link", { name: "Add on this device" }).getAttribute("href"));
   expect((await popup.getByTestId("totp-secret").innerText()).replaceAll(" ", "")).toBe(totp.secret.base32);
@@ -61,7 +50,7 @@ test("a new user enrols an authenticator before the app signs in", async ({ page
 
   await page.goto(SECURITY_URL);
   await expectNoAxeViolations(page);
-  await submitPassword(page, account);
+  await submitLoginForm(page, account);
   await expect(page.getByRole("heading", { name: "Enter your code" })).toBeVisible();
   await expectNoAxeViolations(page);
   await submitCode(page, recoveryCode);

@@ -3,6 +3,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { getDemoAccount } from "../../dev/launcher/accounts.mjs";
 import { SERVER_URL } from "../support/environment.js";
 import { test as base, expect } from "../support/fixtures.js";
+import { submitLoginForm } from "../support/signIn.js";
 
 export { expect };
 
@@ -25,9 +26,7 @@ export const test = base.extend({
 
       const page = await context.newPage();
       await page.goto("/console/");
-      await page.getByLabel("Username").fill(username);
-      await page.getByLabel(/^Password/).fill(getDemoAccount(username).password);
-      await page.getByRole("button", { name: "Sign in", exact: true }).click();
+      await submitLoginForm(page, getDemoAccount(username));
       await page.waitForURL(({ pathname }) => !pathname.startsWith("/accounts/"));
       return page;
     });

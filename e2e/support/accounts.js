@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { openApiSession } from "../../dev/launcher/apiSession.mjs";
 import { runServerTool } from "../../dev/launcher/processes.mjs";
 import { getServerEnvironment } from "../../dev/launcher/server.mjs";
-import { DATABASE_SUFFIX, USES_DEV_SERVERS } from "./environment.js";
+import { DATABASE_SUFFIX, SERVER_URL, USES_DEV_SERVERS } from "./environment.js";
 
 /** Creates a supervisor whose new organisation uses the OpenID Connect `provider`, or else the default policy. */
 export function createAccount({ organisationId = randomUUID(), provider } = {}) {
@@ -16,4 +17,9 @@ export function createAccount({ organisationId = randomUUID(), provider } = {}) 
     },
   );
   return account;
+}
+
+/** Resolves with the profile of the demo account `username`. */
+export async function getProfile(username) {
+  return (await openApiSession({ serverUrl: SERVER_URL, username })).profile;
 }

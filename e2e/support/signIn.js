@@ -9,14 +9,24 @@ export async function openLoginPopup(page, app = page) {
   return popup;
 }
 
+export async function submitLoginForm(page, { username, password }, clickOptions) {
+  await page.getByLabel("Username").fill(username);
+  await page.getByLabel(/^Password/).fill(password);
+  await page.getByRole("button", { name: "Sign in", exact: true }).click(clickOptions);
+}
+
+/** Submits the two-factor form. */
+export async function submitCode(page, code) {
+  await page.getByRole("textbox", { name: "Code" }).fill(code);
+  await page.getByRole("button", { name: "Verify" }).click();
+}
+
 /** Enters a demo account's credentials in the login popup, and waits until it closes. */
 export async function submitLogin(page, username, app = page) {
   const popup = await openLoginPopup(page, app);
-  await popup.getByLabel("Username").fill(username);
-  await popup.getByLabel(/^Password/).fill(getDemoAccount(username).password);
   await Promise.all([
     popup.waitForEvent("close"),
-    popup.getByRole("button", { name: "Sign in" }).click({ noWaitAfter: true }),
+    submitLoginForm(popup, getDemoAccount(username), { noWaitAfter: true }),
   ]);
 }
 

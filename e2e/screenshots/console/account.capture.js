@@ -4,6 +4,7 @@ import { createAccount } from "../../support/accounts.js";
 import { SERVER_URL } from "../../support/environment.js";
 import { test } from "../../support/fixtures.js";
 import { getButton } from "../../support/screens.js";
+import { submitCode, submitLoginForm } from "../../support/signIn.js";
 import { capturePage, runDatabaseScript, signInToConsole } from "./actions.js";
 
 const SECURITY_PATHS = {
@@ -15,17 +16,10 @@ const SECURITY_PATHS = {
 
 test.use({ baseURL: SERVER_URL });
 
-async function submitCode(page, code) {
-  await page.getByRole("textbox", { name: "Code" }).fill(code);
-  await getButton(page, "Verify").click();
-}
-
 test("sign-in and password reset", async ({ page }) => {
   await page.goto("/console/");
   await capturePage(page, "sign-in");
-  await page.getByLabel("Username").fill("unknown-user");
-  await page.getByLabel(/^Password/).fill("mistyped-password");
-  await getButton(page, "Sign in").click();
+  await submitLoginForm(page, { username: "unknown-user", password: "mistyped-password" });
   await capturePage(page, "sign-in-error");
 
   await page.getByRole("link", { name: "Forgot your password?" }).click();

@@ -2,8 +2,8 @@ import { getDemoAccount } from "../../../dev/launcher/accounts.mjs";
 import { runServerTool } from "../../../dev/launcher/processes.mjs";
 import { getServerEnvironment } from "../../../dev/launcher/server.mjs";
 import { DATABASE_SUFFIX, SERVER_URL, USES_DEV_SERVERS } from "../../support/environment.js";
+import { submitLoginForm } from "../../support/signIn.js";
 import { captureState } from "../captureState.js";
-import { submitLoginForm } from "../handover/fixtures.js";
 
 const TABLET_SIZE = { width: 768, height: 1024 };
 const DESKTOP_SIZE = { width: 1440, height: 900 };

@@ -4,7 +4,7 @@ import { openApiSession } from "../../../dev/launcher/apiSession.mjs";
 import { SERVER_URL } from "../../support/environment.js";
 import { test as base } from "../../support/fixtures.js";
 import { openIncident } from "../../support/screens.js";
-import { openLoginPopup } from "../../support/signIn.js";
+import { openLoginPopup, submitLoginForm } from "../../support/signIn.js";
 import { createOrganisation } from "./organisation.js";
 
 const INCIDENT_NAME = "Interstate 35 northbound multi-vehicle collision";
@@ -86,14 +86,8 @@ export const test = base.extend({
   openApp: async ({ page, accounts, incident }, provide) => {
     await provide(async (role) => {
       await page.goto("/");
-      await submitLoginForm(await openLoginPopup(page), accounts[role]);
+      await submitLoginForm(await openLoginPopup(page), accounts[role], { noWaitAfter: true });
       await openIncident(page, incident.name, accounts[role].facility);
     });
   },
 });
-
-export async function submitLoginForm(page, { username, password }) {
-  await page.getByLabel("Username").fill(username);
-  await page.getByLabel(/^Password/).fill(password);
-  await page.getByRole("button", { name: "Sign in", exact: true }).click({ noWaitAfter: true });
-}

@@ -1,8 +1,9 @@
 import { SERVER_URL } from "../../support/environment.js";
 import { getRecordRow } from "../../support/screens.js";
+import { submitLoginForm } from "../../support/signIn.js";
 import { captureState } from "../captureState.js";
 import { captureSheet, FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
-import { submitLoginForm, test } from "./fixtures.js";
+import { test } from "./fixtures.js";
 
 async function openStatus(page) {
   await getRecordRow(page, "Maria").click();
