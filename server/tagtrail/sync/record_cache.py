@@ -14,11 +14,14 @@ from tagtrail.records.selectors import RecordChange, get_visible_records, preloa
 
 # A typical entry takes 1.3 kB.
 MAX_CACHED_RECORDS = 15_000
+MIN_BULK_RECORD_COUNT = 50
 
 # Not an alias of settings.CACHES, so that no configuration can move patient data out of the process.
 record_cache = LocMemCache(__name__, {"TIMEOUT": None, "OPTIONS": {"MAX_ENTRIES": MAX_CACHED_RECORDS}})
 # One write wakes many requests, which would otherwise all serialize the same records at once.
-fill_lock = Lock()
+# Bulk fills have their own lock, so that a first download does not delay the delivery of a new write.
+bulk_fill_lock = Lock()
+incremental_fill_lock = Lock()
 
 
 def get_serialized_records(*, user: User, epoch: str, changes: Sequence[RecordChange]) -> dict[UUID, Fragment]:
@@ -30,7 +33,7 @@ def get_serialized_records(*, user: User, epoch: str, changes: Sequence[RecordCh
     keys_by_id = {change.record_id: _build_key(epoch, change.record_id, change.revision) for change in changes}
     representations = record_cache.get_many(keys_by_id.values())
     if missing_keys := {record_id: key for record_id, key in keys_by_id.items() if key not in representations}:
-        with fill_lock:
+        with bulk_fill_lock if len(missing_keys) >= MIN_BULK_RECORD_COUNT else incremental_fill_lock:
             representations |= _fill_cache(user, epoch, missing_keys)
     return {
         record_id: Fragment(representations[key]) for record_id, key in keys_by_id.items() if key in representations

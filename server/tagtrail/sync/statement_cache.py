@@ -11,8 +11,11 @@ from tagtrail.incidents.selectors import get_facility_statement_revision
 from tagtrail.incidents.serializers import incident_serializer, serialize_incidents
 
 STATEMENT_FIELD_NAMES = ("capacities", "arrivalReports")
+# Renaming an author changes no revision, so only expiry replaces the former name.
+CACHE_TIMEOUT_SECONDS = 60
 
-statement_cache = LocMemCache(__name__, {"TIMEOUT": 60})
+# Not an alias of settings.CACHES, because arrival reports hold tag numbers.
+statement_cache = LocMemCache(__name__, {"TIMEOUT": CACHE_TIMEOUT_SECONDS})
 
 
 def serialize_feed_incident(*, user: User, epoch: str, incident: Incident) -> dict[str, Any]:
