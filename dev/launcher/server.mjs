@@ -31,6 +31,8 @@ export function getServerEnvironment({ host = LOOPBACK_ADDRESS, previewUrl, data
     DEFAULT_FROM_EMAIL: "Tagtrail <no-reply@tagtrail.example>",
     PUBLIC_URL: "https://localhost",
     HTTPS_ONLY: "false",
+    // Matches docs/deployment.md, so that the benchmarks measure the production allocator settings.
+    MALLOC_ARENA_MAX: "1",
     ...(previewUrl && {
       CORS_ALLOWED_ORIGINS: previewUrl,
       OAUTH_REDIRECT_URIS: `tagtrail://auth,${previewUrl}/auth`,
