@@ -1,11 +1,15 @@
 """The paged record feed. Every phone at an incident follows it, so each request must stay cheap."""
 
+import logging
+from threading import Lock, Thread
 from typing import Any
 from uuid import UUID
 
+from django.db import connection, transaction
+
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
-from tagtrail.incidents.models import IncidentStatus
+from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.selectors import get_facility_statement_revision, get_incident
 from tagtrail.records.selectors import get_record_changes
 from tagtrail.records.services.revision import audit_records
@@ -15,9 +19,15 @@ from tagtrail.sync.record_cache import get_serialized_records
 from tagtrail.sync.selectors import INITIAL_EPOCH, get_epoch_start
 from tagtrail.sync.statement_cache import serialize_feed_incident
 
+logger = logging.getLogger(__name__)
+
 # The first page is small so that rows appear early on a slow link.
 FIRST_PAGE_SIZE = 100
 PAGE_SIZE = 1000
+PREFETCH_THREAD_NAME = "feed-prefetch"
+
+# Limits the prefetches of a process to one database connection.
+prefetch_lock = Lock()
 
 
 def read_feed_page(
@@ -55,7 +65,25 @@ def read_feed_page(
     }
     if not since and cursor.epoch != INITIAL_EPOCH:
         page["restoredAt"] = get_epoch_start(cursor.epoch).isoformat(timespec="milliseconds")
+    if has_more:
+        thread = Thread(target=_prefetch_page, args=(user, epoch, incident, last_revision), name=PREFETCH_THREAD_NAME)
+        transaction.on_commit(thread.start)
     return page
+
+
+def _prefetch_page(user: User, epoch: str, incident: Incident, after_revision: int) -> None:
+    """Cache the next page's records while the current page is in transit, unless another prefetch is running."""
+    if not prefetch_lock.acquire(blocking=False):
+        return
+    try:
+        changes = get_record_changes(user=user, incident=incident, after_revision=after_revision, limit=PAGE_SIZE)
+        get_serialized_records(user=user, epoch=epoch, changes=[change for change in changes if change.is_visible])
+    except Exception:
+        # An uncaught exception in a thread would bypass the redacting log formatter.
+        logger.exception("The feed prefetch of incident %s after revision %d failed.", incident.id, after_revision)
+    finally:
+        prefetch_lock.release()
+        connection.close()
 
 
 def _resolve_cursor(user: User, epoch: str, incident_id: UUID, since: str | None) -> Cursor:

@@ -1,3 +1,4 @@
+import json
 import time
 import uuid
 from functools import partial
@@ -5,6 +6,7 @@ from functools import partial
 import pytest
 from django.db import transaction
 
+from tagtrail.core.renderers import encode_json
 from tagtrail.core.tests.concurrency import run_concurrently
 from tagtrail.records.models import TrackingRecord
 from tagtrail.records.services.upsert import RecordUpsert, upsert_records
@@ -74,7 +76,7 @@ def test_paged_download_skips_no_delayed_commit(responder, incident, monkeypatch
         while True:
             are_writers_finished = len(finished_writers) == len(commit_delays_seconds)
             page = feed.read_feed_page(user=responder, epoch=INITIAL_EPOCH, incident_id=incident.id, since=cursor)
-            record_ids += [record["id"] for record in page["records"]]
+            record_ids += [record["id"] for record in json.loads(encode_json(page["records"]))]
             cursor = page["cursor"]
             if are_writers_finished and not page["hasMore"]:
                 return record_ids
