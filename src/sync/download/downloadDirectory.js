@@ -6,12 +6,9 @@ import { storeDownload } from "./storeDownload";
 /** Replaces the stored profile, incidents, facilities and units, unless `signal` aborts first. */
 export async function downloadDirectory({ api, localStore, signal }) {
   const { invalidationCount, values } = localStore.getState();
-  const [user, incidents, facilities, units] = await Promise.all([
-    api.getProfile(),
-    listIncidents({ api, localStore, signal }),
-    api.listFacilities(),
-    api.listUnits(),
-  ]);
+  // With the two polls, four concurrent requests would fill the connection pool and delay the uploads.
+  const [user, incidents] = await Promise.all([api.getProfile(), listIncidents({ api, localStore, signal })]);
+  const [facilities, units] = await Promise.all([api.listFacilities(), api.listUnits()]);
 
   const isStored = await storeDownload({ localStore, signal, invalidationCount }, async (transaction) => {
     await transaction.saveValues({ user, facilities, units });

@@ -11,7 +11,7 @@ const FIRST_BATCH_SIZE = MAX_BATCH_SIZE / 2;
  * `isIdle` means that no upload is in flight.
  */
 export function groupIntoRequests(items, { unbatchedIds, isIdle }) {
-  const firstBatchSize = isIdle && items.length > MAX_BATCH_SIZE ? FIRST_BATCH_SIZE : MAX_BATCH_SIZE;
+  const { firstBatchSize, laterBatchSize } = getBatchSizes(items.length, isIdle);
   const requests = [];
   const openBatchesByKey = new Map();
 
@@ -19,7 +19,7 @@ export function groupIntoRequests(items, { unbatchedIds, isIdle }) {
     const isBatchable = getHandler(item).sendBatch !== undefined && !unbatchedIds.has(item.id);
     const batchKey = isBatchable ? `${item.incidentId}/${item.entity}/${item.op}` : item.id;
     const openBatch = openBatchesByKey.get(batchKey);
-    const maxSize = openBatch === requests[0] ? firstBatchSize : MAX_BATCH_SIZE;
+    const maxSize = openBatch === requests[0] ? firstBatchSize : laterBatchSize;
     if (openBatch && openBatch.length < maxSize) {
       openBatch.push(item);
     } else {
@@ -29,4 +29,14 @@ export function groupIntoRequests(items, { unbatchedIds, isIdle }) {
     }
   }
   return requests;
+}
+
+function getBatchSizes(itemCount, isIdle) {
+  if (!isIdle || itemCount <= MAX_BATCH_SIZE) {
+    return { firstBatchSize: MAX_BATCH_SIZE, laterBatchSize: MAX_BATCH_SIZE };
+  }
+  // An even split needs no more requests, and its second response starts sooner.
+  const laterItemCount = itemCount - FIRST_BATCH_SIZE;
+  const laterBatchCount = Math.ceil(laterItemCount / MAX_BATCH_SIZE);
+  return { firstBatchSize: FIRST_BATCH_SIZE, laterBatchSize: Math.ceil(laterItemCount / laterBatchCount) };
 }

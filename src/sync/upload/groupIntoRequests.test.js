@@ -3,7 +3,7 @@ import { groupIntoRequests } from "./groupIntoRequests";
 
 test.each([
   { itemCount: 100, isIdle: true, expectedSizes: [100] },
-  { itemCount: 200, isIdle: true, expectedSizes: [50, 100, 50] },
+  { itemCount: 200, isIdle: true, expectedSizes: [50, 75, 75] },
   { itemCount: 200, isIdle: false, expectedSizes: [100, 100] },
 ])(
   "splits $itemCount upserts into $expectedSizes when isIdle is $isIdle",
