@@ -10,7 +10,7 @@ from typing import Any, NamedTuple, cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import QuerySet, Value
 from django.utils import timezone
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.request import Request
@@ -136,7 +136,7 @@ def _store_results(user_id: UUID, results: dict[Write, WriteResult]) -> None:
     """Complete the reservations of the successful writes and release the others."""
     IdempotencyResult.objects.bulk_create(
         [
-            IdempotencyResult(user_id=user_id, key=write.key, fingerprint=write.fingerprint, **result._asdict())
+            _build_stored_result(user_id, write, result)
             for write, result in results.items()
             if write.key and is_success(result.status)
         ],
@@ -147,3 +147,11 @@ def _store_results(user_id: UUID, results: dict[Write, WriteResult]) -> None:
     failed_keys = [write.key for write, result in results.items() if not is_success(result.status)]
     if failed_keys:
         IdempotencyResult.objects.filter(user_id=user_id, key__in=failed_keys).delete()
+
+
+def _build_stored_result(user_id: UUID, write: Write, result: WriteResult) -> IdempotencyResult:
+    # With plain values, bulk_create sends one jsonb[] parameter, in which psycopg escapes every quote in Python.
+    body = None if result.body is None else Value(result.body, IdempotencyResult._meta.get_field("body"))
+    return IdempotencyResult(
+        user_id=user_id, key=cast(str, write.key), fingerprint=write.fingerprint, status=result.status, body=body
+    )

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from threading import Lock
+from typing import Any
 from uuid import UUID
 
 from django.core.cache.backends.locmem import LocMemCache
@@ -38,6 +39,13 @@ def get_serialized_records(*, user: User, epoch: str, changes: Sequence[RecordCh
     return {
         record_id: Fragment(representations[key]) for record_id, key in keys_by_id.items() if key in representations
     }
+
+
+def cache_representations(epoch: str, representations: Sequence[dict[str, Any]]) -> None:
+    """Store committed records that a write has already serialized, so that the feed does not load them again."""
+    for representation in representations:
+        key = _build_key(epoch, UUID(representation["id"]), representation["revision"])
+        record_cache.set(key, encode_json(representation))
 
 
 def _fill_cache(user: User, epoch: str, keys_by_id: dict[UUID, str]) -> dict[str, bytes]:

@@ -1,3 +1,4 @@
+from functools import partial
 from uuid import UUID
 
 from drf_spectacular.utils import OpenApiParameter, OpenApiResponse, extend_schema
@@ -16,6 +17,7 @@ from tagtrail.records.permissions import get_assignment_ids
 from tagtrail.sync.changes import read_changes
 from tagtrail.sync.feed import read_feed_page
 from tagtrail.sync.long_poll import WAIT_TIMEOUT_SECONDS, WAIT_TOPICS_HEADER
+from tagtrail.sync.record_cache import cache_representations
 from tagtrail.sync.selectors import get_session_epoch
 from tagtrail.sync.serializers import (
     BatchItemSerializer,
@@ -92,5 +94,9 @@ class RecordBatchView(APIView):
         items = ListSerializer(child=BatchItemSerializer(), max_length=MAX_BATCH_SIZE).run_validation(request.data)
         if len({item["key"] for item in items}) < len(items):
             raise ValidationError("Every item of a batch must have a distinct idempotencyKey.")
-        results = run_upsert_writes(request.user, [build_upsert_write(**item) for item in items])
+        results = run_upsert_writes(
+            request.user,
+            [build_upsert_write(**item) for item in items],
+            on_commit=partial(cache_representations, get_session_epoch(request.auth.id)),
+        )
         return Response([result._asdict() for result in results])

@@ -62,6 +62,9 @@ class StoredVitalsSerializer(serializers.Serializer[dict[str, int | None]]):
             for name, (min_value, max_value) in VITAL_RANGES.items()
         }
 
+    def to_representation(self, instance: dict[str, int | None]) -> dict[str, int | None]:
+        return {name: instance.get(name) for name in VITAL_RANGES}
+
 
 class LocationSerializer(serializers.Serializer[dict[str, float | None]]):
     latitude = serializers.FloatField(min_value=-90, max_value=90)

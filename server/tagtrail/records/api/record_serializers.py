@@ -1,9 +1,11 @@
+from datetime import UTC
 from typing import Any
 
 from rest_framework import serializers
 
 from tagtrail.core.fields import TimestampField
 from tagtrail.core.limits import MAX_ADDRESS_LENGTH, MAX_NOTES_LENGTH, MAX_TEXT_LENGTH
+from tagtrail.core.serializers import AttributeSerializer
 from tagtrail.records.api.assessment_serializers import AssessmentSerializer
 from tagtrail.records.api.fields import (
     LocationSerializer,
@@ -19,15 +21,15 @@ from tagtrail.records.models import Observation, RecordKind, RecordStatus, Sex, 
 from tagtrail.records.validators import MAX_AGE_YEARS
 
 
-class ObservationSerializer(serializers.Serializer[Observation]):
-    at = serializers.DateTimeField(source="observed_at")
+class ObservationSerializer(AttributeSerializer[Observation]):
+    at = serializers.DateTimeField(source="observed_at", default_timezone=UTC)
     byName = serializers.CharField(source="created_by.display_name")
     triage = serializers.ChoiceField(Triage.values)
     vitals = StoredVitalsSerializer(allow_null=True)
 
 
 # The feed caches this representation per revision for all users, so it must not depend on the caller.
-class RecordSerializer(serializers.Serializer[TrackingRecord]):
+class RecordSerializer(AttributeSerializer[TrackingRecord]):
     id = serializers.UUIDField()
     incidentId = serializers.UUIDField(source="incident_id")
     kind = serializers.ChoiceField(RecordKind.values)
@@ -50,10 +52,10 @@ class RecordSerializer(serializers.Serializer[TrackingRecord]):
     unitId = serializers.UUIDField(source="unit_id", allow_null=True)
     createdBy = serializers.UUIDField(source="created_by_id")
     createdByName = serializers.CharField(source="created_by.display_name")
-    createdAt = serializers.DateTimeField(source="created_at")
+    createdAt = serializers.DateTimeField(source="created_at", default_timezone=UTC)
     updatedByName = serializers.CharField(source="updated_by.display_name")
-    updatedAt = serializers.DateTimeField(source="updated_at")
-    vitalsUpdatedAt = serializers.DateTimeField(source="vitals_updated_at", allow_null=True)
+    updatedAt = serializers.DateTimeField(source="updated_at", default_timezone=UTC)
+    vitalsUpdatedAt = serializers.DateTimeField(source="vitals_updated_at", default_timezone=UTC, allow_null=True)
     version = serializers.IntegerField()
     revision = serializers.IntegerField()
     assessments = AssessmentSerializer(source="preloaded_assessments", many=True, help_text="Oldest first.")

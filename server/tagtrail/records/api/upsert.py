@@ -1,8 +1,9 @@
 """Answers record upserts for both `PUT /records/{id}` and `POST /records/batch`."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from typing import Any
 
+from django.db import transaction
 from rest_framework import status
 from rest_framework.exceptions import APIException, ValidationError
 
@@ -20,12 +21,20 @@ def build_upsert_write(*, key: str | None, record: dict[str, Any]) -> Write:
     return Write(key, "upsert record", record)
 
 
-def run_upsert_writes(user: User, writes: Sequence[Write]) -> list[WriteResult]:
+def run_upsert_writes(
+    user: User, writes: Sequence[Write], *, on_commit: Callable[[list[dict[str, Any]]], None] | None = None
+) -> list[WriteResult]:
+    """Return one result per write. `on_commit` receives the representations of the saved records, without replays."""
+
+    def execute(new_writes: list[Write]) -> list[WriteResult]:
+        results = _execute_writes(user, new_writes)
+        if on_commit:
+            representations = [result.body for result in results if result.body and status.is_success(result.status)]
+            transaction.on_commit(lambda: on_commit(representations))
+        return results
+
     return run_idempotent_writes(
-        user_id=user.id,
-        writes=writes,
-        execute=lambda new_writes: _execute_writes(user, new_writes),
-        visible_entities=get_visible_records(user),
+        user_id=user.id, writes=writes, execute=execute, visible_entities=get_visible_records(user)
     )
 
 

@@ -5,6 +5,7 @@ import pytest
 from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.records.models import TrackingRecord
 from tagtrail.records.tests.factories import RecordFactory, build_edit_payload, build_record_payload
+from tagtrail.sync.record_cache import record_cache
 from tagtrail.sync.tests.factories import build_batch
 
 
@@ -89,3 +90,43 @@ def test_refuses_a_malformed_batch(post_batch, incident, defect):
 
     assert (response.status_code, response.json()["code"]) == (400, "validation_error")
     assert not TrackingRecord.objects.exists()
+
+
+def test_feed_reuses_the_representations_of_a_committed_batch(
+    post_batch, get_feed, supervisor, incident, django_capture_on_commit_callbacks
+):
+    payloads = [
+        build_record_payload(
+            incident,
+            vitals={"hr": 80},
+            location={"latitude": 41, "longitude": -87.6},
+            updatedAt="2026-06-20T09:00:00.123-05:00",
+        ),
+        build_edit_payload(RecordFactory(incident=incident), triage="immediate"),
+        {"id": ["malformed"]},
+    ]
+    with django_capture_on_commit_callbacks(execute=True):
+        post_batch(build_batch(payloads))
+
+    with patch("tagtrail.sync.record_cache.preload_relations") as preload_relations:
+        cached_records = get_feed(supervisor).json()["records"]
+    record_cache.clear()
+
+    preload_relations.assert_not_called()
+    assert len(cached_records) == 2
+    assert cached_records == get_feed(supervisor).json()["records"]
+
+
+def test_feed_ignores_the_representations_of_a_rolled_back_batch(
+    post_batch, create_api_client, get_feed, responder, incident, django_capture_on_commit_callbacks
+):
+    payload = build_record_payload(incident, notes="Rolled back")
+    with (
+        django_capture_on_commit_callbacks(execute=True),
+        patch("tagtrail.core.idempotency._store_results", side_effect=RuntimeError),
+    ):
+        assert post_batch(build_batch([payload])).status_code == 500
+
+    create_api_client(responder).put(f"/records/{payload['id']}", payload | {"notes": "Committed"})
+
+    assert [record["notes"] for record in get_feed(responder).json()["records"]] == ["Committed"]
