@@ -98,6 +98,7 @@ REQUEST_THREAD_COUNT = 8
 LONG_POLL_THREAD_COUNT = 2
 # Channels runs every WebSocket access check on one thread.
 WEBSOCKET_THREAD_COUNT = 1
+FEED_PREFETCH_THREAD_COUNT = 1
 
 # Equals the app's request timeout, after which nobody reads the response.
 DATABASE_TIMEOUT_SECONDS = 10
@@ -107,7 +108,7 @@ DATABASES["default"]["ENGINE"] = "config.database_backend"
 DATABASES["default"].setdefault("OPTIONS", {}).setdefault("connect_timeout", DATABASE_TIMEOUT_SECONDS)
 DATABASES["default"]["OPTIONS"]["pool"] = {
     "min_size": 2,
-    "max_size": REQUEST_THREAD_COUNT + LONG_POLL_THREAD_COUNT + WEBSOCKET_THREAD_COUNT,
+    "max_size": REQUEST_THREAD_COUNT + LONG_POLL_THREAD_COUNT + WEBSOCKET_THREAD_COUNT + FEED_PREFETCH_THREAD_COUNT,
     "timeout": DATABASE_TIMEOUT_SECONDS,
     # Restarts the reconnection backoff, which by default grows to 128 s between attempts.
     "reconnect_timeout": DATABASE_TIMEOUT_SECONDS,
