@@ -1,5 +1,7 @@
 import { createUserSession } from "~/app/createUserSession";
 import { loadCredentials } from "~/auth/credentials";
+import { getDatabaseName } from "~/db/getDatabaseName";
+import { countOutboxItems } from "~/db/outboxRepository";
 import { SessionEndedError } from "~/network/errors";
 import { deleteDataKey } from "~/storage/dataKey";
 
@@ -246,6 +248,19 @@ describe("storage errors", () => {
 
     await store.getState().restoreSession();
     expect(getSessionState("sync").items).toHaveLength(1);
+  });
+
+  test("reports a corrupt outbox item and keeps it", async () => {
+    const openConnection = () => adapters.database.open(getDatabaseName(user.id));
+    await signInWithUnsentItem();
+    await stopApp();
+    await (await openConnection()).runAsync("UPDATE outbox SET ciphertext = zeroblob(64)");
+
+    await startApp();
+    await waitUntil(() => store.getState().phase === "storageError");
+
+    expect(store.getState().error.message).toContain("failed authentication");
+    expect(await countOutboxItems(await openConnection())).toBe(1);
   });
 
   test("reports a lost data key with the unsent count and keeps the database", async () => {
