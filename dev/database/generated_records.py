@@ -78,7 +78,7 @@ class RecordGenerator:
         if record.status != RecordStatus.REGISTERED:
             record.unit = self.random.choice(self.units)
             record.destination_facility_id = self.random.choice(self.receivers).facility_id
-            record.assignment_history = [record.unit_id, record.destination_facility_id]
+            record.assignment_history = list(filter(None, [record.unit_id, record.destination_facility_id]))
             record.handover_revision = record.revision
         return record
 
