@@ -19,8 +19,9 @@ export default function FieldButton({ label, text, icon, disabled = false, ...pr
           readOnly={disabled}
           editable={false}
           // An input would clip a long `text`, and on Android show only its end.
-          render={() => (
-            <View style={styles.text}>
+          // Paper truncates `label` to the width that `onLayout` reports.
+          render={({ onLayout }) => (
+            <View style={styles.text} onLayout={onLayout}>
               <Text>{text}</Text>
             </View>
           )}
