@@ -11,7 +11,7 @@ from importlib import import_module
 from typing import cast
 
 from a2wsgi import WSGIMiddleware
-from a2wsgi.wsgi_typing import WSGIApp
+from a2wsgi.wsgi_typing import Environ, IterableChunks, StartResponse, WSGIApp
 from channels.routing import ProtocolTypeRouter
 from django.conf import settings
 from django.core.exceptions import ImproperlyConfigured
@@ -20,6 +20,7 @@ from uvicorn.config import STARTUP_FAILURE
 
 from tagtrail.core.change_listener import ChangeListener
 from tagtrail.core.content_type import require_valid_content_type
+from tagtrail.core.write_priority import write_priority
 from tagtrail.sync.long_poll import LongPollMiddleware
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -35,16 +36,27 @@ except ImproperlyConfigured as error:
 # This module imports models, which requires the django.setup() call in get_wsgi_application.
 from tagtrail.console.live.routing import create_websocket_application
 
+
+def serve_long_poll(environ: Environ, start_response: StartResponse) -> IterableChunks:
+    write_priority.wait_for_commit()
+    return wsgi_application(environ, start_response)
+
+
 listener = ChangeListener()
 http_application = WSGIMiddleware(wsgi_application, workers=settings.REQUEST_THREAD_COUNT)
 application = LongPollMiddleware(
     application=ProtocolTypeRouter(
         {"http": http_application, "lifespan": http_application, "websocket": create_websocket_application(listener)}
     ),
-    long_poll_application=WSGIMiddleware(wsgi_application, workers=settings.LONG_POLL_THREAD_COUNT),
+    long_poll_application=WSGIMiddleware(serve_long_poll, workers=settings.LONG_POLL_THREAD_COUNT),
     listener=listener,
 )
 
-# A full garbage collection stops every thread, so the objects of the imported views and libraries are exempted.
+# Otherwise a worker's first requests would all wait for these imports.
 import_module(settings.ROOT_URLCONF)
+import_module("rest_framework_simplejwt.state")
+
+# A garbage collection stops every thread. The imported objects are exempted, and the default threshold of 700
+# allocations would scan the live objects of one batch or feed page many times.
 gc.freeze()
+gc.set_threshold(10_000)

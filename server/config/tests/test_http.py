@@ -1,3 +1,5 @@
+import gzip
+
 import pytest
 from django.template.loader import render_to_string
 from pytest_django.asserts import assertContains
@@ -9,6 +11,15 @@ def test_responses_are_gzipped_and_not_stored(client):
     response = client.get("/accounts/login/", headers={"Accept-Encoding": "gzip"})
 
     assert (response["Content-Encoding"], response["Cache-Control"]) == ("gzip", "no-store")
+
+
+def test_api_response_is_gzipped_only_on_request(create_api_client, responder):
+    client = create_api_client(responder)
+
+    response = client.get("/me", headers={"Accept-Encoding": "gzip"})
+
+    assert (response["Content-Encoding"], int(response["Content-Length"])) == ("gzip", len(response.content))
+    assert gzip.decompress(response.content) == client.get("/me").content
 
 
 def test_serves_static_files_without_collectstatic(client):

@@ -1,12 +1,19 @@
-from django.db.models import Q
+from uuid import UUID
+
+from django.db import DEFAULT_DB_ALIAS
+from django.db.models import F, Q
 from django.utils.crypto import constant_time_compare
 from rest_framework_simplejwt.tokens import Token
 
 from tagtrail.accounts.models import DeviceSession, User
 from tagtrail.accounts.tokens import decode_session_id, decode_unverified_session_id
+from tagtrail.core.compiled_query import CompiledQuery, Parameter
 
-# Built once, because every API request filters it.
-UNREVOKED_SESSIONS = DeviceSession.objects.select_related("user").filter(revoked_at=None)
+SESSION_USER_QUERY = CompiledQuery(
+    User.objects.filter(device_sessions=Parameter("session_id"), device_sessions__revoked_at=None).annotate(
+        session_auth_hash=F("device_sessions__auth_hash")
+    )
+)
 
 
 def get_active_device_session(*, token_class: type[Token], encoded_token: str) -> DeviceSession | None:
@@ -14,11 +21,13 @@ def get_active_device_session(*, token_class: type[Token], encoded_token: str) -
     session_id = decode_session_id(token_class, encoded_token)
     if session_id is None:
         return None
-    try:
-        session = UNREVOKED_SESSIONS.get(id=session_id)
-    except DeviceSession.DoesNotExist:
+    user = SESSION_USER_QUERY.fetch_instance(session_id=session_id)
+    if user is None or not is_sign_in_valid(user=user, auth_hash=user.session_auth_hash):
         return None
-    return session if is_sign_in_valid(user=session.user, auth_hash=session.auth_hash) else None
+    # The other fields are deferred.
+    session = DeviceSession.from_db(DEFAULT_DB_ALIAS, ["id", "user_id"], [UUID(session_id), user.id])
+    session.user = user
+    return session
 
 
 def is_erasure_required(*, refresh_token: str) -> bool:

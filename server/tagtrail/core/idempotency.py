@@ -10,7 +10,8 @@ from typing import Any, NamedTuple, cast
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import QuerySet, Value
+from django.db.models import F, Func, IntegerField, JSONField, QuerySet, Value
+from django.db.models.functions import Cast
 from django.utils import timezone
 from rest_framework.exceptions import APIException, ValidationError
 from rest_framework.request import Request
@@ -21,6 +22,7 @@ from tagtrail.core.exception_handler import build_error_body
 from tagtrail.core.exceptions import IdempotencyKeyReused, ResultNotVisible
 from tagtrail.core.limits import MAX_IDEMPOTENCY_KEY_LENGTH
 from tagtrail.core.models import IdempotencyResult
+from tagtrail.core.renderers import encode_json
 
 IDEMPOTENCY_HEADER = "Idempotency-Key"
 # A phone that missed a response can stay switched off between deployments for months before it retries.
@@ -106,7 +108,11 @@ def _reserve_keys(user_id: UUID, writes: Sequence[Write]) -> dict[Write, Idempot
     # The unique index blocks this insert until a concurrent duplicate commits or rolls back.
     # Sorting prevents a deadlock between overlapping batches.
     IdempotencyResult.objects.bulk_create(
-        [IdempotencyResult(user_id=user_id, key=key) for key in sorted(writes_by_key)], ignore_conflicts=True
+        [
+            IdempotencyResult(user_id=user_id, key=key, fingerprint=writes_by_key[key].fingerprint)
+            for key in sorted(writes_by_key)
+        ],
+        ignore_conflicts=True,
     )
     stored_results = IdempotencyResult.objects.filter(user_id=user_id, key__in=writes_by_key, status__isnull=False)
     return {writes_by_key[stored.key]: stored for stored in stored_results}
@@ -134,24 +140,22 @@ def _replay_results(
 
 def _store_results(user_id: UUID, results: dict[Write, WriteResult]) -> None:
     """Complete the reservations of the successful writes and release the others."""
-    IdempotencyResult.objects.bulk_create(
-        [
-            _build_stored_result(user_id, write, result)
-            for write, result in results.items()
-            if write.key and is_success(result.status)
-        ],
-        update_conflicts=True,
-        unique_fields=["user_id", "key"],
-        update_fields=["fingerprint", "status", "body"],
-    )
-    failed_keys = [write.key for write, result in results.items() if not is_success(result.status)]
-    if failed_keys:
-        IdempotencyResult.objects.filter(user_id=user_id, key__in=failed_keys).delete()
+    results_by_key = {write.key: result for write, result in results.items() if write.key}
+    successes_by_key = {key: result for key, result in results_by_key.items() if is_success(result.status)}
+    reservations = IdempotencyResult.objects.filter(user_id=user_id)
+    if successes_by_key:
+        # Each row selects its own values from one JSON parameter, which costs far less than a parameter per row.
+        reservations.filter(key__in=successes_by_key).update(
+            status=Cast(
+                _select_by_key({key: result.status for key, result in successes_by_key.items()}), IntegerField()
+            ),
+            body=_select_by_key({key: result.body for key, result in successes_by_key.items()}),
+        )
+    if failed_keys := results_by_key.keys() - successes_by_key.keys():
+        reservations.filter(key__in=failed_keys).delete()
 
 
-def _build_stored_result(user_id: UUID, write: Write, result: WriteResult) -> IdempotencyResult:
-    # With plain values, bulk_create sends one jsonb[] parameter, in which psycopg escapes every quote in Python.
-    body = None if result.body is None else Value(result.body, IdempotencyResult._meta.get_field("body"))
-    return IdempotencyResult(
-        user_id=user_id, key=cast(str, write.key), fingerprint=write.fingerprint, status=result.status, body=body
-    )
+def _select_by_key(values_by_key: dict[str, Any]) -> Func:
+    """Return an expression for the value of `values_by_key` under a row's own key."""
+    document = Cast(Value(encode_json(values_by_key).decode()), JSONField())
+    return Func(document, F("key"), function="jsonb_extract_path", output_field=JSONField())

@@ -8,6 +8,7 @@ from django.utils import timezone
 from rest_framework.exceptions import NotFound
 
 from tagtrail.accounts.models import User
+from tagtrail.core.compiled_query import CompiledQuery, Parameter
 from tagtrail.incidents.models import ArrivalReport, FacilityCapacity, Incident, IncidentStatus
 from tagtrail.incidents.permissions import can_resolve_arrival_report, can_view_arrival_reports
 from tagtrail.organisations.models import Facility, Organisation, Unit
@@ -15,6 +16,7 @@ from tagtrail.organisations.models import Facility, Organisation, Unit
 CLOSED_INCIDENT_LISTING_PERIOD = timedelta(days=7)
 # Annotating before filtering gives the aggregate its own join, so it lists every participant.
 ANNOTATED_INCIDENTS = Incident.objects.annotate(participant_ids=ArrayAgg("participants", distinct=True))
+INCIDENT_QUERY = CompiledQuery(ANNOTATED_INCIDENTS.filter(id=Parameter("incident_id")))
 
 
 def get_visible_incidents(user: User) -> QuerySet[Incident]:
@@ -23,17 +25,17 @@ def get_visible_incidents(user: User) -> QuerySet[Incident]:
 
 def get_incident(user: User, incident_id: UUID) -> Incident:
     """Return a visible incident with its `participant_ids`."""
-    try:
-        return _get_annotated_incidents(user).get(id=incident_id)
-    except Incident.DoesNotExist:
-        raise NotFound(f"Incident {incident_id} was not found.") from None
+    incident = INCIDENT_QUERY.fetch_instance(incident_id=incident_id)
+    if incident is None or not user.roles or user.organisation_id not in incident.participant_ids:
+        raise NotFound(f"Incident {incident_id} was not found.")
+    return incident
 
 
 def get_recent_incidents(user: User) -> QuerySet[Incident]:
     """Return the active and recently closed incidents with their `participant_ids`, newest first."""
     closed_after = timezone.now() - CLOSED_INCIDENT_LISTING_PERIOD
     is_recent = Q(status=IncidentStatus.ACTIVE) | Q(closed_at__gte=closed_after)
-    return _get_annotated_incidents(user).filter(is_recent).order_by("-started_at")
+    return _filter_by_participation(ANNOTATED_INCIDENTS, user).filter(is_recent).order_by("-started_at")
 
 
 def get_visible_arrival_reports(user: User) -> QuerySet[ArrivalReport]:
@@ -80,10 +82,6 @@ def get_participant_units(incident: Incident) -> QuerySet[Unit]:
 
 def _filter_by_participation(incidents: QuerySet[Incident], user: User) -> QuerySet[Incident]:
     return incidents.filter(participants=user.organisation_id) if user.roles else incidents.none()
-
-
-def _get_annotated_incidents(user: User) -> QuerySet[Incident]:
-    return _filter_by_participation(ANNOTATED_INCIDENTS, user)
 
 
 def _get_related_organisations(user: User) -> QuerySet[Organisation]:

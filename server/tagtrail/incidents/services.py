@@ -11,6 +11,7 @@ from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
 from tagtrail.core.change_events import publish_incident_change
 from tagtrail.core.timestamps import clamp_device_time
+from tagtrail.core.write_priority import write_priority
 from tagtrail.incidents.exceptions import IncidentClosed
 from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.permissions import can_close_incident, can_create_incident
@@ -81,11 +82,13 @@ def set_incident_participants(*, incident_id: UUID, partners: Iterable[Organisat
 def lock_incident(*, user: User, incident_id: UUID) -> Incident:
     """Lock a visible incident's row until the transaction ends, which serializes its writes."""
     try:
-        return get_visible_incidents(user).select_for_update(of=["self"], no_key=True).get(id=incident_id)
+        incident = get_visible_incidents(user).select_for_update(of=["self"], no_key=True).get(id=incident_id)
     except Incident.DoesNotExist:
         if Incident.objects.filter(id=incident_id).exists():
             raise PermissionDenied(f"The user does not participate in incident {incident_id}.") from None
         raise NotFound(f"Incident {incident_id} was not found.") from None
+    write_priority.pause_long_polls()
+    return incident
 
 
 def check_incident_active(incident: Incident) -> None:

@@ -11,12 +11,11 @@ from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.selectors import get_facility_statement_revision, get_incident
-from tagtrail.records.selectors import get_record_changes
 from tagtrail.records.services.revision import audit_records
 from tagtrail.sync.cursor import Cursor, compute_scope, decode_cursor, encode_cursor
 from tagtrail.sync.exceptions import ScopeChanged, ServerRestored
 from tagtrail.sync.record_cache import get_serialized_records
-from tagtrail.sync.selectors import INITIAL_EPOCH, get_epoch_start
+from tagtrail.sync.selectors import INITIAL_EPOCH, get_epoch_start, get_record_changes
 from tagtrail.sync.statement_cache import serialize_feed_incident
 
 logger = logging.getLogger(__name__)
@@ -59,7 +58,7 @@ def read_feed_page(
     page: dict[str, Any] = {
         "incident": serialize_feed_incident(user=user, epoch=epoch, incident=incident),
         "records": list(records.values()),
-        "removedIds": [str(change.record_id) for change in changes if not change.is_visible],
+        "removedIds": [change.record_id for change in changes if not change.is_visible],
         "cursor": encode_cursor(cursor._replace(revision=last_revision, is_incident_closed=is_incident_closed)),
         "hasMore": has_more,
     }

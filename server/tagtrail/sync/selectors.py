@@ -1,17 +1,28 @@
 from datetime import datetime
 from functools import lru_cache
+from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import Max, Q
+from django.db.models import BooleanField, ExpressionWrapper, Max, Q, TextField
+from django.db.models.functions import Cast
 
 from tagtrail.accounts.models import User
+from tagtrail.core.compiled_query import CompiledQuery, Parameter
+from tagtrail.incidents.models import Incident
 from tagtrail.incidents.permissions import can_resolve_arrival_report
 from tagtrail.incidents.selectors import get_recent_incidents
 from tagtrail.records.models import Notification, TrackingRecord
-from tagtrail.records.permissions import get_assignment_ids
+from tagtrail.records.permissions import build_visibility_filter, get_assignment_ids, has_field_role
 from tagtrail.sync.models import ServerEpoch
 
 INITIAL_EPOCH = "00000000"
+
+
+class RecordChange(NamedTuple):
+    # Text, because building, hashing and formatting a UUID per record is a large share of a cached page's cost.
+    record_id: str
+    revision: int
+    is_visible: bool
 
 
 @lru_cache(maxsize=10_000)
@@ -22,6 +33,19 @@ def get_session_epoch(device_session_id: UUID) -> str:
 
 def get_epoch_start(epoch: str) -> datetime:
     return ServerEpoch.objects.filter(token=epoch).latest("id").created_at
+
+
+def get_record_changes(*, user: User, incident: Incident, after_revision: int, limit: int) -> list[RecordChange]:
+    """Return a visible incident's changes to records that `user` sees or once saw, oldest first.
+
+    Changes that committed after `incident` was read are left out, so `incident.revision` is a valid cursor.
+    """
+    if after_revision == incident.revision:
+        return []
+    was_visible = Q() if has_field_role(user) else Q(assignment_history__overlap=get_assignment_ids(user))
+    query = _compile_changes_query(was_visible, build_visibility_filter(user), limit)
+    rows = query.fetch_rows(incident_id=incident.id, after_revision=after_revision, last_revision=incident.revision)
+    return [RecordChange(*row) for row in rows]
 
 
 def get_handover_revisions(user: User) -> dict[UUID, int]:
@@ -44,3 +68,15 @@ def get_handover_revisions(user: User) -> dict[UUID, int]:
         for incident_id, report_revision in incidents.values_list("id", "arrival_report_revision"):
             revisions[incident_id] = max(report_revision, revisions.get(incident_id, 0))
     return revisions
+
+
+@lru_cache(maxsize=1_000)
+def _compile_changes_query(was_visible: Q, is_visible: Q, limit: int) -> CompiledQuery[TrackingRecord]:
+    records = TrackingRecord.objects.filter(
+        was_visible,
+        incident=Parameter("incident_id"),
+        revision__gt=Parameter("after_revision"),
+        revision__lte=Parameter("last_revision"),
+    )
+    columns = (Cast("id", TextField()), "revision", ExpressionWrapper(is_visible, output_field=BooleanField()))
+    return CompiledQuery(records.order_by("revision").values_list(*columns)[:limit])

@@ -11,10 +11,10 @@ from tagtrail.audit.services import create_audit_event
 @pytest.mark.django_db
 @pytest.mark.parametrize("modify_event", [AuditEvent.save, AuditEvent.delete])
 def test_database_refuses_modification(modify_event):
-    event = create_audit_event(user_id=uuid4(), organisation_id=uuid4(), action=AuditAction.RECORD_READ)
+    create_audit_event(user_id=uuid4(), organisation_id=uuid4(), action=AuditAction.RECORD_READ)
 
     with pytest.raises(DatabaseError, match="Cannot update or delete"):
-        modify_event(event)
+        modify_event(AuditEvent.objects.get())
 
 
 @pytest.mark.django_db

@@ -17,7 +17,7 @@ from tagtrail.console.inbox.forms import InboxFilterForm
 from tagtrail.console.inbox.handover import NO_LONGER_COMING_MESSAGE
 from tagtrail.console.read_audit import audit_displayed_records
 from tagtrail.incidents.selectors import get_recent_incidents
-from tagtrail.records.selectors import preload_relations
+from tagtrail.records.preloading import preload_relations
 
 PAGE_SIZE = 25
 MAX_ARRIVAL_REPORT_COUNT = 10
@@ -69,8 +69,9 @@ def _build_inbox_context(request: ConsoleRequest, filters: dict[str, Any]) -> di
 @require_GET
 @require_console_access(is_receiver)
 def show_details(request: ConsoleRequest, record_id: UUID) -> HttpResponse:
-    record = preload_relations(selectors.get_facility_records(request.user).filter(id=record_id)).first()
+    record = selectors.get_facility_records(request.user).filter(id=record_id).first()
     if record is None:
         return render_outcome(request, NO_LONGER_COMING_MESSAGE, is_success=False)
+    preload_relations([record])
     audit_displayed_records(request, [record])
     return render(request, "console/inbox/details.html", {"record": record})

@@ -8,7 +8,7 @@ from django.urls import reverse
 from tagtrail.accounts.groups import ConsoleGroup
 from tagtrail.accounts.models import Role
 from tagtrail.accounts.tests.factories import UserFactory
-from tagtrail.audit.models import AuditAction
+from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.audit.services import create_audit_event
 from tagtrail.console.audit import selectors
 from tagtrail.incidents.tests.factories import IncidentFactory
@@ -27,13 +27,14 @@ def privacy_officer(client, organisation):
 
 def create_event(user, *records, action=AuditAction.RECORD_READ):
     with patch("django.utils.timezone.now", return_value=EVENT_TIME):
-        return create_audit_event(
+        create_audit_event(
             user_id=user.id,
             organisation_id=user.organisation_id,
             action=action,
             incident_id=records[0].incident_id if records else None,
             record_ids=[record.id for record in records],
         )
+    return AuditEvent.objects.latest("id")
 
 
 def post_filters(client, **filters):

@@ -9,7 +9,8 @@ from tagtrail.accounts.authentication import AuthenticatedRequest
 from tagtrail.core.idempotency import WriteResult, run_idempotent_request
 from tagtrail.records.api.record_serializers import RecordSerializer, record_serializer
 from tagtrail.records.api.status_event_serializers import StatusEventCreationSerializer
-from tagtrail.records.selectors import get_visible_records, preload_relations
+from tagtrail.records.preloading import preload_relations
+from tagtrail.records.selectors import get_visible_records
 from tagtrail.records.services.status_event import create_status_event
 
 
@@ -22,7 +23,7 @@ class StatusEventListView(APIView):
         def execute() -> WriteResult:
             arguments = StatusEventCreationSerializer().run_validation(request.data)
             create_status_event(user=request.user, record_id=id, **arguments)
-            record = preload_relations(visible_records).get(id=id)
+            [record] = preload_relations(visible_records.filter(id=id))
             return WriteResult(status.HTTP_200_OK, record_serializer.to_representation(record))
 
         return run_idempotent_request(request, execute=execute, visible_entities=visible_records)

@@ -50,7 +50,7 @@ def set_capacity(
 
 def update_facility_loads(incident: Incident, facility_ids: Collection[UUID]) -> None:
     """Recount the loads of `facility_ids` after a write has saved its revisions of the locked `incident`."""
-    if not incident.capacity_revision:
+    if not (facility_ids and incident.capacity_revision):
         return
     capacities = list(incident.capacities.filter(facility__in=facility_ids))
     loads = _count_loads(incident, [capacity.facility_id for capacity in capacities])

@@ -9,13 +9,16 @@ from rest_framework.exceptions import NotFound, PermissionDenied
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
 from tagtrail.audit.services import create_audit_event
+from tagtrail.core.bulk_copy import copy_rows
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.selectors import get_visible_incidents
 from tagtrail.incidents.services import allocate_revisions, check_incident_active, lock_incident
 from tagtrail.records.exceptions import RecordDeleted
 from tagtrail.records.models import TrackingRecord
 from tagtrail.records.permissions import can_view_record
-from tagtrail.records.selectors import RECORD_FIELD_NAMES, preload_relations
+from tagtrail.records.preloading import load_records
+
+RECORD_FIELD_NAMES = [field.name for field in TrackingRecord._meta.fields if not field.primary_key]
 
 
 def lock_writable_record(*, user: User, record_id: UUID) -> TrackingRecord:
@@ -26,13 +29,12 @@ def lock_writable_record(*, user: User, record_id: UUID) -> TrackingRecord:
 
 def lock_record(*, user: User, record_id: UUID) -> TrackingRecord:
     """Lock the record's incident until the transaction ends, and return the record as read under that lock."""
-    records = TrackingRecord.objects.filter(id=record_id)
-    incident_id = records.values_list("incident_id", flat=True).first()
+    incident_id = TrackingRecord.objects.filter(id=record_id).values_list("incident_id", flat=True).first()
     if incident_id is None:
         raise NotFound(f"Record {record_id} was not found.")
 
     incident = lock_incident(user=user, incident_id=incident_id)
-    record = preload_relations(records).get()
+    [record] = load_records([record_id])
     record.incident = incident
     return record
 
@@ -64,6 +66,8 @@ def save_record_revisions(incident: Incident, records: Sequence[TrackingRecord],
     """Insert or update `records` of the locked `incident` in order, each under its own revision."""
     if not records:
         return
+    new_records = [record for record in records if record.revision is None]
+    stored_records = [record for record in records if record.revision is not None]
     for record, revision in zip(records, allocate_revisions(incident, len(records)), strict=True):
         record.revision = revision
         if is_handover:
@@ -71,12 +75,14 @@ def save_record_revisions(incident: Incident, records: Sequence[TrackingRecord],
         for assignment_id in (record.unit_id, record.destination_facility_id):
             if assignment_id and assignment_id not in record.assignment_history:
                 record.assignment_history.append(assignment_id)
+    # Updates go first, because one can release the tag number of a new record.
     TrackingRecord.objects.bulk_create(
-        records, update_conflicts=True, unique_fields=["id"], update_fields=RECORD_FIELD_NAMES
+        stored_records, update_conflicts=True, unique_fields=["id"], update_fields=RECORD_FIELD_NAMES
     )
+    copy_rows(new_records)
 
 
-def audit_records(*, user: User, action: AuditAction, incident_id: UUID, record_ids: Sequence[UUID]) -> None:
+def audit_records(*, user: User, action: AuditAction, incident_id: UUID, record_ids: Sequence[UUID | str]) -> None:
     if record_ids:
         create_audit_event(
             user_id=user.id,

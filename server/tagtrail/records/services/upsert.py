@@ -8,23 +8,32 @@ from typing import Any
 from uuid import UUID
 
 from django.db import transaction
-from django.db.models import Q
+from django.db.models import F, Q
 from rest_framework.exceptions import APIException, PermissionDenied, ValidationError
 
 from tagtrail.accounts.models import User
 from tagtrail.audit.models import AuditAction
+from tagtrail.core.bulk_copy import copy_rows
+from tagtrail.core.compiled_query import CompiledQuery, IsAnyOf, Parameter
 from tagtrail.core.timestamps import clamp_device_time
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.services import check_incident_active, lock_incident
 from tagtrail.records.exceptions import DuplicateTag, RecordConflict, VersionConflict
 from tagtrail.records.models import Observation, TrackingRecord
 from tagtrail.records.permissions import can_create_record, get_editable_fields
-from tagtrail.records.selectors import preload_relations
+from tagtrail.records.preloading import preload_relations
 from tagtrail.records.services.capacity import update_facility_loads
 from tagtrail.records.services.revision import audit_records, check_record_writable, save_record_revisions
 from tagtrail.records.validators import validate_dob
 
 UpsertOutcome = TrackingRecord | APIException
+
+AFFECTED_RECORD_QUERY = CompiledQuery(
+    TrackingRecord.objects.filter(
+        Q(IsAnyOf(F("id"), Parameter("record_ids")))
+        | Q(IsAnyOf(F("tag_number"), Parameter("tag_numbers")), incident=Parameter("incident_id"), deleted_at=None)
+    )
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -75,7 +84,7 @@ def upsert_records(*, user: User, incident_id: UUID, upserts: Sequence[RecordUps
                 affected_facility_ids.add(record.destination_facility_id)
 
     save_record_revisions(incident, [outcome for outcome in outcomes if isinstance(outcome, TrackingRecord)])
-    Observation.objects.bulk_create(observations)
+    copy_rows(observations)
     update_facility_loads(incident, affected_facility_ids)
     _audit_outcomes(user, incident, outcomes)
     return outcomes
@@ -83,10 +92,11 @@ def upsert_records(*, user: User, incident_id: UUID, upserts: Sequence[RecordUps
 
 def _load_affected_records(incident: Incident, upserts: Sequence[RecordUpsert]) -> list[TrackingRecord]:
     """Return the records that `upserts` address and those that hold their tag numbers."""
-    is_addressed = Q(id__in=[upsert.record_id for upsert in upserts])
+    record_ids = [upsert.record_id for upsert in upserts]
     tag_numbers = [upsert.values.get("tag_number") for upsert in upserts]
-    holds_tag = Q(incident=incident, deleted_at=None, tag_number__in=tag_numbers)
-    return list(preload_relations(TrackingRecord.objects.filter(is_addressed | holds_tag)))
+    return preload_relations(
+        AFFECTED_RECORD_QUERY.fetch_instances(record_ids=record_ids, incident_id=incident.id, tag_numbers=tag_numbers)
+    )
 
 
 def _resolve_record(

@@ -108,11 +108,11 @@ def test_feed_reuses_the_representations_of_a_committed_batch(
     with django_capture_on_commit_callbacks(execute=True):
         post_batch(build_batch(payloads))
 
-    with patch("tagtrail.sync.record_cache.preload_relations") as preload_relations:
+    with patch("tagtrail.sync.record_cache.load_records") as load_records:
         cached_records = get_feed(supervisor).json()["records"]
     record_cache.clear()
 
-    preload_relations.assert_not_called()
+    load_records.assert_not_called()
     assert len(cached_records) == 2
     assert cached_records == get_feed(supervisor).json()["records"]
 
@@ -130,3 +130,10 @@ def test_feed_ignores_the_representations_of_a_rolled_back_batch(
     create_api_client(responder).put(f"/records/{payload['id']}", payload | {"notes": "Committed"})
 
     assert [record["notes"] for record in get_feed(responder).json()["records"]] == ["Committed"]
+
+
+@pytest.mark.parametrize("notes", ["a\tb", "a\r\n\\.\nb", "\\N", "C:\\new", "100% {0} 'ok' 🚑"])
+def test_creation_stores_the_delimiters_of_copy_as_text(post_batch, incident, notes):
+    post_batch(build_batch([build_record_payload(incident, notes=notes)]))
+
+    assert TrackingRecord.objects.get().notes == notes

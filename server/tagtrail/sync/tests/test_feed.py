@@ -4,12 +4,12 @@ from django.core.management import call_command
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.incidents.models import Incident
 from tagtrail.organisations.tests.factories import FacilityFactory, UnitFactory
-from tagtrail.records.selectors import get_record_changes
 from tagtrail.records.services.record import assign_unit, delete_record
 from tagtrail.records.tests.factories import RecordFactory, build_edit_payload
 from tagtrail.sync import feed
 from tagtrail.sync.models import ServerEpoch
 from tagtrail.sync.record_cache import get_serialized_records
+from tagtrail.sync.selectors import get_record_changes
 
 
 def get_record_ids(page):
