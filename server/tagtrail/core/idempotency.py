@@ -59,7 +59,7 @@ def get_idempotency_key(request: Request) -> str | None:
 
 
 def run_idempotent_request(
-    request: Request, *, execute: Callable[[], WriteResult], visible_entities: QuerySet[Any], payload: Any = None
+    request: Request, *, apply_write: Callable[[], WriteResult], visible_entities: QuerySet[Any], payload: Any = None
 ) -> Response:
     """Answer a request that holds one write. See `run_idempotent_writes`.
 
@@ -69,7 +69,7 @@ def run_idempotent_request(
     [result] = run_idempotent_writes(
         user_id=cast(UUID, request.user.pk),
         writes=[write],
-        execute=lambda _writes: [execute()],
+        apply_writes=lambda _writes: [apply_write()],
         visible_entities=visible_entities,
     )
     return Response(result.body, status=result.status)
@@ -80,10 +80,10 @@ def run_idempotent_writes(
     *,
     user_id: UUID,
     writes: Sequence[Write],
-    execute: Callable[[list[Write]], list[WriteResult]],
+    apply_writes: Callable[[list[Write]], list[WriteResult]],
     visible_entities: QuerySet[Any],
 ) -> list[WriteResult]:
-    """Return one result per write, calling `execute` with those that have no stored result.
+    """Return one result per write, calling `apply_writes` with those that have no stored result.
 
     Keys must be distinct. Only successes are stored, so a refused write can be retried. A stored
     body is replayed only while `visible_entities` contains its `id`.
@@ -92,7 +92,7 @@ def run_idempotent_writes(
     results = _replay_results(stored_results, visible_entities)
     new_writes = [write for write in writes if write not in results]
     if new_writes:
-        new_results = dict(zip(new_writes, execute(new_writes), strict=True))
+        new_results = dict(zip(new_writes, apply_writes(new_writes), strict=True))
         _store_results(user_id, new_results)
         results |= new_results
     return [results[write] for write in writes]
@@ -141,21 +141,22 @@ def _replay_results(
 def _store_results(user_id: UUID, results: dict[Write, WriteResult]) -> None:
     """Complete the reservations of the successful writes and release the others."""
     results_by_key = {write.key: result for write, result in results.items() if write.key}
-    successes_by_key = {key: result for key, result in results_by_key.items() if is_success(result.status)}
+    statuses_by_key = {key: result.status for key, result in results_by_key.items() if is_success(result.status)}
+    bodies_by_key = {key: results_by_key[key].body for key in statuses_by_key}
+
     reservations = IdempotencyResult.objects.filter(user_id=user_id)
-    if successes_by_key:
-        # Each row selects its own values from one JSON parameter, which costs far less than a parameter per row.
-        reservations.filter(key__in=successes_by_key).update(
-            status=Cast(
-                _select_by_key({key: result.status for key, result in successes_by_key.items()}), IntegerField()
-            ),
-            body=_select_by_key({key: result.body for key, result in successes_by_key.items()}),
+    if statuses_by_key:
+        reservations.filter(key__in=statuses_by_key).update(
+            status=Cast(_select_by_key(statuses_by_key), IntegerField()), body=_select_by_key(bodies_by_key)
         )
-    if failed_keys := results_by_key.keys() - successes_by_key.keys():
+    if failed_keys := results_by_key.keys() - statuses_by_key.keys():
         reservations.filter(key__in=failed_keys).delete()
 
 
 def _select_by_key(values_by_key: dict[str, Any]) -> Func:
-    """Return an expression for the value of `values_by_key` under a row's own key."""
+    """Return an expression for the value of `values_by_key` under a row's own key.
+
+    One JSON parameter costs far less than the parameter per row of `bulk_update`.
+    """
     document = Cast(Value(encode_json(values_by_key).decode()), JSONField())
     return Func(document, F("key"), function="jsonb_extract_path", output_field=JSONField())

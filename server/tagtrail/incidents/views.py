@@ -32,13 +32,13 @@ class IncidentListView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Create an incident in which the user's organisation and its partners participate."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = IncidentCreationSerializer().run_validation(request.data)
             incident = create_incident(user=request.user, **arguments)
             return WriteResult(status.HTTP_201_CREATED, get_serialized_incident(request.user, incident.id))
 
         return run_idempotent_request(
-            request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)
+            request, apply_write=apply_write, visible_entities=selectors.get_visible_incidents(request.user)
         )
 
 
@@ -49,12 +49,12 @@ class IncidentStatusView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Set the status of an incident of the supervisor's organisation. A closed incident is read-only."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             set_incident_status(user=request.user, incident_id=id, status=self.incident_status)
             return WriteResult(status.HTTP_200_OK, get_serialized_incident(request.user, id))
 
         return run_idempotent_request(
-            request, execute=execute, visible_entities=selectors.get_visible_incidents(request.user)
+            request, apply_write=apply_write, visible_entities=selectors.get_visible_incidents(request.user)
         )
 
 

@@ -9,11 +9,11 @@ OVERSIZED_BODY = b"[]".ljust(MAX_JSON_BYTES + 1)
 
 @pytest.fixture
 def post_body(create_api_client, responder):
-    def post(body, content_type="application/json"):
+    def send_request(body, content_type="application/json"):
         client = create_api_client(responder)
         return client.generic("POST", "/records/batch", body, content_type)
 
-    return post
+    return send_request
 
 
 @pytest.mark.parametrize(

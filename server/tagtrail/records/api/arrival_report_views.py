@@ -20,12 +20,14 @@ class ArrivalReportListView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Report a tag at the receiver's facility. The response is the same whether or not a record has the tag."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = ArrivalReportCreationSerializer().run_validation(request.data)
             create_arrival_report(user=request.user, incident_id=id, **arguments)
             return WriteResult(status.HTTP_201_CREATED, get_serialized_incident(request.user, id))
 
-        return run_idempotent_request(request, execute=execute, visible_entities=get_visible_incidents(request.user))
+        return run_idempotent_request(
+            request, apply_write=apply_write, visible_entities=get_visible_incidents(request.user)
+        )
 
 
 class ArrivalResolutionView(APIView):
@@ -35,9 +37,11 @@ class ArrivalResolutionView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Confirm or dismiss a report without changing a record. A resolved report keeps its status."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = ArrivalResolutionSerializer().run_validation(request.data)
             report = resolve_arrival_report(user=request.user, report_id=id, **arguments)
             return WriteResult(status.HTTP_200_OK, get_serialized_incident(request.user, report.incident_id))
 
-        return run_idempotent_request(request, execute=execute, visible_entities=get_visible_incidents(request.user))
+        return run_idempotent_request(
+            request, apply_write=apply_write, visible_entities=get_visible_incidents(request.user)
+        )

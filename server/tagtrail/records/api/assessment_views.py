@@ -19,9 +19,11 @@ class AssessmentListView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Add an assessment to a record without changing its `version`. The server computes `positive`."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = AssessmentCreationSerializer().run_validation(request.data)
             assessment = create_assessment(user=request.user, record_id=id, **arguments)
             return WriteResult(status.HTTP_201_CREATED, AssessmentSerializer(assessment).data)
 
-        return run_idempotent_request(request, execute=execute, visible_entities=get_visible_assessments(request.user))
+        return run_idempotent_request(
+            request, apply_write=apply_write, visible_entities=get_visible_assessments(request.user)
+        )

@@ -18,9 +18,11 @@ class CapacityView(APIView):
     def put(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """State the capacity of the receiver's facility. An older statement never replaces a newer one."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = CapacityStatementSerializer().run_validation(request.data)
             set_capacity(user=request.user, incident_id=id, **arguments)
             return WriteResult(status.HTTP_200_OK, get_serialized_incident(request.user, id))
 
-        return run_idempotent_request(request, execute=execute, visible_entities=get_visible_incidents(request.user))
+        return run_idempotent_request(
+            request, apply_write=apply_write, visible_entities=get_visible_incidents(request.user)
+        )

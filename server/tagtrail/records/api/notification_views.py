@@ -50,13 +50,13 @@ class NotificationListView(APIView):
     def post(self, request: AuthenticatedRequest) -> Response:
         """Notify a facility and make it the record's destination. After arrival this is 409 `stale_status`."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = NotificationCreationSerializer().run_validation(request.data)
             notification = send_notification(user=request.user, **arguments)
             return WriteResult(status.HTTP_201_CREATED, NotificationWithTagSerializer(notification).data)
 
         return run_idempotent_request(
-            request, execute=execute, visible_entities=get_unredacted_notifications(request.user)
+            request, apply_write=apply_write, visible_entities=get_unredacted_notifications(request.user)
         )
 
 
@@ -67,15 +67,15 @@ class NotificationReplyView(APIView):
     def post(self, request: AuthenticatedRequest, id: UUID) -> Response:
         """Confirm or divert. A closed notification, or a diversion after arrival, is 409 `stale_status`."""
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = NotificationReplySerializer().run_validation(request.data)
             notification = reply_to_notification(user=request.user, notification_id=id, **arguments)
             return WriteResult(status.HTTP_200_OK, NotificationWithTagSerializer(notification).data)
 
         response = run_idempotent_request(
-            request, execute=execute, visible_entities=get_visible_notifications(request.user)
+            request, apply_write=apply_write, visible_entities=get_visible_notifications(request.user)
         )
-        # Outside execute, so that a replayed body is also redacted once the record is invisible.
+        # Outside apply_write, so that a replayed body is also redacted once the record is invisible.
         if status.is_success(response.status_code) and not (
             get_unredacted_notifications(request.user).filter(id=id).exists()
         ):

@@ -28,13 +28,13 @@ class PhotoListView(APIView):
         file_digest = hashlib.file_digest(arguments["file"], "sha256").hexdigest()
         arguments["file"].seek(0)
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             photo = create_photo(user=request.user, **arguments)
             return WriteResult(status.HTTP_201_CREATED, PhotoSerializer(photo).data)
 
         return run_idempotent_request(
             request,
-            execute=execute,
+            apply_write=apply_write,
             visible_entities=get_visible_photos(request.user),
             payload={**request.POST.dict(), "file": file_digest},
         )

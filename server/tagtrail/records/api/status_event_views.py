@@ -20,10 +20,10 @@ class StatusEventListView(APIView):
         """Change a record's status, not its `version`. See 400 `invalid_transition` and 409 `stale_status`."""
         visible_records = get_visible_records(request.user)
 
-        def execute() -> WriteResult:
+        def apply_write() -> WriteResult:
             arguments = StatusEventCreationSerializer().run_validation(request.data)
             create_status_event(user=request.user, record_id=id, **arguments)
             [record] = preload_relations(visible_records.filter(id=id))
             return WriteResult(status.HTTP_200_OK, record_serializer.to_representation(record))
 
-        return run_idempotent_request(request, execute=execute, visible_entities=visible_records)
+        return run_idempotent_request(request, apply_write=apply_write, visible_entities=visible_records)

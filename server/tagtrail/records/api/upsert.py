@@ -26,19 +26,19 @@ def run_upsert_writes(
 ) -> list[WriteResult]:
     """Return one result per write. `on_commit` receives the representations of the saved records, without replays."""
 
-    def execute(new_writes: list[Write]) -> list[WriteResult]:
-        results = _execute_writes(user, new_writes)
+    def apply_and_report_writes(new_writes: list[Write]) -> list[WriteResult]:
+        results = _apply_writes(user, new_writes)
         if on_commit:
             representations = [result.body for result in results if result.body and status.is_success(result.status)]
             transaction.on_commit(lambda: on_commit(representations))
         return results
 
     return run_idempotent_writes(
-        user_id=user.id, writes=writes, execute=execute, visible_entities=get_visible_records(user)
+        user_id=user.id, writes=writes, apply_writes=apply_and_report_writes, visible_entities=get_visible_records(user)
     )
 
 
-def _execute_writes(user: User, writes: list[Write]) -> list[WriteResult]:
+def _apply_writes(user: User, writes: list[Write]) -> list[WriteResult]:
     results: dict[Write, WriteResult] = {}
     valid_payloads: dict[Write, dict[str, Any]] = {}
     for write in writes:

@@ -17,19 +17,19 @@ def other_facility(organisation):
 
 @pytest.fixture
 def post_transition(create_api_client, record):  # noqa: F811
-    def post(user, from_status, to_status, **fields):
+    def send_request(user, from_status, to_status, **fields):
         payload = build_status_event_payload(from_status, to_status, **fields)
         return create_api_client(user).post(f"/records/{record.id}/status-events", payload)
 
-    return post
+    return send_request
 
 
 @pytest.fixture
 def post_notification(create_api_client, record):  # noqa: F811
-    def post(user, facility, **fields):
+    def send_request(user, facility, **fields):
         return create_api_client(user).post("/notifications", build_notification_payload(record, facility, **fields))
 
-    return post
+    return send_request
 
 
 @pytest.fixture
@@ -41,9 +41,9 @@ def notification(post_notification, responder, transport, facility, record):  # 
 
 @pytest.fixture
 def post_reply(create_api_client, receiver, notification):
-    def post(status, reply=None, key=None):
+    def send_request(status, reply=None, key=None):
         headers = {"Idempotency-Key": key} if key else {}
         payload = {"status": status, "reply": reply}
         return create_api_client(receiver).post(f"/notifications/{notification.id}/reply", payload, headers=headers)
 
-    return post
+    return send_request

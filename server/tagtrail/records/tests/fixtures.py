@@ -11,11 +11,11 @@ def incident(organisation):
 
 @pytest.fixture
 def put_record(create_api_client):
-    def put(user, payload, key=None):
+    def send_request(user, payload, key=None):
         headers = {"Idempotency-Key": key} if key else {}
         return create_api_client(user).put(f"/records/{payload['id']}", payload, headers=headers)
 
-    return put
+    return send_request
 
 
 @pytest.fixture
@@ -25,8 +25,8 @@ def record(incident):
 
 @pytest.fixture
 def post_assessment(create_api_client):
-    def post(user, record, payload, key=None):
+    def send_request(user, record, payload, key=None):
         headers = {"Idempotency-Key": key} if key else {}
         return create_api_client(user).post(f"/records/{record.id}/assessments", payload, headers=headers)
 
-    return post
+    return send_request

@@ -29,11 +29,11 @@ def report(reporter, incident):
 
 @pytest.fixture
 def post_report(create_api_client, incident):
-    def post(user, **fields):
+    def send_request(user, **fields):
         payload = {"id": uuid.uuid4(), "tagNumber": "T-1", **fields}
         return create_api_client(user).post(f"/incidents/{incident.id}/arrival-reports", payload)
 
-    return post
+    return send_request
 
 
 def test_report_normalizes_the_tag(post_report, reporter):

@@ -5,11 +5,11 @@ from tagtrail.records.tests.factories import RecordFactory, StatusEventFactory
 
 @pytest.fixture
 def put_capacity(create_api_client, receiver, incident):
-    def put(**fields):
+    def send_request(**fields):
         payload = {"immediate": 3, "delayed": 6, "minor": 20, **fields}
         return create_api_client(receiver).put(f"/incidents/{incident.id}/capacity", payload)
 
-    return put
+    return send_request
 
 
 @pytest.fixture

@@ -15,12 +15,12 @@ from tagtrail.reports.selectors import get_incident_summary
 
 @pytest.fixture
 def void_event(supervisor, record):
-    def void(event=None, user=supervisor, reason="Wrong patient"):
+    def void_status_event(event=None, user=supervisor, reason="Wrong patient"):
         event = event or record.status_events.exclude_voided().last()
         void_latest_status_event(user=user, record_id=record.id, status_event_id=event.id, reason=reason)
         record.refresh_from_db()
 
-    return void
+    return void_status_event
 
 
 @pytest.fixture

@@ -32,12 +32,12 @@ def api_client(create_api_client, responder):
 
 @pytest.fixture
 def post_photo(create_api_client, responder):
-    def post(payload, content=JPEG_CONTENT, key=None):
+    def send_request(payload, content=JPEG_CONTENT, key=None):
         headers = {"Idempotency-Key": key} if key else {}
         form = build_photo_form(payload, content)
         return create_api_client(responder).post("/photos", form, format="multipart", headers=headers)
 
-    return post
+    return send_request
 
 
 def list_files(directory):

@@ -22,11 +22,11 @@ pytestmark = pytest.mark.django_db(transaction=True)
 def upload_concurrently(create_api_client, responder):
     """Return a function that posts each batch from its own device and returns all item statuses, sorted."""
 
-    def upload(batches):
+    def upload_batches(batches):
         senders = [partial(create_api_client(responder).post, "/records/batch", batch) for batch in batches]
         return sorted(result["status"] for response in run_concurrently(senders) for result in response.json())
 
-    return upload
+    return upload_batches
 
 
 def test_twenty_phones_upload_a_full_batch_each(upload_concurrently, incident):

@@ -14,12 +14,12 @@ from tagtrail.sync.long_poll import WAIT_TOPICS_HEADER
 def create_long_poll(create_api_client, incident):
     """Return a function that reads the current cursor of `path`, and returns the request that waits on it."""
 
-    def create(user, path=f"/incidents/{incident.id}/records"):
+    def create_request(user, path=f"/incidents/{incident.id}/records"):
         client = create_api_client(user)
         cursor = client.get(path).json()["cursor"]
         return lambda: client.get(path, {"since": cursor, "wait": "true"})
 
-    return create
+    return create_request
 
 
 def report_arrival(receiver, incident):

@@ -73,14 +73,14 @@ def start_poll(middleware, view_calls, create_api_client, incident):
         headers = [(b"host", b"testserver"), (b"authorization", f"Bearer {access_token}".encode())]
         return {"method": "GET", "path": f"{path}?since={cursor}&wait=true", "headers": headers}
 
-    async def start(user, path=f"/incidents/{incident.id}/records"):
+    async def start_request(user, path=f"/incidents/{incident.id}/records"):
         view_calls.clear()
         poll = HttpCommunicator(middleware, **await build_request(user, path))
         await poll.send_input({"type": "http.request", "body": b""})
         await wait_until(lambda: view_calls)
         return poll
 
-    return start
+    return start_request
 
 
 @pytest.fixture
