@@ -6,7 +6,7 @@ from django.db.models import Model
 
 
 def copy_rows(rows: Sequence[Model]) -> None:
-    """Insert `rows` of one model with COPY, in a third of the time of `bulk_create`. Generated ids are not read."""
+    """Insert `rows` of one model with COPY, which needs no SQL placeholder per value. Generated ids are not read."""
     if rows:
         # pgbulk raises psycopg's exceptions.
         with connection.wrap_database_errors:

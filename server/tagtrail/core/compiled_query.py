@@ -1,4 +1,4 @@
-"""For the few queries of every poll, where building the SQL costs twice as much as running it and reading its rows."""
+"""For the few queries of every poll, where building the SQL costs more than running it and reading its rows."""
 
 from functools import cached_property
 from typing import Any, Generic, TypeVar

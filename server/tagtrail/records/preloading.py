@@ -1,6 +1,6 @@
 """Loads records with everything that their API representation reads, in a constant number of queries.
 
-Every write and every cache miss of the feed does this, and `prefetch_related` takes three times as long.
+Every write and every cache miss of the feed does this, and `prefetch_related` would build the SQL each time.
 """
 
 from collections.abc import Iterable, Sequence
@@ -46,23 +46,25 @@ def load_records(record_ids: Sequence[UUID | str]) -> list[TrackingRecord]:
 
 def preload_relations(records: Iterable[TrackingRecord]) -> list[TrackingRecord]:
     records = list(records)
-    if records:
-        children = [
-            child for attribute in CHILD_QUERIES_BY_ATTRIBUTE for child in _preload_children(records, attribute)
-        ]
-        corrections = _preload_corrections([event for record in records for event in record.preloaded_status_events])
-        _preload_authors([*records, *children, *corrections])
+    if not records:
+        return []
+    children = [child for attribute in CHILD_QUERIES_BY_ATTRIBUTE for child in _preload_children(records, attribute)]
+    corrections = _preload_corrections([event for record in records for event in record.preloaded_status_events])
+    _preload_authors([*records, *children, *corrections])
+    # The other children do not read their record, and only the garbage collector frees such a cycle.
+    for record in records:
+        for notification in record.preloaded_notifications:
+            notification.record = record
     return records
 
 
 def _preload_children(records: list[TrackingRecord], attribute: str) -> list[Model]:
-    records_by_id = {record.id: record for record in records}
-    for record in records:
-        setattr(record, attribute, [])
-    children = CHILD_QUERIES_BY_ATTRIBUTE[attribute].fetch_instances(ids=list(records_by_id))
+    children_by_record_id: dict[UUID, list[Model]] = {record.id: [] for record in records}
+    children = CHILD_QUERIES_BY_ATTRIBUTE[attribute].fetch_instances(ids=list(children_by_record_id))
     for child in children:
-        child.record = records_by_id[child.record_id]
-        getattr(child.record, attribute).append(child)
+        children_by_record_id[child.record_id].append(child)
+    for record in records:
+        setattr(record, attribute, children_by_record_id[record.id])
     return children
 
 
