@@ -1,9 +1,6 @@
-import { cleanupAsync } from "@testing-library/react-native";
-
 const teardownCallbacks = [];
 
 afterEach(async () => {
-  await cleanupAsync();
   while (teardownCallbacks.length > 0) await teardownCallbacks.pop()();
 });
 

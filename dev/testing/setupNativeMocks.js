@@ -1,5 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
-import { act, configure } from "@testing-library/react-native";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import { cleanupAsync, configure } from "@testing-library/react-native";
+import { Platform, ReactNativeVersion } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
@@ -38,14 +40,13 @@ jest.mock("react-native-drawer-layout", () => ({
 
 setUpTests();
 
-// The first render of a file loads modules lazily, which can exceed the default of 1 s on a busy machine.
-configure({ asyncUtilTimeout: 10_000 });
+// The preset reports version 1000.0.0, for which React Navigation uses the deprecated InteractionManager.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
 
-// The stack navigator and FlashList set state in animation frames, which run between a test's steps.
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (callback) =>
-  requestFrame((timestamp) => {
-    act(() => {
-      callback(timestamp);
-    });
-  });
+// The first render of a file loads modules lazily, which can exceed the default of 1 s on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
+// The automatic cleanup first waits one turn of the event loop outside `act`, during which responses and
+// animation frames would update the tree.
+afterEach(cleanupAsync);
