@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { getDemoAccount } from "./accounts.mjs";
-import { OAUTH_CLIENT, requestAuthorizationCode } from "./login.mjs";
+import { requestCodeGrant } from "./login.mjs";
 
 /** Signs `account`, or the demo account `username`, in over HTTP to arrange and inspect server data. */
 export async function openApiSession({ serverUrl, username, account = getDemoAccount(username) }) {
@@ -54,11 +54,9 @@ export async function openApiSession({ serverUrl, username, account = getDemoAcc
 }
 
 async function requestAccessToken(serverUrl, account) {
-  const { code, codeVerifier } = await requestAuthorizationCode({ serverUrl, account });
-  const grant = { ...OAUTH_CLIENT, grant_type: "authorization_code", code, code_verifier: codeVerifier };
   const response = await fetch(`${serverUrl}/auth/token`, {
     method: "POST",
-    body: new URLSearchParams(grant),
+    body: await requestCodeGrant({ serverUrl, account }),
   });
   if (!response.ok) throw new Error(`POST /auth/token returned ${response.status}.`);
   return (await response.json()).access_token;

@@ -4,7 +4,7 @@ import { request } from "@playwright/test";
 
 export const OAUTH_CLIENT = { client_id: "tagtrail", redirect_uri: "tagtrail://auth" };
 
-/** Does over HTTP what the app's sign-in browser does, and resolves with the same grant. */
+/** Does over HTTP what the app's sign-in browser does, and resolves with the same result. */
 export function requestAuthorizationCode({ serverUrl, account }) {
   const codeVerifier = randomBytes(32).toString("base64url");
   const query = new URLSearchParams({
@@ -19,6 +19,17 @@ export function requestAuthorizationCode({ serverUrl, account }) {
     codeVerifier,
     redirectUri: OAUTH_CLIENT.redirect_uri,
   }));
+}
+
+/** Signs `account` in, and resolves with the body that exchanges the code at POST /auth/token. */
+export async function requestCodeGrant({ serverUrl, account }) {
+  const { code, codeVerifier } = await requestAuthorizationCode({ serverUrl, account });
+  return new URLSearchParams({
+    ...OAUTH_CLIENT,
+    grant_type: "authorization_code",
+    code,
+    code_verifier: codeVerifier,
+  });
 }
 
 /** Signs `account` in to the console and resolves with the response body of `path`. */

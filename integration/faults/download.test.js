@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import { buildJpegCapture } from "../support/buildJpegCapture";
+import { ACCOUNTS } from "../support/directory";
 import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
-import { ACCOUNTS } from "./support/accounts";
-import { buildJpegCapture } from "./support/buildJpegCapture";
 import {
   buildHtmlResponse,
   holdResponses,

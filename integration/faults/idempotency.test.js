@@ -4,10 +4,11 @@ import path from "node:path";
 
 import { parse as parseYaml } from "yaml";
 
+import { requestCodeGrant } from "../../dev/launcher/login.mjs";
 import { SERVER_DIRECTORY } from "../../dev/launcher/processes.mjs";
-import { ACCOUNTS } from "./support/accounts";
+import { ACCOUNTS } from "../support/directory";
 import { setUpFixture } from "./support/setUpFixture";
-import { buildCodeGrant, WRITE_CASES } from "./support/writeCases";
+import { WRITE_CASES } from "./support/writeCases";
 
 const REQUEST_COUNT = 10;
 const CONCURRENT_REQUEST_COUNT = 6;
@@ -89,7 +90,7 @@ describe("one write is sent ten times, some concurrently", () => {
   test("with an authorization code, which OAuth accepts only once", async () => {
     const { responses, changes } = await repeatWrite({
       route: "POST /auth/token",
-      body: await buildCodeGrant(fixture),
+      body: await requestCodeGrant({ serverUrl: fixture.server.url, account: ACCOUNTS.responder }),
     });
 
     expect(responses.map(({ status }) => status).sort()).toEqual([

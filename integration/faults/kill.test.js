@@ -1,7 +1,7 @@
 import { setImmediate } from "node:timers/promises";
 
+import { buildJpegCapture } from "../support/buildJpegCapture";
 import { waitForValue } from "../support/waitForValue";
-import { buildJpegCapture } from "./support/buildJpegCapture";
 import { createKillSwitch } from "./support/createKillSwitch";
 import { setUpFixture } from "./support/setUpFixture";
 

@@ -1,18 +1,18 @@
 // Each test interrupts one service while two phones write. Nobody taps "Retry now".
 /* eslint jest/expect-expect: ["warn", { assertFunctionNames: ["expect*"] }] */
 import { openApiSession } from "../../dev/launcher/apiSession.mjs";
-import { openBoardSocket, signInToConsole } from "../production/consoleClient";
-import { DIRECTORY, FACILITY_EMAIL, RESPONDERS, SUPERVISOR } from "../production/directory";
-import { holdRequest } from "../production/holdRequest";
-import { runPython } from "../production/runPython";
-import { startWriteLoad } from "../production/startWriteLoad";
+import { openBoardSocket, signInToConsole } from "../support/consoleClient";
 import { createTestDatabase } from "../support/createTestDatabase";
+import { ACCOUNTS, DIRECTORY, FACILITY_EMAIL } from "../support/directory";
+import { holdRequest } from "../support/holdRequest";
 import { openPhone } from "../support/openPhone";
 import { startServer } from "../support/startServer";
 import { startSmtpServer } from "../support/startSmtpServer";
 import { startTcpProxy } from "../support/startTcpProxy";
 import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
+import { runPython } from "./support/runPython";
+import { startWriteLoad } from "./support/startWriteLoad";
 
 const DEFAULT_REDIS_PORT = 6379;
 
@@ -39,8 +39,10 @@ beforeAll(async () => {
     EMAIL_URL: smtpServer.url,
   };
   server = await startServer(env);
-  api = await openApiSession({ serverUrl: server.url, account: SUPERVISOR });
-  phones = await Promise.all(RESPONDERS.map((account) => openPhone({ serverUrl: server.url, account })));
+  api = await openApiSession({ serverUrl: server.url, account: ACCOUNTS.supervisor });
+  phones = await Promise.all(
+    [ACCOUNTS.responder, ACCOUNTS.responder2].map((account) => openPhone({ serverUrl: server.url, account })),
+  );
 });
 
 beforeEach(async () => {
@@ -76,7 +78,7 @@ test("PostgreSQL cuts and refuses connections: no write is lost, and the same pr
 });
 
 test("Redis is down: uploads and downloads continue, and change events resume afterwards", async () => {
-  const cookie = await signInToConsole({ serverUrl: server.url, account: SUPERVISOR });
+  const cookie = await signInToConsole({ serverUrl: server.url, account: ACCOUNTS.supervisor });
 
   redisProxy.stop();
   await waitForLog("Redis is unavailable");

@@ -5,12 +5,12 @@ import { runServerTool } from "../../dev/launcher/processes.mjs";
 import { createDatabase } from "../../dev/launcher/server.mjs";
 import { ACCOUNTS, MERCY, ORGANISATIONS } from "../drill/participants";
 import { getFacilityId } from "../drill/phoneActions";
+import { buildJpegCapture } from "../support/buildJpegCapture";
 import { createTestDatabase } from "../support/createTestDatabase";
 import { openPhone } from "../support/openPhone";
 import { startServer } from "../support/startServer";
 import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
-import { buildJpegCapture } from "./support/buildJpegCapture";
 
 const DISPLAY_NAMES = {
   supervisor: "Supervisor",

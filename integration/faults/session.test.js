@@ -4,10 +4,10 @@ import { jwtDecode } from "jwt-decode";
 
 import { loadCredentials, saveCredentials } from "~/auth/credentials";
 
+import { buildJpegCapture } from "../support/buildJpegCapture";
+import { ACCOUNTS } from "../support/directory";
 import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
-import { ACCOUNTS } from "./support/accounts";
-import { buildJpegCapture } from "./support/buildJpegCapture";
 import { createDeferred } from "./support/createDeferred";
 import {
   buildHtmlResponse,

@@ -2,7 +2,7 @@ import { readFileSync, rmSync } from "node:fs";
 
 import { deleteDataKey } from "~/storage/dataKey";
 
-import { buildJpegCapture } from "./support/buildJpegCapture";
+import { buildJpegCapture } from "../support/buildJpegCapture";
 import { createDiskFileSystem } from "./support/createDiskFileSystem";
 import { setUpFixture } from "./support/setUpFixture";
 import { reconnectAndUpload, waitForItemErrors, waitUntilLoaded } from "./support/waits";

@@ -6,9 +6,9 @@ import { buildSync } from "esbuild";
 import { getDueTime } from "~/domain/notifications";
 
 import { ROOT_DIRECTORY } from "../../dev/launcher/processes.mjs";
+import { ACCOUNTS } from "../support/directory";
 import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
-import { ACCOUNTS } from "./support/accounts";
 import { interceptRequests } from "./support/interceptors";
 import { setUpFixture } from "./support/setUpFixture";
 

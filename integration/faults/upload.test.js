@@ -1,10 +1,10 @@
 import { isPossibleDuplicate, planMerge } from "~/domain/duplicates";
 import errorMessages from "~/i18n/en/errors.json";
 
+import { buildJpegCapture } from "../support/buildJpegCapture";
+import { ACCOUNTS } from "../support/directory";
 import { waitForEmptyOutbox } from "../support/waitForEmptyOutbox";
 import { waitForValue } from "../support/waitForValue";
-import { ACCOUNTS } from "./support/accounts";
-import { buildJpegCapture } from "./support/buildJpegCapture";
 import { interceptRequests, isWriteRequest, waitForever } from "./support/interceptors";
 import { setUpFixture } from "./support/setUpFixture";
 import { reconnectAndUpload, waitForItemErrors } from "./support/waits";

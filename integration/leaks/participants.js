@@ -2,9 +2,8 @@ import { randomUUID } from "node:crypto";
 
 const ORGANISATION_NAME = "Leak County EMS";
 const UNIT_NAME = "Medic 1";
+const FACILITY_NAME = "Mercy General";
 const PASSWORD = randomUUID();
-
-export const FACILITY_NAME = "Mercy General";
 
 export const ORGANISATIONS = [
   {

@@ -11,9 +11,8 @@ import {
 } from "~/domain/permissions";
 import { getAllowedTransitions } from "~/domain/status";
 
-const JPEG_BASE64 =
-  "/9j/4AAQSkZJRgABAQAAAQABAAD/2wBDAP//////////////////////////////////////////////////////////////////////////////////////wAALCAAIAAgBAREA/8QAFAABAAAAAAAAAAAAAAAAAAAAA//EABQQAQAAAAAAAAAAAAAAAAAAAAD/2gAIAQEAAD8AN//Z";
-const IMAGE = { bytes: Uint8Array.from(Buffer.from(JPEG_BASE64, "base64")), width: 8, height: 8 };
+import { buildJpegCapture } from "../support/buildJpegCapture";
+
 const EMPTY_VITALS = { hr: null, rr: null, sbp: null, dbp: null, spo2: null, gcs: null };
 const TRIAGES = ["immediate", "delayed", "minor"];
 // Small enough that two devices sometimes choose the same tag.
@@ -102,7 +101,7 @@ async function replyToNotification({ app, record, random, marker }) {
 }
 
 async function addPhoto({ app, record, marker }) {
-  await app.addPhoto(record.id, { caption: marker, image: IMAGE, thumbnail: IMAGE });
+  await app.addPhoto(record.id, buildJpegCapture(marker));
 }
 
 async function resolveConflict({ app, record: { id, conflict }, random }) {

@@ -1,9 +1,9 @@
 import { openApiSession } from "../../../dev/launcher/apiSession.mjs";
 import { createTestDatabase } from "../../support/createTestDatabase";
+import { ACCOUNTS, DIRECTORY } from "../../support/directory";
 import { openPhone } from "../../support/openPhone";
 import { openSqlSession } from "../../support/openSqlSession";
 import { startServer } from "../../support/startServer";
-import { ACCOUNTS, ORGANISATION } from "./accounts";
 import { waitUntilLoaded } from "./waits";
 
 /** Starts a server for the test file, and creates an incident for each test. `api` is a supervisor's. */
@@ -36,11 +36,7 @@ export function setUpFixture(fileName) {
   };
 
   beforeAll(async () => {
-    fixture.env = createTestDatabase({
-      suiteName: `faults_${fileName}`,
-      organisations: [ORGANISATION],
-      accounts: Object.values(ACCOUNTS),
-    });
+    fixture.env = createTestDatabase({ suiteName: `faults_${fileName}`, ...DIRECTORY });
     fixture.database = openSqlSession(fixture.env);
     fixture.server = await startServer(fixture.env);
     fixture.api = await fixture.openApiSession(ACCOUNTS.supervisor);

@@ -1,26 +1,13 @@
 import { randomUUID } from "node:crypto";
 
-import { OAUTH_CLIENT, requestAuthorizationCode } from "../../../dev/launcher/login.mjs";
-import { ACCOUNTS } from "./accounts";
-import { JPEG_BYTES } from "./buildJpegCapture";
-
-export async function buildCodeGrant({ server }) {
-  const { code, codeVerifier } = await requestAuthorizationCode({
-    serverUrl: server.url,
-    account: ACCOUNTS.responder,
-  });
-  return new URLSearchParams({
-    ...OAUTH_CLIENT,
-    grant_type: "authorization_code",
-    code,
-    code_verifier: codeVerifier,
-  });
-}
+import { OAUTH_CLIENT, requestCodeGrant } from "../../../dev/launcher/login.mjs";
+import { JPEG_BYTES } from "../../support/buildJpegCapture";
+import { ACCOUNTS } from "../../support/directory";
 
 async function requestRefreshToken(fixture) {
   const response = await fetch(`${fixture.server.url}/auth/token`, {
     method: "POST",
-    body: await buildCodeGrant(fixture),
+    body: await requestCodeGrant({ serverUrl: fixture.server.url, account: ACCOUNTS.responder }),
   });
   return (await response.json()).refresh_token;
 }

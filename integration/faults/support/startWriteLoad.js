@@ -1,6 +1,6 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-import { waitForValue } from "../support/waitForValue";
+import { waitForValue } from "../../support/waitForValue";
 
 const WRITE_INTERVAL_MS = 50;
 const MAX_OUTBOX_SIZE = 12;

@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-export const ORGANISATION = {
+export const FACILITY_EMAIL = "desk@tagtrail.example";
+
+const ORGANISATION = {
   name: "Test County EMS",
   units: ["Medic 1", "Medic 2"],
-  facilities: [{ name: "Mercy General", capabilities: ["general"] }],
+  facilities: [{ name: "Mercy General", capabilities: ["general"], contact_email: FACILITY_EMAIL }],
 };
 
 function buildAccount(username, fields) {
@@ -23,3 +25,5 @@ export const ACCOUNTS = {
   transport: buildAccount("transport", { roles: ["transport"], unit: "Medic 1" }),
   receiver: buildAccount("receiver", { roles: ["receiver"], facility: "Mercy General" }),
 };
+
+export const DIRECTORY = { organisations: [ORGANISATION], accounts: Object.values(ACCOUNTS) };

@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
 
-import { SERVER_DIRECTORY } from "../../dev/launcher/processes.mjs";
+import { SERVER_DIRECTORY } from "../../../dev/launcher/processes.mjs";
 
 /** Resolves with the output of `lines` in a Django shell. Unlike `runServerTool`, it blocks no proxy. */
 export async function runPython(env, lines) {
