@@ -3,6 +3,7 @@ from typing import Any
 from allauth.account.forms import LoginForm
 from django.http import HttpRequest, HttpResponse
 
+from tagtrail.accounts.fields import IdentifierField
 from tagtrail.accounts.models import User
 from tagtrail.accounts.oidc_adapter import redirect_to_provider
 from tagtrail.accounts.selectors import get_user_by_login
@@ -18,8 +19,7 @@ class SignInForm(LoginForm):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
 
-        login = self.fields["login"]
-        login.label = "Username or email"
+        login = self.fields["login"] = IdentifierField(label="Username or email")
         login.error_messages["required"] = "Enter your username or email."
         login.widget.attrs = {
             **LITERAL_INPUT_ATTRIBUTES,

@@ -61,7 +61,12 @@ class OIDCAdapter(DefaultSocialAccountAdapter):
 
 def redirect_to_provider(request: HttpRequest, *, organisation: Organisation, next_url: str | None) -> HttpResponse:
     provider = get_adapter().get_provider(request, organisation.id)
-    response: HttpResponse = provider.redirect(request, AuthProcess.LOGIN, next_url=next_url)
+    try:
+        response: HttpResponse = provider.redirect(request, AuthProcess.LOGIN, next_url=next_url)
+    except (AttributeError, KeyError):
+        # allauth reads any JSON response as a discovery document without validating it.
+        logger.warning("Invalid OpenID Connect discovery document for organisation %s", organisation.id, exc_info=True)
+        _refuse_sign_in(request, reason="provider_error", next_url=next_url)
     return response
 
 

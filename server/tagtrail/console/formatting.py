@@ -4,6 +4,7 @@ from datetime import date, datetime, timedelta
 
 from django.template.defaultfilters import pluralize
 from django.utils import dateformat, timezone
+from django.utils.html import format_html
 
 from tagtrail.records.models import TrackingRecord, Triage
 from tagtrail.reports.exports import ExportedRecord
@@ -81,3 +82,7 @@ def format_disposition(text: str | None) -> str:
 
 def format_triage(triage: str) -> str:
     return "No triage" if triage == Triage.NONE else Triage(triage).label
+
+
+def render_badge(tone: str, label: str) -> str:
+    return format_html('<span class="badge badge-{}">{}</span>', tone, label)

@@ -4,6 +4,7 @@ from allauth.account.forms import ChangePasswordForm, ResetPasswordForm, ResetPa
 from django import forms
 from django.conf import settings
 
+from tagtrail.accounts.fields import EmailAddressField
 from tagtrail.accounts.forms import LITERAL_INPUT_ATTRIBUTES
 from tagtrail.accounts.selectors import can_use_password
 
@@ -31,7 +32,7 @@ class PasswordSetupForm(NewPasswordForm, ResetPasswordKeyForm):
 class PasswordResetForm(ResetPasswordForm):
     def __init__(self, *args: Any, **kwargs: Any) -> None:
         super().__init__(*args, **kwargs)
-        self.fields["email"].widget.attrs = {"autocomplete": "email", "autofocus": True}
+        self.fields["email"] = EmailAddressField(widget=forms.EmailInput({"autocomplete": "email", "autofocus": True}))
 
     def clean_email(self) -> str:
         email = super().clean_email()

@@ -14,7 +14,9 @@ def get_audit_entries():
     return list(AuditEvent.objects.values_list("action", "user_id"))
 
 
-@pytest.mark.parametrize("login", ["dana", " Dana ", "dana.cole@example.org", "DANA.COLE@example.org"])
+@pytest.mark.parametrize(
+    "login", ["dana", " Dana ", "\uff44ana", "dana.cole@example.org\u200b", "DANA.COLE@example.org"]
+)
 def test_accepts_username_or_email_in_any_case(client, login):
     user = UserFactory(username="dana", email="Dana.Cole@example.org")
 
@@ -37,8 +39,9 @@ def test_refuses_incorrect_password(client, responder):
     assert get_audit_entries() == [(AuditAction.SIGN_IN_FAILED, responder.id)]
 
 
-def test_refuses_unknown_user_with_the_same_message(client):
-    assertContains(submit_login(client, "unknown"), "The username or password is not correct.")
+@pytest.mark.parametrize("login", ["unknown", "<b>🚑</b>", "a" * 500])
+def test_refuses_unknown_user_with_the_same_message(client, login):
+    assertContains(submit_login(client, login), "The username or password is not correct.")
     assert get_audit_entries() == [(AuditAction.SIGN_IN_FAILED, None)]
 
 

@@ -18,6 +18,14 @@ from tagtrail.organisations.encryption import encrypt_secret
 ISSUER = "https://provider.invalid"
 
 
+def build_json_response(body):
+    response = requests.Response()
+    response.status_code = 200
+    response.headers["content-type"] = "application/json"
+    response.raw = BytesIO(json.dumps(body).encode())
+    return response
+
+
 @pytest.fixture
 def user(db):
     return UserFactory(
@@ -45,11 +53,7 @@ def claims(monkeypatch):
             "/token_endpoint": {"access_token": "token", "id_token": jwt.encode(claims, "k" * 32)},
             "/userinfo_endpoint": claims,
         }
-        response = requests.Response()
-        response.status_code = 200
-        response.headers["content-type"] = "application/json"
-        response.raw = BytesIO(json.dumps(bodies[urlsplit(request.url).path]).encode())
-        return response
+        return build_json_response(bodies[urlsplit(request.url).path])
 
     monkeypatch.setattr(requests.Session, "send", send_request)
     return claims
@@ -114,6 +118,13 @@ def test_reports_unreachable_provider(client, user, monkeypatch):
     monkeypatch.setattr(requests.Session, "send", refuse_connection)
 
     assertContains(submit_login(client, user.username), "did not answer", status_code=401)
+
+
+@pytest.mark.parametrize("body", [{"error": "Unknown realm"}, []])
+def test_reports_address_that_serves_other_json(client, user, monkeypatch, body):
+    monkeypatch.setattr(requests.Session, "send", lambda *args, **kwargs: build_json_response(body))
+
+    assertContains(submit_login(client, user.username), "could not finish", status_code=401)
 
 
 def test_local_organisation_has_no_callback(client, organisation):

@@ -23,7 +23,7 @@ def set_password(client, url, password=NEW_PASSWORD):
 
 
 def test_emailed_link_resets_password(client, responder, mailoutbox):
-    assertContains(request_reset(client, responder.email.upper()), "Check your email")
+    assertContains(request_reset(client, f" {responder.email.upper()}\u200b"), "Check your email")
     url = re.search(r"https://\S+", mailoutbox[0].body)[0]
 
     assertContains(set_password(client, url), "Password saved")

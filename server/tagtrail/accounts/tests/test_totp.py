@@ -31,6 +31,11 @@ def enrolled_user(user):
     return user
 
 
+@pytest.fixture(params=["authenticator", "recovery"])
+def code(request, enrolled_user):
+    return generate_code() if request.param == "authenticator" else get_unused_recovery_codes(enrolled_user)[0]
+
+
 def generate_code(secret=SECRET):
     return TOTP(b32decode(secret), 6, SHA1(), 30).generate(time.time()).decode()  # noqa: S303
 
@@ -86,12 +91,14 @@ def test_enrolment_elsewhere_aborts_pending_login(client, user):
     assert SESSION_KEY not in client.session
 
 
-@pytest.mark.parametrize("is_recovery_code", [False, True])
-def test_code_works_once(enrolled_user, is_recovery_code):
-    code = get_unused_recovery_codes(enrolled_user)[0] if is_recovery_code else generate_code()
-
-    assert sign_in_with_code(enrolled_user, f"{code[:3]} {code[3:]}").status_code == 302
+def test_code_works_once(enrolled_user, code):
+    assert sign_in_with_code(enrolled_user, code).status_code == 302
     assertContains(sign_in_with_code(enrolled_user, code), "already used")
+
+
+@pytest.mark.parametrize("separator", [" ", "-", "\u00a0", "\u200b"])
+def test_ignores_separator_in_code(enrolled_user, code, separator):
+    assert sign_in_with_code(enrolled_user, f" {code[:3]}{separator}{code[3:]} ").url == "/"
 
 
 def test_incorrect_code_is_audited(enrolled_user):

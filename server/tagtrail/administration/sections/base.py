@@ -1,6 +1,7 @@
 from collections.abc import Callable
 from typing import Any, TypeVar, cast
 
+from django import forms
 from django.contrib.admin import ModelAdmin
 from django.core.exceptions import PermissionDenied
 from django.db import transaction
@@ -21,6 +22,11 @@ ModelT = TypeVar("ModelT", bound=Model)
 
 def get_administrator(request: HttpRequest) -> User:
     return cast(User, request.user)
+
+
+class SectionForm(forms.ModelForm[ModelT]):
+    # Set by SectionAdmin.get_form.
+    administrator: User
 
 
 class SectionAdmin(ModelAdmin[ModelT]):
@@ -52,6 +58,12 @@ class SectionAdmin(ModelAdmin[ModelT]):
         if instance is None:
             raise Http404
         return instance
+
+    def get_form(self, request: HttpRequest, obj: ModelT | None = None, change: bool = False, **kwargs: Any) -> Any:
+        # The superclass builds a new form class for each request.
+        form_class: Any = super().get_form(request, obj, change, **kwargs)
+        form_class.administrator = get_administrator(request)
+        return form_class
 
     def get_changelist(self, request: HttpRequest, **kwargs: Any) -> type[ConsoleChangeList]:
         return ConsoleChangeList

@@ -9,8 +9,9 @@ from rest_framework_simplejwt.tokens import AccessToken, RefreshToken
 from tagtrail.accounts.models import DeviceSession
 from tagtrail.accounts.selectors import is_sign_in_valid
 from tagtrail.administration.sections.base import SectionAdmin, get_administrator
-from tagtrail.administration.sections.formatting import format_timestamp, render_badge
+from tagtrail.administration.sections.formatting import format_timestamp
 from tagtrail.administration.services import revoke_device_sessions
+from tagtrail.console.formatting import render_badge
 
 
 class DeviceSessionAdmin(SectionAdmin[DeviceSession]):

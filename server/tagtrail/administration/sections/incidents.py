@@ -7,7 +7,8 @@ from django.http import HttpRequest
 
 from tagtrail.administration.fields import set_organisation_choices
 from tagtrail.administration.sections.base import SectionAdmin
-from tagtrail.administration.sections.formatting import format_timestamp, render_badge
+from tagtrail.administration.sections.formatting import format_timestamp
+from tagtrail.console.formatting import render_badge
 from tagtrail.incidents.models import Incident, IncidentStatus
 from tagtrail.incidents.services import set_incident_participants
 from tagtrail.organisations.models import Organisation

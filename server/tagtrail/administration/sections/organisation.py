@@ -5,7 +5,7 @@ from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect
 from django.utils.html import format_html
 
-from tagtrail.administration.fields import set_organisation_choices
+from tagtrail.administration.fields import IssuerURLField, set_organisation_choices
 from tagtrail.administration.sections.base import SectionAdmin, get_administrator
 from tagtrail.core.public_url import build_public_url
 from tagtrail.organisations.models import Organisation, SignInMethod
@@ -32,7 +32,7 @@ class OrganisationForm(forms.ModelForm[Organisation]):
         "try signing in from a private window, so that you can still switch back. "
         "Phones stay signed in; you can sign them out under Devices.",
     )
-    oidc_server_url = forms.URLField(
+    oidc_server_url = IssuerURLField(
         label="Provider address",
         max_length=200,
         required=False,
@@ -43,7 +43,8 @@ class OrganisationForm(forms.ModelForm[Organisation]):
         label="Client secret",
         max_length=1000,
         required=False,
-        widget=forms.PasswordInput({"autocomplete": "new-password"}),
+        # render_value repeats only a submitted secret, which an error in another field would otherwise discard.
+        widget=forms.PasswordInput({"autocomplete": "new-password"}, render_value=True),
         help_text="A saved secret is never shown. Leave this empty to keep it.",
     )
 
@@ -63,16 +64,12 @@ class OrganisationForm(forms.ModelForm[Organisation]):
         partner_id = self.cleaned_data["new_partner"]
         if partner_id is None:
             return None
+        if partner_id == self.instance.id:
+            raise forms.ValidationError("This is your own code. Enter the code of the other organisation.")
         try:
-            return Organisation.objects.exclude(id=self.instance.id).get(id=partner_id)
+            return Organisation.objects.get(id=partner_id)
         except Organisation.DoesNotExist:
             raise forms.ValidationError(UNKNOWN_CODE_MESSAGE) from None
-
-    def clean_oidc_server_url(self) -> str:
-        server_url: str = self.cleaned_data["oidc_server_url"]
-        if server_url and not server_url.startswith("https://"):
-            raise forms.ValidationError("The address must start with https://.")
-        return server_url
 
     def clean(self) -> None:
         super().clean()

@@ -7,11 +7,29 @@ from django.db import DEFAULT_DB_ALIAS
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
-from tagtrail.administration.sections.base import SectionAdmin, get_administrator
-from tagtrail.administration.sections.formatting import render_badge
+from tagtrail.accounts.fields import EmailAddressField, SingleLineField
+from tagtrail.administration.sections.base import SectionAdmin, SectionForm
+from tagtrail.console.formatting import render_badge
 from tagtrail.organisations.models import Capability, Facility, Unit
 
 ResourceT = TypeVar("ResourceT", bound=Facility | Unit)
+
+
+class ResourceForm(SectionForm[ResourceT]):
+    class Meta:
+        field_classes = {"name": SingleLineField, "contact_email": EmailAddressField}
+
+    def __init__(self, *args: Any, **kwargs: Any) -> None:
+        super().__init__(*args, **kwargs)
+        self.instance.organisation = self.administrator.organisation
+
+    def clean_name(self) -> str:
+        """Refuse a duplicate, because crews choose a facility or unit by its name alone."""
+        name: str = self.cleaned_data["name"]
+        resources = type(self.instance).objects.filter(organisation=self.instance.organisation)
+        if "name" in self.changed_data and resources.filter(name__iexact=name).exclude(id=self.instance.id).exists():
+            raise forms.ValidationError("This name is already in use. Choose one that crews can tell apart.")
+        return name
 
 
 class ResourceAdmin(SectionAdmin[ResourceT]):
@@ -26,10 +44,6 @@ class ResourceAdmin(SectionAdmin[ResourceT]):
     def has_delete_permission(self, request: HttpRequest, obj: ResourceT | None = None) -> bool:
         return True
 
-    def save_model(self, request: HttpRequest, obj: ResourceT, form: Any, change: bool) -> None:
-        obj.organisation = get_administrator(request).organisation
-        obj.save()
-
     def get_deleted_objects(self, objs: Any, request: HttpRequest) -> tuple[Any, Any, Any, Any]:
         """Report only whether the row is protected. The default lists the referring rows, which are patient data."""
         collector = NestedObjects(using=DEFAULT_DB_ALIAS)
@@ -41,7 +55,7 @@ class ResourceAdmin(SectionAdmin[ResourceT]):
         obj.delete()
 
 
-class FacilityForm(forms.ModelForm[Facility]):
+class FacilityForm(ResourceForm[Facility]):
     capabilities = forms.MultipleChoiceField(
         choices=Capability.choices,
         required=False,
@@ -73,6 +87,7 @@ class UnitAdmin(ResourceAdmin[Unit]):
     description = "Your ambulances, buses and other vehicles."
     empty_message = "Add a unit so that patients can be assigned to its crew."
 
+    form = ResourceForm
     fields = ["name"]
     list_display = ["name", "get_crew"]
 

@@ -3,10 +3,12 @@ from typing import Any
 from django import forms
 from django.contrib.auth.models import Group
 
+from tagtrail.accounts.fields import EmailAddressField, IdentifierField, SingleLineField
 from tagtrail.accounts.groups import ConsoleGroup
 from tagtrail.accounts.models import Role, User
 from tagtrail.accounts.selectors import get_user_by_login
 from tagtrail.administration.fields import set_field_queryset
+from tagtrail.administration.sections.base import SectionForm
 from tagtrail.organisations.models import Facility, Unit
 
 ROLE_CHOICES = [
@@ -24,11 +26,12 @@ class ConsoleGroupsField(forms.ModelMultipleChoiceField[Group]):
 
 
 class UserIdentityForm(forms.ModelForm[User]):
-    email = forms.EmailField(max_length=254, help_text="The invitation and password resets go to this address.")
+    email = EmailAddressField(max_length=254, help_text="The invitation and password resets go to this address.")
 
     class Meta:
         model = User
         fields = ["display_name", "username", "email"]
+        field_classes = {"display_name": SingleLineField, "username": IdentifierField}
         labels = {"display_name": "Full name"}
         help_texts = {"username": "Letters, digits and @ . + - _ only."}
 
@@ -36,7 +39,7 @@ class UserIdentityForm(forms.ModelForm[User]):
         return self._clean_login("username")
 
     def clean_email(self) -> str:
-        return self._clean_login("email").lower()
+        return self._clean_login("email")
 
     def _clean_login(self, field_name: str) -> str:
         login: str = self.cleaned_data[field_name]
@@ -45,10 +48,8 @@ class UserIdentityForm(forms.ModelForm[User]):
         return login
 
 
-class UserForm(UserIdentityForm):
+class UserForm(UserIdentityForm, SectionForm[User]):
     """An administrator cannot demote or deactivate their own account, so an organisation always keeps one."""
-
-    administrator: User
 
     is_active = forms.BooleanField(
         label="Active",

@@ -12,10 +12,10 @@ from tagtrail.accounts.groups import ConsoleGroup
 from tagtrail.accounts.models import User
 from tagtrail.administration.invitation import is_invitation_pending, send_invitation
 from tagtrail.administration.sections.base import SectionAdmin, get_administrator
-from tagtrail.administration.sections.formatting import render_badge
 from tagtrail.administration.sections.user_filters import AccessFilter, StatusFilter
 from tagtrail.administration.sections.user_forms import ROLE_CHOICES, UserForm
 from tagtrail.administration.services import reset_totp, revoke_device_sessions
+from tagtrail.console.formatting import render_badge
 
 logger = logging.getLogger(__name__)
 
@@ -48,12 +48,6 @@ class UserAdmin(SectionAdmin[User]):
 
     def has_add_permission(self, request: HttpRequest) -> bool:
         return True
-
-    def get_form(self, request: HttpRequest, obj: User | None = None, change: bool = False, **kwargs: Any) -> Any:
-        # The superclass builds a new form class for each request.
-        form_class: Any = super().get_form(request, obj, change, **kwargs)
-        form_class.administrator = get_administrator(request)
-        return form_class
 
     def change_view(
         self, request: HttpRequest, object_id: str, form_url: str = "", extra_context: Any = None

@@ -8,6 +8,12 @@ from tagtrail.audit.models import AuditAction, AuditEvent
 
 NEW_PASSWORD = "harbour lantern 4 tide"
 NEW_USER = {"display_name": "Dana Ortiz", "username": "dortiz", "email": "dana@example.org", "is_active": True}
+PROVIDER = {
+    "sign_in_method": "oidc",
+    "oidc_server_url": "https://id.example.org",
+    "oidc_client_id": "tagtrail",
+    "oidc_client_secret": "provider-secret",
+}
 
 
 def create_administrator(organisation):

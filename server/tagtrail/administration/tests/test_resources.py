@@ -33,3 +33,11 @@ def test_list_is_paginated(administrator_client, organisation):
     units = [UnitFactory(organisation=organisation, name=f"Medic {index:02}") for index in range(51)]
 
     assert list(administrator_client.get("/admin/unit/?page=2").context["cl"].result_list) == units[50:]
+
+
+def test_unit_can_change_the_case_of_its_name(administrator_client, organisation):
+    unit = UnitFactory(organisation=organisation, name="medic 4")
+
+    administrator_client.post(build_url(unit), {"name": "Medic 4"})
+
+    assert organisation.units.get().name == "Medic 4"
