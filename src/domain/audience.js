@@ -15,7 +15,10 @@ export function hasAudienceMember(record, audienceIds) {
   return getRecordAudienceIds(record).some((id) => audienceIds.includes(id));
 }
 
+export function isCrew(user, record) {
+  return user.unitId !== null && user.unitId === record.unitId;
+}
+
 export function isSenderOrCrew(user, record) {
-  const isCrew = user.unitId !== null && user.unitId === record.unitId;
-  return isCrew || record.notifications.some(({ sentBy }) => sentBy === user.id);
+  return isCrew(user, record) || record.notifications.some(({ sentBy }) => sentBy === user.id);
 }

@@ -19,8 +19,8 @@ import { isErrorResponse, isSuccessStatus } from "./responses";
  * @param {string} options.serverUrl
  * @param {() => string | Promise<string>} options.getAccessToken
  * @param {(rejectedToken: string) => Promise<string>} options.refreshAccessToken
- * @param {AbortSignal} [options.signal] Aborts every call that has no signal of its own.
- * @param {() => void} [options.onSessionEnded]
+ * @param {AbortSignal} [options.signal] Aborts every call.
+ * @param {(error: import("./errors").SessionEndedError) => void} [options.onSessionEnded]
  * @param {(offsetMs: number) => void} [options.onClockOffset] Server clock minus device clock.
  */
 export function createApiClient({ signal, onClockOffset, ...transportOptions }) {
@@ -31,7 +31,7 @@ export function createApiClient({ signal, onClockOffset, ...transportOptions }) 
     const sentAt = Date.now();
     const response = await sendRequest({
       ...config,
-      signal: config.signal ?? signal,
+      signal,
       headers: { ...headers, "Idempotency-Key": idempotencyKey },
     });
     const { status, data: body } = response;

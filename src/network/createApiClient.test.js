@@ -110,13 +110,12 @@ test("keeps the token and patient data out of a network error", async () => {
   expect(inspect(error, { depth: null })).not.toMatch(/first-token|Okafor/);
 });
 
-test("aborts a feed request through its signal", async () => {
+test("aborts a request in flight", async () => {
   const client = await startClient("pending");
-  const controller = new AbortController();
 
-  const request = client.getRecordFeed({ incidentId: incident.id, signal: controller.signal });
+  const request = client.getRecordFeed({ incidentId: incident.id });
   await new Promise(setImmediate);
-  controller.abort();
+  clientController.abort();
 
   await expect(request).rejects.toMatchObject({
     name: "NetworkError",
@@ -124,7 +123,7 @@ test("aborts a feed request through its signal", async () => {
   });
 });
 
-test("aborts a write through the client's signal", async () => {
+test("sends no request after an abort", async () => {
   const client = await startClient({ status: 200, body: record });
   clientController.abort();
 
@@ -208,4 +207,12 @@ test("reports the clock offset from the Date header", async () => {
 
   const [offsetMs] = callbacks.onClockOffset.mock.lastCall;
   expect(offsetMs / hourMs).toBeCloseTo(26, 1);
+});
+
+test("takes no clock offset from a held request", async () => {
+  const client = await startClient({ status: 200, body: { cursor: "2", incidentIds: [] } });
+
+  await client.getChanges({ cursor: "1", wait: true });
+
+  expect(callbacks.onClockOffset).not.toHaveBeenCalled();
 });

@@ -1,11 +1,10 @@
 /** A well-formed error response of the Tagtrail API. */
 export class ApiError extends Error {
-  constructor({ status, code, fields, record }) {
+  constructor({ status, code, record }) {
     super(`The API responded with status ${status} and code ${code}.`);
     this.name = "ApiError";
     this.status = status;
     this.code = code;
-    this.fields = fields;
     this.record = record;
   }
 }
@@ -30,7 +29,7 @@ export class SessionEndedError extends Error {
 
 /** @param {{status: number, body: import("./api").components["schemas"]["Error"]}} response */
 export function createApiError({ status, body }) {
-  return new ApiError({ status, code: body.code, fields: body.fields, record: body.record });
+  return new ApiError({ status, code: body.code, record: body.record });
 }
 
 export function createMalformedResponseError({ config, status }) {

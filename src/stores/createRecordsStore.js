@@ -1,7 +1,6 @@
 import { createDerivedStore } from "./createDerivedStore";
 import { createArrivalActions } from "./records/createArrivalActions";
 import { createAssessmentActions } from "./records/createAssessmentActions";
-import { createAssignmentActions } from "./records/createAssignmentActions";
 import { createDuplicateActions } from "./records/createDuplicateActions";
 import { createEditActions } from "./records/createEditActions";
 import { createGroupActions } from "./records/createGroupActions";
@@ -37,7 +36,6 @@ export function createRecordsStore({ localStore, coordinator, photoLibrary, getR
       loadImage: photoLibrary.loadImage,
       ...createEditActions({ localStore, viewCache, getRecentLocation, random }),
       ...createAssessmentActions({ localStore, random }),
-      ...createAssignmentActions({ localStore }),
       ...createDuplicateActions({ localStore }),
       ...createGroupActions({ localStore, random }),
       ...createArrivalActions({ localStore, random }),

@@ -17,13 +17,8 @@ export function createSyncCoordinator({ adapters, localStore, photoFiles, apiOpt
 
   const status = createSyncStatus({ signal, onSessionEnded: stop });
   const onClockOffset = (offsetMs) => saveClockOffset(localStore, offsetMs).catch(status.reportOutcome);
-  // The duration of a held request would hide a clock offset of up to 25 s.
-  const createApi = (requestSignal, { wait = false } = {}) =>
-    createApiClient({
-      ...apiOptions,
-      signal: requestSignal,
-      onClockOffset: wait ? undefined : onClockOffset,
-    });
+  const createApi = (requestSignal) =>
+    createApiClient({ ...apiOptions, signal: requestSignal, onClockOffset });
   const api = createApi(signal);
   const uploader = createUploader({ api, localStore, photoFiles, status, signal });
   const downloader = createDownloader({ createApi, localStore, status, signal, onReconnect: retryUploads });

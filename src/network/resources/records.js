@@ -13,12 +13,11 @@ export function createRecordCalls(callApi) {
 
   return {
     /** @returns {Promise<Schemas["RecordFeed"] | null>} Null if a `wait` found no change. */
-    getRecordFeed: ({ incidentId, cursor, wait, signal }) =>
+    getRecordFeed: ({ incidentId, cursor, wait }) =>
       callLongPoll(callApi, {
         url: `/incidents/${incidentId}/records`,
         cursor,
         wait,
-        signal,
         timeout: BULK_TIMEOUT_MS,
         isExpected: (body) => isRecordFeed(body, incidentId),
       }),

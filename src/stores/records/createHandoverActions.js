@@ -1,4 +1,5 @@
 import { generateId } from "~/storage/generateId";
+import { queueAssignment } from "~/sync/handlers/assignment";
 import { queueNotification } from "~/sync/handlers/notification";
 import { queueReply } from "~/sync/handlers/reply";
 import { queueStatusEvent } from "~/sync/handlers/statusEvent";
@@ -11,6 +12,9 @@ export function createHandoverActions({ localStore, random }) {
     );
 
   return {
+    /** A `unitId` of null removes the assignment. */
+    assignUnit: (recordId, unitId) => queueRecordItem(queueAssignment, recordId, unitId),
+
     /** `change` is `{to, facilityId?, unitId?, disposition?}`. */
     changeStatus: (recordId, change) => queueRecordItem(queueStatusEvent, recordId, change),
 

@@ -1,4 +1,5 @@
 // Finds the points in a record's history at which its planned destination stopped being true.
+import { isCrew } from "~/domain/audience";
 import { TRANSPORT_STATUSES } from "~/domain/enums";
 import { getLatestNotification, getOpenNotification } from "~/domain/notifications";
 import { getEffectiveStatusEvents } from "~/domain/status";
@@ -26,8 +27,8 @@ export function getUnplannedArrival(record) {
 
 /** Returns the notification by which another user changed the destination of `user`'s unit, or null. */
 export function getRedirection(user, record) {
-  const isCrew = user.unitId !== null && user.unitId === record.unitId;
-  if (!isCrew || !TRANSPORT_STATUSES.includes(record.status) || !getOpenNotification(record)) return null;
+  const isAnnounced = TRANSPORT_STATUSES.includes(record.status) && getOpenNotification(record) !== null;
+  if (!isAnnounced || !isCrew(user, record)) return null;
 
   // A status event can choose the first destination. Only a notification changes it.
   const plans = [

@@ -52,7 +52,7 @@ export function createDownloader({ createApi, localStore, status, signal, onReco
     if (incidentId === null) return;
     try {
       await downloadRecords({
-        api: createApi(runSignal, { wait }),
+        api: createApi(runSignal),
         localStore,
         incidentId,
         signal: runSignal,

@@ -4,16 +4,20 @@ import { PRIORITY } from "../outbox/priorities";
 
 const INCIDENT_CREATION = { entity: "incident", op: "upsert" };
 
-export async function queueIncidentCreation(transaction, { id, name, type, locationText = "" }) {
-  await transaction.addItem({
+export function buildIncidentCreation({ id, name, type, locationText = "", startedAt }) {
+  return {
     ...INCIDENT_CREATION,
     incidentId: id,
     recordId: null,
     subject: { name },
-    payload: { id, name, type, locationText, startedAt: transaction.getTimestamp() },
-  });
+    payload: { id, name, type, locationText, startedAt },
+  };
+}
+
+export async function queueIncidentCreation(transaction, incident) {
+  await transaction.addItem(buildIncidentCreation({ ...incident, startedAt: transaction.getTimestamp() }));
   // A new incident has no records, so it is usable without a first download.
-  await saveFeed(transaction, id, { cursor: null, resetReason: null });
+  await saveFeed(transaction, incident.id, { cursor: null, resetReason: null });
 }
 
 export function isIncidentCreation(item) {

@@ -1,7 +1,7 @@
 import { applyNotification } from "~/domain/handover";
 import { buildPendingNotification } from "~/domain/notifications";
 
-import { getServerRecord, saveAcknowledgedNotification } from "../outbox/acknowledgedWrites";
+import { saveAcknowledgedNotification } from "../outbox/acknowledgedWrites";
 import { getRecordReference } from "../outbox/items";
 import { PRIORITY } from "../outbox/priorities";
 
@@ -43,7 +43,7 @@ export const notificationHandler = {
 /** The facility must be notified even though an attached assessment was refused or discarded. */
 async function requeueWithoutMissingAssessments(transaction, item) {
   const { recordId, payload } = item;
-  const record = await getServerRecord(transaction, recordId);
+  const record = await transaction.getServerRecord(recordId);
   const storedIds = record?.assessments.map(({ id }) => id) ?? [];
   const assessmentIds = payload.assessmentIds.filter((id) => storedIds.includes(id));
   if (assessmentIds.length === payload.assessmentIds.length) return;

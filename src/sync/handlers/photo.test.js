@@ -38,14 +38,19 @@ test("uploads a photo after its record's creation, also after a restart", async 
   });
 });
 
-test("keeps a photo pending while offline, and in the view from its acknowledgement on", async () => {
+test("keeps a photo pending while offline", async () => {
   const { server, device } = await queuePhotos("ECG");
   server.setMode("offline");
-  await device.syncNow();
-  expect(getUploadStates(device)).toEqual({ ECG: "pending" });
 
-  server.setMode("normal");
+  await device.syncNow();
+
+  expect(getUploadStates(device)).toEqual({ ECG: "pending" });
+});
+
+test("keeps an acknowledged photo in the view while the feed fails", async () => {
+  const { server, device } = await queuePhotos("ECG");
   rejectRequests(server, (request) => !isPhotoUpload(request), { status: 500, code: "server_error" });
+
   await device.syncNow();
 
   expect(getUploadStates(device)).toEqual({ ECG: "uploaded" });
@@ -84,10 +89,10 @@ test.each([
 test.each([
   ["missing", (files, path) => files.deleteFile(path)],
   ["truncated", (files, path) => files.writeFile(path, new Uint8Array(3))],
-])("a %s file fails only its photo", async (_description, damageFile) => {
+])("a %s file fails only its photo", async (_description, corruptFile) => {
   const { device } = await queuePhotos("ECG", "Wound");
   const { files } = device.adapters;
-  await damageFile(files, files.getAllPaths()[0]);
+  await corruptFile(files, files.getAllPaths()[0]);
 
   await device.syncNow();
 

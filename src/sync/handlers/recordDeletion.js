@@ -1,4 +1,3 @@
-import { getServerRecord } from "../outbox/acknowledgedWrites";
 import { getRecordReference, hasItemType, isItemRefused } from "../outbox/items";
 import { PRIORITY } from "../outbox/priorities";
 import { getReleasedTagKeys } from "../outbox/tagDependencies";
@@ -28,7 +27,7 @@ export const recordDeletionHandler = {
 
   async storeResponse(transaction, { recordId }) {
     // Only a record without status events is deleted. One that has any was restored before this response arrived.
-    const serverRecord = await getServerRecord(transaction, recordId);
+    const serverRecord = await transaction.getServerRecord(recordId);
     if (serverRecord?.statusEvents.length > 0) return;
 
     await transaction.removeItems(transaction.getOwnerItems(recordId));

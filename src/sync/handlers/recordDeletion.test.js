@@ -1,4 +1,6 @@
-import { buildRecord } from "../../../dev/testing/builders";
+import { applyStatusEvent } from "~/domain/handover";
+
+import { buildFacility, buildRecord, buildStatusEvent } from "../../../dev/testing/builders";
 import {
   holdNextResponse,
   isFeedRequest,
@@ -74,4 +76,24 @@ test("a retried deletion hides a record that was edited after the refusal", asyn
   await device.retryItem(device.getItems()[0].id);
 
   expect(device.getView(record.id)).toBeUndefined();
+});
+
+test("a replayed deletion does not remove a record that a transition has restored", async () => {
+  const event = buildStatusEvent({
+    from: "registered",
+    to: "awaiting_transport",
+    facilityId: buildFacility().id,
+  });
+  const { server, device } = await startServerAndDevice({ records: [record] });
+  const answerDeletions = (response) =>
+    server.setInterceptor(({ method }, getResponse) => (method === "DELETE" ? response : getResponse()));
+  await device.deleteRecord(record.id);
+  server.addRecord(applyStatusEvent(record, event));
+  answerDeletions({ status: 500, body: { code: "server_error", message: "The response was lost." } });
+  await device.syncNow();
+
+  answerDeletions({ status: 204 });
+  await device.syncNow();
+
+  expect(device.getView(record.id)).toMatchObject({ status: "awaiting_transport", syncState: "synced" });
 });

@@ -1,7 +1,7 @@
 import { appendObservation } from "~/domain/clinicalHistory";
 import { DEFAULT_RECORD_FIELDS, getChangedFields } from "~/domain/recordFields";
 
-import { getServerRecord, saveRecordResponse } from "../outbox/acknowledgedWrites";
+import { saveRecordResponse } from "../outbox/acknowledgedWrites";
 import { getTriagePriority } from "../outbox/priorities";
 import { queueRestoration, resolveRestorationConflict } from "../outbox/restoration";
 import { getReleasedTagKeys, getTagKeys } from "../outbox/tagDependencies";
@@ -43,7 +43,7 @@ export const recordUpsertHandler = {
   sendBatch: (api, items) => api.putRecordBatch(items.map(buildWrite)),
 
   async storeResponse(transaction, item, record) {
-    const isRecreated = record.version <= item.payload.version;
+    const isRecreated = !isCreation(item) && record.version === 1;
     if (isRecreated) return completeRecreatedRecord(transaction, item, record);
     await saveRecordResponse(transaction, item, record);
     await advanceVersionChain(transaction, item, record.version);
@@ -59,8 +59,11 @@ export const recordUpsertHandler = {
   },
 };
 
-function buildWrite({ id, incidentId, recordId, payload: { fields, version, updatedAt } }) {
-  return { idempotencyKey: id, record: { ...fields, id: recordId, incidentId, version, updatedAt } };
+function buildWrite({ id, incidentId, recordId, payload: { fields, location, version, updatedAt } }) {
+  return {
+    idempotencyKey: id,
+    record: { location, ...fields, id: recordId, incidentId, version, updatedAt },
+  };
 }
 
 function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
@@ -86,9 +89,9 @@ function buildEmptyRecord({ recordId, incidentId, createdAt }, user) {
   };
 }
 
-/** A restored server that lacked the record has created it from the edit's changed fields alone. */
+/** After a restore or a corrupt creation, the server has created the record from the edit's fields alone. */
 async function completeRecreatedRecord(transaction, { payload }, serverRecord) {
-  const storedRecord = await getServerRecord(transaction, serverRecord.id);
+  const storedRecord = await transaction.getServerRecord(serverRecord.id);
   if (storedRecord) await restoreHistory(transaction, storedRecord, serverRecord);
   await transaction.overwriteRecord(serverRecord);
   const lostRecord = { ...serverRecord, ...payload.base, ...payload.fields };

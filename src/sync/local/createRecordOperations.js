@@ -24,14 +24,18 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
     await saveRecords(await encryptRecords([record]));
   }
 
+  async function getServerRecord(recordId) {
+    return (await repository.getRecordsById([recordId])).get(recordId);
+  }
+
   async function getMetadata(recordId) {
     return (await repository.getMetadataById([recordId])).get(recordId);
   }
 
   /** Detects a restored server's response that precedes the feed reset, which needs the stored copy. */
   async function lacksStoredHistory(record) {
-    const storedRecord = (await repository.getRecordsById([record.id])).get(record.id);
-    return findLostHistory(storedRecord, record).length > 0;
+    const storedRecord = await getServerRecord(record.id);
+    return storedRecord !== undefined && findLostHistory(storedRecord, record).length > 0;
   }
 
   /** The feed reports a removal only once, so a write's response must not reverse it. */
@@ -40,13 +44,31 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
     if (metadata?.isRemoved) await removeRecords([record.id]);
   }
 
+  /**
+   * Applies an acknowledged write to the stored copy, at that copy's revision, until the feed delivers the
+   * record. Resolves with false if there is no copy, or if `applyWrite(record)` returns it unchanged.
+   */
+  async function amendRecord(recordId, applyWrite) {
+    const record = await getServerRecord(recordId);
+    const amendedRecord = record && applyWrite(record);
+    if (amendedRecord === record) return false;
+
+    const metadata = await getMetadata(recordId);
+    await overwriteFromResponse({ ...amendedRecord, revision: metadata.revision }, metadata);
+    return true;
+  }
+
   return {
     removeRecords,
     overwriteRecord,
+    amendRecord,
+    getServerRecord,
     getServerRecordsById: repository.getRecordsById,
     getRecordMetadataById: repository.getMetadataById,
     getStaleRecordIds: repository.getStaleIds,
+    getRecordIncidentIds: repository.getIncidentIds,
     markIncidentStale: repository.markIncidentStale,
+    deleteCorruptRecords: repository.deleteCorruptRecords,
 
     /** Rejects if the record is not in the local view. */
     async getView(recordId) {
@@ -78,13 +100,11 @@ export function createRecordOperations({ draft, changes, repository, encryptReco
       await overwriteFromResponse(record, stored);
     },
 
-    /** Adds an acknowledged `child` to the stored copy's `listName`, until the feed delivers it. */
-    async saveResponseChild(recordId, listName, child) {
-      const record = (await repository.getRecordsById([recordId])).get(recordId);
-      if (!record || record[listName].some(({ id }) => id === child.id)) return;
-      const stored = await getMetadata(recordId);
-      const children = [...record[listName], child];
-      await overwriteFromResponse({ ...record, [listName]: children, revision: stored.revision }, stored);
-    },
+    /** Adds an acknowledged `child` to the stored copy's `listName`. */
+    saveResponseChild: (recordId, listName, child) =>
+      amendRecord(recordId, (record) => {
+        const hasChild = record[listName].some(({ id }) => id === child.id);
+        return hasChild ? record : { ...record, [listName]: [...record[listName], child] };
+      }),
   };
 }

@@ -25,7 +25,7 @@ export function createLongPollGateway({ createApi, signal, onOutcome }) {
 
   async function pollChanges(runSignal) {
     try {
-      const changes = await createApi(runSignal, { wait }).getChanges({ cursor, wait });
+      const changes = await createApi(runSignal).getChanges({ cursor, wait });
       wait = true;
       if (changes !== null) deliverChanges(changes);
       onOutcome();
