@@ -1,13 +1,16 @@
-import { hasReading, splitReading } from "~/domain/clinicalHistory";
 import { DEFAULT_RECORD_FIELDS, getChangedFields, pickEditableFields } from "~/domain/recordFields";
 
 import { getRecordReference, isItemRefused, requeueItem } from "./items";
-import { correctFirstUpsert, getUpserts, RECORD_UPSERT } from "./upserts";
+import { correctFirstUpsert, getReadings, getUpserts, RECORD_UPSERT } from "./upserts";
 import { getChainedVersion } from "./versionChain";
 
 /** @param {import("./upserts").UpsertPayload} payload */
 export function buildUpsert(record, payload) {
-  return { ...RECORD_UPSERT, ...getRecordReference({ ...record, ...payload.fields }), payload };
+  return {
+    ...RECORD_UPSERT,
+    ...getRecordReference({ ...record, ...payload.fields }),
+    payload: record.location ? { ...payload, location: record.location } : payload,
+  };
 }
 
 export function queueRecordCreation(transaction, { id, incidentId, fields }) {
@@ -60,13 +63,10 @@ export async function queueConflictResolution(transaction, { local, server }, ch
  * that the user rejected would make it the record's current one.
  */
 function getKeptReadings(upserts, rejectedFields) {
-  return upserts
-    .map(({ payload }) => {
-      const entries = Object.entries(splitReading(payload.fields).reading);
-      const fields = Object.fromEntries(entries.filter(([field]) => !rejectedFields.includes(field)));
-      return { fields, updatedAt: payload.updatedAt };
-    })
-    .filter(({ fields }) => hasReading(fields));
+  return getReadings(upserts).map(({ fields, updatedAt }) => ({
+    fields: Object.fromEntries(Object.entries(fields).filter(([field]) => !rejectedFields.includes(field))),
+    updatedAt,
+  }));
 }
 
 // A value can also cause a persistent 500, and an edit queued behind that item would never upload.

@@ -10,6 +10,8 @@ import { hasItemType } from "./items";
  * @property {object | null} base The editable fields when editing began; null for a creation.
  * @property {number} version The server version that the write replaces; 0 for a creation.
  * @property {string} updatedAt
+ * @property {object} [location] The record's location. The server stores one only when it creates a record,
+ *   which an edit does after a restore.
  * @property {boolean} [isRestoration] The write only repeats what a restored server lost.
  */
 
@@ -36,7 +38,7 @@ function mergeUpsertFields(upserts) {
  * reading remains a write of its own, because the server logs one observation, with one time, per write.
  */
 export function compactUpserts([first, ...laterUpserts]) {
-  const { version } = first.payload;
+  const { base, version, location } = first.payload;
   let { fields, updatedAt } = first.payload;
   const readingUpserts = [];
 
@@ -55,7 +57,7 @@ export function compactUpserts([first, ...laterUpserts]) {
   }
 
   const { subject } = laterUpserts.at(-1) ?? first;
-  const payload = { base: first.payload.base, version, fields, updatedAt };
+  const payload = { base, version, location, fields, updatedAt };
   return [{ ...first, subject, payload }, ...readingUpserts];
 }
 
@@ -78,12 +80,23 @@ export async function correctFirstUpsert(transaction, recordId) {
   return isCorrected;
 }
 
-/** Returns the three copies that the user chooses from, or null if none of `items` is in conflict. */
-export function getConflict(items, serverRecord) {
-  const conflictItem = items.find((item) => item.state === "conflict");
-  if (!conflictItem) return null;
+/** Returns the triage and vitals that each of `upserts` sets, as `fields`, with its `updatedAt`. */
+export function getReadings(upserts) {
+  return upserts
+    .map(({ payload: { fields, updatedAt } }) => ({ fields: splitReading(fields).reading, updatedAt }))
+    .filter(({ fields }) => hasReading(fields));
+}
 
+/**
+ * Returns the three copies that the user chooses from, and the unsent readings. Returns null if none of
+ * `items` is in conflict, or until a corrupt `serverRecord` has been downloaded again.
+ */
+export function getConflict(items, serverRecord) {
+  const conflictItem = items.find((item) => item.state === "conflict" && isUpsert(item));
+  if (!conflictItem || !serverRecord) return null;
+
+  const upserts = items.filter(isUpsert);
   const base = pickEditableFields(conflictItem.payload.base ?? {});
-  const local = pickEditableFields({ ...base, ...mergeUpsertFields(items.filter(isUpsert)) });
-  return { base, local, server: serverRecord };
+  const local = pickEditableFields({ ...base, ...mergeUpsertFields(upserts) });
+  return { base, local, server: serverRecord, readings: getReadings(upserts) };
 }

@@ -63,6 +63,18 @@ describe.each([
   });
 });
 
+test("a record that an unsent edit recreates keeps its location", async () => {
+  const location = { latitude: 30.27, longitude: -97.74, accuracy: 8 };
+  const { server, device } = await startServerAndDevice({ records: [{ ...backupRecord, location }] });
+  await device.editRecord(backupRecord.id, { notes: "unsent" });
+  server.restoreBackup([]);
+  rejectRequests(server, isFeedRequest, { status: 429, code: "throttled" });
+
+  await device.syncNow();
+
+  expect(server.getRecord(backupRecord.id)).toMatchObject({ notes: "unsent", location });
+});
+
 test("a record that the restored server still has is not uploaded", async () => {
   const { server, device } = await startServerAndDevice({ records: [backupRecord] });
   server.restoreBackup([backupRecord]);
