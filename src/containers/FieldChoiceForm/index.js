@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { Fragment, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import Button from "~/components/Button";
@@ -15,9 +15,10 @@ import FieldChoice from "./FieldChoice";
 
 /**
  * A screen that asks which side of `conflict` to keep for each differing field, and passes the merged
- * fields to `onSave`. `labels` is `{local, server, undecided}`. `children` precede the fields.
+ * fields to `onSave`. `labels` is `{local, server, undecided}`. `children` precede the fields, and the
+ * optional `renderChoiceNotice(choice)` follows each one.
  */
-export default function FieldChoiceForm({ record, conflict, labels, onSave, children }) {
+export default function FieldChoiceForm({ record, conflict, labels, onSave, renderChoiceNotice, children }) {
   const { t } = useTranslation("conflict");
   const { runSave, isSaving, saveError } = useSaveAction();
   const [sideByField, setSideByField] = useState({});
@@ -59,12 +60,14 @@ export default function FieldChoiceForm({ record, conflict, labels, onSave, chil
       <ScrollPage>
         {children}
         {orderedChoices.map((choice) => (
-          <FieldChoice
-            key={choice.field}
-            choice={choice}
-            labels={labels}
-            onSelect={(side) => setSideByField((current) => ({ ...current, [choice.field]: side }))}
-          />
+          <Fragment key={choice.field}>
+            <FieldChoice
+              choice={choice}
+              labels={labels}
+              onSelect={(side) => setSideByField((current) => ({ ...current, [choice.field]: side }))}
+            />
+            {renderChoiceNotice?.(choice)}
+          </Fragment>
         ))}
       </ScrollPage>
     </Screen>

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { normalizeVitals } from "~/domain/vitals";
+
 import { buildIncident, buildRecord } from "../../../dev/testing/builders";
 import { renderScene } from "../../../dev/testing/renderScene";
-import { createConflict, runSync } from "../../../dev/testing/syncScenarios";
+import { createConflict, editRecord, runSync } from "../../../dev/testing/syncScenarios";
 import Conflict from ".";
 
 const record = buildRecord({ tagNumber: "T-1003" });
@@ -47,6 +49,32 @@ test("uploads the selected values and goes back", async () => {
   const expectedFields = { triage: "immediate", chiefComplaint: "Head injury", lastName: "Okafor" };
   await waitFor(() => expect(server.getRecord(record.id)).toMatchObject(expectedFields));
   expect(getCurrentRoute().name).toBe("Incident");
+});
+
+test("lists each unsent reading that choosing the server's vitals discards", async () => {
+  const scene = await renderScene(Conflict, { records: [record], params: { recordId: record.id } });
+  await editRecord(scene, { record, changedFields: { vitals: { hr: 90, rr: 18 } }, serverMode: "offline" });
+  await createConflict(scene, {
+    record,
+    localFields: { vitals: { hr: 130 } },
+    serverFields: { vitals: normalizeVitals({ hr: 70 }) },
+  });
+
+  fireEvent.press(getRadio(/Theirs: HR 70/));
+
+  expect(screen.getByText("Your 2 unsent readings will be discarded")).toBeOnTheScreen();
+  expect(screen.getByText(/\d:\d\d.* · HR 90, RR 18\s.*\d:\d\d.* · HR 130/)).toBeOnTheScreen();
+});
+
+test.each([
+  ["Triage, Theirs: Delayed", 1],
+  ["Triage, Yours: Immediate", 0],
+])("choosing %s shows %d warnings of a discarded reading", async (radioName, expectedCount) => {
+  await renderConflict();
+
+  fireEvent.press(getRadio(radioName));
+
+  expect(screen.queryAllByText("Your unsent reading will be discarded")).toHaveLength(expectedCount);
 });
 
 test("asks again when the server copy changes", async () => {

@@ -8,6 +8,8 @@ import useCurrentTime from "~/hooks/useCurrentTime";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import { formatClockTime } from "~/i18n/formatTime";
 
+import DiscardedReadingsNotice from "./DiscardedReadingsNotice";
+
 export default function ConflictForm({ record }) {
   const { t } = useTranslation("conflict");
   const navigation = useNavigation();
@@ -22,7 +24,15 @@ export default function ConflictForm({ record }) {
   }
 
   return (
-    <FieldChoiceForm record={record} conflict={conflict} labels={labels} onSave={saveFields}>
+    <FieldChoiceForm
+      record={record}
+      conflict={conflict}
+      labels={labels}
+      onSave={saveFields}
+      renderChoiceNotice={(choice) => (
+        <DiscardedReadingsNotice readings={conflict.readings} choice={choice} />
+      )}
+    >
       <Notice
         tone="warning"
         icon="source-branch"

@@ -6,7 +6,7 @@ import { getConflict } from "../outbox/upserts";
  * @typedef {import("~/network/api").components["schemas"]["Record"]} ServerRecord
  * @typedef {ServerRecord & {
  *   syncState: "synced" | "queued" | "conflict" | "local",
- *   conflict: {base: object, local: object, server: ServerRecord} | null,
+ *   conflict: {base: object, local: object, server: ServerRecord, readings: object[]} | null,
  *   photos: {uploadState: "pending" | "failed" | "uploaded"}[],
  * }} RecordView `syncState` is "local" if the server refused a change.
  */
