@@ -9,6 +9,7 @@ import { createRecordsStore } from "~/stores/createRecordsStore";
 import { createSyncStore } from "~/stores/createSyncStore";
 import { createHandoverCache } from "~/stores/handover/createHandoverCache";
 import { createSyncCoordinator } from "~/sync/createSyncCoordinator";
+import { resetAllFeeds } from "~/sync/download/feedReset";
 import { createLocalStore } from "~/sync/local/createLocalStore";
 import { createPhotoLibrary } from "~/sync/photos/createPhotoLibrary";
 
@@ -66,6 +67,7 @@ async function loadLocalStore({ database, random, profile }) {
   try {
     const localStore = await createLocalStore({ database, random });
     if (profile) await localStore.runTransaction((transaction) => transaction.saveValues({ user: profile }));
+    if (localStore.corruptValueNames.includes("feeds")) await localStore.runTransaction(resetAllFeeds);
     return localStore;
   } catch (error) {
     await database.close({ erase: false });

@@ -41,6 +41,7 @@ export function createUserDatabase({ connection, cipher }) {
     cipher,
     encryptRecords: (records) => encryptRecords(cipher, records),
 
+    hasCorruptRecords: repositories.records.hasCorruptRecords,
     runQuery: (task) => runExclusively(() => task(repositories)),
 
     /** `onCommit` receives the result of `task` before any later task starts. */

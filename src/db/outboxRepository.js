@@ -6,18 +6,20 @@
  * @property {"upsert" | "delete"} op
  * @property {string} incidentId
  * @property {string | null} recordId Null for a write to the incident itself.
- * @property {"queued" | "failed" | "conflict"} state Only a queued item is uploaded.
+ * @property {"queued" | "failed" | "conflict" | "waiting"} state Only a queued item is uploaded.
  * @property {number} attempts Count of unsuccessful uploads.
  * @property {string | null} lastError An API error code, or "network".
  * @property {string} createdAt
  * @property {object} subject Identifies the record or incident to the user. Encrypted.
- * @property {object} payload Defined by the handler. Encrypted.
+ * @property {object} payload Defined by the handler, or `{isCorrupt: true}`. Encrypted.
  */
+
+const CORRUPT_PLAINTEXT = { subject: {}, payload: { isCorrupt: true } };
 
 export function createOutboxRepository({ connection, cipher }) {
   function buildItem({ ciphertext, ...columns }) {
     let plaintext = null;
-    const getPlaintext = () => (plaintext ??= cipher.decryptJson(ciphertext));
+    const getPlaintext = () => (plaintext ??= cipher.decryptJson(ciphertext) ?? CORRUPT_PLAINTEXT);
     return Object.defineProperties(columns, {
       subject: { enumerable: true, get: () => getPlaintext().subject },
       payload: { enumerable: true, get: () => getPlaintext().payload },

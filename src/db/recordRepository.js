@@ -21,7 +21,7 @@ export function encryptRecords(cipher, records) {
 
 /** The server copies of records, across incidents. Pending changes are stored only in the outbox. */
 export function createRecordRepository({ connection, cipher }) {
-  const decryptRow = (row) => cipher.decryptJson(row.ciphertext);
+  const corruptIdsByIncidentId = new Map();
 
   // One aggregated row crosses the native boundary much faster than thousands of rows.
   async function selectIds(condition, parameters) {
@@ -38,10 +38,34 @@ export function createRecordRepository({ connection, cipher }) {
     ]);
   }
 
+  /** Omits corrupt rows, and remembers them for `deleteCorruptRecords`. */
+  async function getRecordsById(recordIds) {
+    const recordsById = new Map();
+    for (const { id, ciphertext } of await selectByIds("ciphertext", recordIds)) {
+      const record = cipher.decryptJson(ciphertext);
+      if (record) recordsById.set(id, record);
+      else await addCorruptId(id);
+    }
+    return recordsById;
+  }
+
+  async function addCorruptId(recordId) {
+    const [{ incidentId }] = await selectByIds("incident_id AS incidentId", [recordId]);
+    corruptIdsByIncidentId.set(incidentId, new Set(corruptIdsByIncidentId.get(incidentId)).add(recordId));
+  }
+
   return {
-    async getRecordsById(recordIds) {
-      const rows = await selectByIds("ciphertext", recordIds);
-      return new Map(rows.map((row) => [row.id, decryptRow(row)]));
+    getRecordsById,
+    hasCorruptRecords: (incidentId) => corruptIdsByIncidentId.has(incidentId),
+
+    /** Spares a row that was replaced after it had been found corrupt. */
+    async deleteCorruptRecords(incidentId) {
+      const recordIds = [...(corruptIdsByIncidentId.get(incidentId) ?? [])];
+      const recordsById = await getRecordsById(recordIds);
+      await connection.runAsync(`DELETE FROM records WHERE id IN ${ID_LIST}`, [
+        JSON.stringify(recordIds.filter((id) => !recordsById.has(id))),
+      ]);
+      corruptIdsByIncidentId.delete(incidentId);
     },
 
     async getMetadataById(recordIds) {
@@ -59,6 +83,11 @@ export function createRecordRepository({ connection, cipher }) {
       selectIds(`EXISTS (SELECT 1 FROM json_each(audience_digests) WHERE value IN ${ID_LIST})`, [
         hashAudience(cipher, audienceIds),
       ]),
+
+    async getIncidentIds() {
+      const rows = await connection.getAllAsync("SELECT DISTINCT incident_id AS incidentId FROM records");
+      return rows.map(({ incidentId }) => incidentId);
+    },
 
     getRemovedIds: () => selectIds("is_removed = 1", []),
 

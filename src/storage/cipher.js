@@ -20,7 +20,8 @@ export function createCipher({ key, random }) {
 
   /** Returns null if `bytes` fails authentication. */
   function decryptBytes(bytes) {
-    if (bytes.length < NONCE_LENGTH) return null;
+    // A corrupt SQLite row can hold a value of any type.
+    if (!ArrayBuffer.isView(bytes) || bytes.length < NONCE_LENGTH) return null;
     return nacl.secretbox.open(bytes.subarray(NONCE_LENGTH), bytes.subarray(0, NONCE_LENGTH), key);
   }
 
@@ -29,12 +30,10 @@ export function createCipher({ key, random }) {
     decryptBytes,
     encryptJson: (value) => encryptBytes(encoder.encode(JSON.stringify(value))),
 
+    /** Returns undefined, which JSON cannot encode, if `bytes` fails authentication or parsing. */
     decryptJson(bytes) {
       const plaintext = decryptBytes(bytes);
-      if (plaintext === null) {
-        throw new Error(`Ciphertext of ${bytes.length} bytes failed authentication.`);
-      }
-      return JSON.parse(decoder.decode(plaintext));
+      return plaintext === null ? undefined : parseJson(decoder.decode(plaintext));
     },
 
     /** Returns a digest for equality lookups that cannot be computed without `key`. */
@@ -42,6 +41,14 @@ export function createCipher({ key, random }) {
       return fromByteArray(computeKeyedDigest(lookupKey, text));
     },
   };
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
 }
 
 // Truncating SHA-512 prevents length extension, so a fixed-length key prefix is sufficient.

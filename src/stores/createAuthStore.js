@@ -4,7 +4,6 @@ import { authenticateUser } from "~/auth/authenticateUser";
 import { createTokenProvider } from "~/auth/createTokenProvider";
 import { deleteCredentials, loadCredentials, saveCredentials } from "~/auth/credentials";
 import { revokeCredentials } from "~/auth/revokeCredentials";
-import { mapInBatches } from "~/db/batches";
 import { eraseUserData } from "~/db/eraseUserData";
 import { DataKeyLostError } from "~/db/errors";
 
@@ -66,7 +65,7 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     if (credentials === null) return setPhase("signedOut");
 
     const session = await openSession();
-    // The iOS keychain outlives an uninstall, so credentials can exist without a cached profile.
+    // The cached profile is absent if its row is corrupt, or if the iOS keychain has outlived an uninstall.
     const hasProfile = session.stores.directory.getState().user !== null;
     if (credentials.isErasurePending || !hasProfile) return endSession(session, { erase: true });
     startSession(session);
@@ -136,22 +135,6 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
   function startSession(session) {
     session.start();
     setPhase("signedIn", { session });
-    verifyOutbox(session);
-  }
-
-  /** Outbox items are decrypted on first use, so opening `session` does not detect a corrupt one. */
-  async function verifyOutbox(session) {
-    try {
-      await mapInBatches(session.stores.sync.getState().items, (item) => item.payload);
-    } catch (error) {
-      await pendingTransition;
-      if (store.getState().session !== session) return;
-      await runTransition(["signedIn"], async () => {
-        setPhase("loading");
-        await session.close({ erase: false });
-        reportStorageError(error);
-      });
-    }
   }
 
   async function endSession(session, { erase, signInError = null }) {

@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import Card from "~/components/Card";
 import ConfirmSheet from "~/components/ConfirmSheet";
+import { isItemCorrupt } from "~/sync/outbox/items";
 
 import ItemSummary from "./ItemSummary";
 
@@ -12,7 +13,7 @@ export default function DiscardSheet({ item, onConfirm, onCancel }) {
       isVisible
       isDestructive
       title={t("title")}
-      message={t("message", { context: item.entity })}
+      message={t("message", { context: isItemCorrupt(item) ? undefined : item.entity })}
       confirmLabel={t("confirm")}
       cancelLabel={t("cancel")}
       onConfirm={onConfirm}

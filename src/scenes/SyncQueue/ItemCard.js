@@ -12,6 +12,8 @@ import useRecord from "~/hooks/useRecord";
 import useSelectIncident from "~/hooks/useSelectIncident";
 import useUser from "~/hooks/useUser";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
+import { hasItemType, isItemCorrupt } from "~/sync/outbox/items";
+import { RECORD_UPSERT } from "~/sync/outbox/upserts";
 
 import ItemSummary from "./ItemSummary";
 
@@ -27,8 +29,8 @@ export default function ItemCard({ item, onRetry, onDiscard }) {
   const isIncidentListed = useDirectoryStore((state) => state.incidents.some(({ id }) => id === incidentId));
 
   const isConflict = item.state === "conflict";
-  const canRetry = !isConflict && item.state !== "waiting";
-  const isRecordUpsert = item.entity === "record" && item.op === "upsert";
+  const canRetry = !isConflict && item.state !== "waiting" && !isItemCorrupt(item);
+  const isRecordUpsert = hasItemType(item, RECORD_UPSERT);
   const canSwitchIncident = isRecordUpsert && isIncidentListed && incidentId !== openIncident?.id;
   const canEdit =
     isRecordUpsert &&

@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import IconTile from "~/components/IconTile";
 import SummaryRow from "~/components/SummaryRow";
 import TriageChip from "~/containers/TriageChip";
+import { DEFAULT_RECORD_FIELDS } from "~/domain/recordFields";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 import { formatElapsedTime } from "~/i18n/formatTime";
 import { joinParts } from "~/i18n/joinParts";
+import { isItemCorrupt } from "~/sync/outbox/items";
 
 import useItemDetail from "./useItemDetail";
 
@@ -21,14 +23,18 @@ const INCIDENT_ICONS = {
   arrivalResolution: "walk",
 };
 
-export default function ItemSummary({ item: { entity, op, subject, payload, incidentId, createdAt } }) {
+export default function ItemSummary({ item }) {
+  const { entity, op, incidentId, recordId, createdAt } = item;
   const { t } = useTranslation("syncQueue");
   const currentTime = useCurrentTime();
   const incidentName = useDirectoryStore(
     (state) => state.incidents.find(({ id }) => id === incidentId)?.name,
   );
   const isIncidentOpen = useRecordsStore((state) => state.incidentId === incidentId);
-  const detail = useItemDetail({ entity, payload });
+  const subject = useRecordsStore((state) =>
+    isItemCorrupt(item) ? (state.recordsById.get(recordId) ?? DEFAULT_RECORD_FIELDS) : item.subject,
+  );
+  const detail = useItemDetail(item);
   const isIncident = entity in INCIDENT_ICONS;
 
   return (
@@ -40,7 +46,7 @@ export default function ItemSummary({ item: { entity, op, subject, payload, inci
           <TriageChip triage={subject.triage} kind={subject.kind} />
         )
       }
-      title={isIncident ? subject.name : formatRecordTitle(subject)}
+      title={isIncident ? (subject.name ?? incidentName ?? t("common:unknown")) : formatRecordTitle(subject)}
       lines={[
         joinParts(t(`change.${entity}`, { context: op }), formatElapsedTime(createdAt, currentTime)),
         detail,

@@ -9,6 +9,8 @@ import {
   buildRecord,
   buildUser,
 } from "../../../dev/testing/builders";
+import { corruptRows } from "../../../dev/testing/deviceDatabase";
+import { startServerAndDevice } from "../../../dev/testing/devices";
 import { buildCapture } from "../../../dev/testing/photoScenarios";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderScene } from "../../../dev/testing/renderScene";
@@ -55,6 +57,33 @@ test("discards an item after confirmation", async () => {
 
   expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
   expect(session.stores.records.getState().recordsById.get(record.id).triage).toBe("none");
+});
+
+describe("a corrupt item", () => {
+  async function renderCorruptItem() {
+    const { device } = await startServerAndDevice({ records: [record] });
+    await device.changeStatus(record.id, { to: "discharged", disposition: "refused_care" });
+    await device.session.close();
+    await corruptRows(device, "outbox");
+    await renderScene(SyncQueue, { records: [record], adapters: device.adapters });
+  }
+
+  test("names its record and the reason, and offers only to discard it", async () => {
+    await renderCorruptItem();
+
+    expect(screen.getByTestId("outbox-item")).toHaveTextContent(
+      /T-1003 · TomStatus change · nowThis change is damaged on this phone.*\.Discard$/,
+    );
+  });
+
+  test("leaves the queue when the user discards it", async () => {
+    await renderCorruptItem();
+
+    await pressButton("Discard");
+    await pressButton("Discard change");
+
+    expect(await screen.findByText("Everything is sent")).toBeOnTheScreen();
+  });
 });
 
 test("leads from a conflict to the conflict view", async () => {

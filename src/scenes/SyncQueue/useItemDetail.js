@@ -4,12 +4,16 @@ import useDirectoryNames from "~/hooks/useDirectoryNames";
 import { formatCapacityLimits } from "~/i18n/formatCapacity";
 import { formatDisposition } from "~/i18n/formatDisposition";
 import { joinParts } from "~/i18n/joinParts";
+import { isItemCorrupt } from "~/sync/outbox/items";
 
-/** Returns the line that describes the outbox item's payload, or null for a type that has none. */
-export default function useItemDetail({ entity, payload }) {
+/** Returns the line that describes the outbox item's payload, or null if it has none. */
+export default function useItemDetail(item) {
   const { t } = useTranslation("domain");
   const { getFacilityName } = useDirectoryNames();
 
+  if (isItemCorrupt(item)) return null;
+
+  const { entity, payload } = item;
   switch (entity) {
     case "assessment":
       return t(`assessment:type.${payload.type}`);

@@ -1,5 +1,5 @@
 import { saveSyncTime } from "../local/clock";
-import { handleMissingFeed, isFeedResetError, resetFeed } from "./feedReset";
+import { handleMissingFeed, isFeedResetError, resetFeed, resetFeedWithCorruptRecords } from "./feedReset";
 import { storeDownload } from "./storeDownload";
 import { storeFeedPage } from "./storeFeedPage";
 
@@ -12,6 +12,11 @@ export async function downloadRecords({ api, localStore, incidentId, signal, wai
   try {
     const onReset = () => (resetCallbackResult = onFeedReset?.());
     await downloadPages({ api, localStore, incidentId, signal, wait, onReset });
+    // This reset follows the download, so that it mistakes no recent removal for a record that the server lost.
+    if (localStore.hasCorruptRecords(incidentId) && !signal.aborted) {
+      await localStore.runTransaction((transaction) => resetFeedWithCorruptRecords(transaction, incidentId));
+      await downloadPages({ api, localStore, incidentId, signal, onReset });
+    }
   } catch (error) {
     if (error.code === "not_found" && !signal.aborted) {
       await localStore.runTransaction((transaction) => handleMissingFeed(transaction, incidentId));

@@ -7,8 +7,9 @@ import { restoreMissingRecords } from "../restore/restoreRecords";
 // are stored, so a reset resumes after a restart.
 
 const SCOPE_CHANGED = "scope_changed";
+const INVALID_CURSOR = "invalid_cursor";
 // An unreadable cursor has no known cause, so it gets the handling that deletes nothing.
-const DATA_LOSS_REASONS = ["server_restored", "invalid_cursor"];
+const DATA_LOSS_REASONS = ["server_restored", INVALID_CURSOR];
 
 export function isDataLossPossible(resetReason) {
   return DATA_LOSS_REASONS.includes(resetReason);
@@ -23,6 +24,25 @@ export async function resetFeed(transaction, incidentId, reason) {
   const resetReason = isDataLossPossible(unfinishedReason) ? unfinishedReason : reason;
   await transaction.markIncidentStale(incidentId);
   await saveFeed(transaction, incidentId, { cursor: null, resetReason });
+}
+
+/** The feed sends an unchanged record again only from its start. */
+export async function resetFeedWithCorruptRecords(transaction, incidentId) {
+  await transaction.deleteCorruptRecords(incidentId);
+  await resetFeed(transaction, incidentId, INVALID_CURSOR);
+}
+
+/** Replaces lost cursors. A first download would detect neither a server restore nor an expired incident. */
+export async function resetAllFeeds(transaction) {
+  const { incidents } = transaction.getValues();
+  const unlistedFeed = { cursor: null, resetReason: null, retentionStartedAt: transaction.getTimestamp() };
+
+  for (const incidentId of await transaction.getRecordIncidentIds()) {
+    // A reset would mistake an unlisted incident for one that the server lost.
+    const isListed = incidents?.some(({ id }) => id === incidentId);
+    if (isListed) await resetFeed(transaction, incidentId, INVALID_CURSOR);
+    else await saveFeed(transaction, incidentId, unlistedFeed);
+  }
 }
 
 export async function finishFeedReset(transaction, incidentId, resetReason) {

@@ -1,3 +1,4 @@
+import { isItemCorrupt } from "../outbox/items";
 import { lostChangesHandler } from "../restore/lostChanges";
 import { arrivalReportHandler } from "./arrivalReport";
 import { arrivalResolutionHandler } from "./arrivalResolution";
@@ -71,6 +72,7 @@ export function isFileUpload(item) {
   return getHandler(item).isFileUpload === true;
 }
 
+/** A void item is not uploaded, changes no local view and blocks no other item. */
 export function isItemVoid(item) {
-  return item.state === "failed" && getHandler(item).isVoidWhenFailed === true;
+  return isItemCorrupt(item) || (item.state === "failed" && getHandler(item).isVoidWhenFailed === true);
 }

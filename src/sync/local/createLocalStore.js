@@ -31,7 +31,8 @@ const DEFAULT_VALUES = {
  * can no longer see on the server, which remain only for their outbox items.
  */
 export async function createLocalStore({ database, random }) {
-  const storedValues = await database.runQuery(({ values }) => values.getValues());
+  const valueEntries = Object.entries(await database.runQuery(({ values }) => values.getValues()));
+  const storedValues = Object.fromEntries(valueEntries.filter(([, value]) => value !== undefined));
   const items = await database.runQuery(({ outbox }) => outbox.getItems());
   const removedRecordIds = await database.runQuery(({ records }) => records.getRemovedIds());
   const { getState, setState, subscribe } = createStore(() => ({
@@ -48,6 +49,9 @@ export async function createLocalStore({ database, random }) {
     getState,
     subscribe,
     encryptRecords: database.encryptRecords,
+    hasCorruptRecords: database.hasCorruptRecords,
+    /** The values that were loaded with their default, because their row is corrupt. */
+    corruptValueNames: valueEntries.map(([name]) => name).filter((name) => !(name in storedValues)),
 
     /** Runs `task(transaction)` atomically. The state changes only after SQLite has committed. */
     runTransaction: (task) =>

@@ -1,11 +1,11 @@
 import { getHandler } from "../handlers";
-import { requeueItem } from "./items";
+import { isItemCorrupt, requeueItem } from "./items";
 
 // An upload can acknowledge or replace an item while it is displayed, so `itemId` may be unknown.
 
 export async function retryItem(transaction, itemId) {
   const item = transaction.getItems().find(({ id }) => id === itemId);
-  if (item?.state === "failed") await requeueItem(transaction, item);
+  if (item?.state === "failed" && !isItemCorrupt(item)) await requeueItem(transaction, item);
 }
 
 /** Removes the item, and the items that cannot be uploaded without it. */
@@ -14,6 +14,6 @@ export async function discardItem(transaction, itemId) {
   const item = items.find(({ id }) => id === itemId);
   if (!item) return;
 
-  const { isDependant } = getHandler(item);
+  const isDependant = isItemCorrupt(item) ? null : getHandler(item).isDependant;
   await transaction.removeItems(items.filter((other) => other === item || isDependant?.(item, other)));
 }

@@ -19,8 +19,14 @@ export function groupItemsByOwnerId(items) {
   return itemsByOwnerId;
 }
 
+/** Decrypts `item`. A corrupt item has an empty `subject`, and no handler can use its `payload`. */
+export function isItemCorrupt(item) {
+  return item.payload.isCorrupt === true;
+}
+
+/** A corrupt item has no type, so that no other write builds on it or replaces it. */
 export function hasItemType(item, { entity, op }) {
-  return item.entity === entity && item.op === op;
+  return item.entity === entity && item.op === op && !isItemCorrupt(item);
 }
 
 /** Tells whether the server rejected the last upload of `item` because of the item itself. */

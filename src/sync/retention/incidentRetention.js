@@ -47,7 +47,7 @@ async function eraseIncident(transaction, incidentId) {
 function omitIncident({ incidents, feeds, openIncidentId, facilityNotifications, raisedAlerts }, incidentId) {
   const isRetained = (entity) => entity.incidentId !== incidentId;
   return {
-    incidents: incidents.filter(({ id }) => id !== incidentId),
+    incidents: incidents?.filter(({ id }) => id !== incidentId) ?? null,
     feeds: Object.fromEntries(Object.entries(feeds).filter(([id]) => id !== incidentId)),
     openIncidentId: openIncidentId === incidentId ? null : openIncidentId,
     facilityNotifications: facilityNotifications?.filter(isRetained) ?? null,

@@ -3,6 +3,7 @@ import { mapInBatches } from "~/db/batches";
 import { isFileUpload } from "../handlers";
 import { getOwnerId, getOwnerItems } from "../outbox/items";
 import { createBackoff } from "./createBackoff";
+import { failCorruptItems } from "./failCorruptItems";
 import { groupIntoRequests } from "./groupIntoRequests";
 import { getQueueKey, selectReadyItems } from "./selectReadyItems";
 import { BatchFailedError, sendItems } from "./sendItems";
@@ -29,6 +30,7 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
     await mapInBatches(localStore.getState().items, (item) => item.payload);
     isOutboxDecrypted = true;
     startRequests();
+    await failCorruptItems(localStore);
   }
 
   function startRequests() {

@@ -1,0 +1,14 @@
+import { isItemCorrupt } from "../outbox/items";
+
+const CORRUPT_STATUS = { state: "failed", lastError: "item_corrupt" };
+
+/** Fails each corrupt item, so that the sync queue shows it. Its ciphertext stays until the user discards it. */
+export async function failCorruptItems(localStore) {
+  if (!localStore.getState().items.some(isItemCorrupt)) return;
+
+  await localStore.runTransaction(async (transaction) => {
+    for (const item of transaction.getItems().filter(isItemCorrupt)) {
+      await transaction.updateItemStatus(item, CORRUPT_STATUS);
+    }
+  });
+}
