@@ -1,17 +1,17 @@
-"""Encodes CSV so that Excel shows each text cell as it was typed."""
+"""Encodes CSV so that a spreadsheet neither evaluates nor converts a text cell."""
 
+import csv
 import io
 import re
 from collections.abc import Iterable
 from datetime import date
-
-from defusedcsv import csv
 
 Cell = str | float | date | None
 
 # Without it, Excel decodes the file in the system's legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
 
+FORMULA_PREFIXES = ("=", "+", "-", "@", "|", "%")
 BOOLEAN_PATTERN = re.compile(r"true|false", re.IGNORECASE)
 WORD_PATTERN = re.compile(r"[^\W\d]+")
 # The words that Excel accepts inside a number, time or date: an exponent, AM or PM, and a month.
@@ -19,7 +19,6 @@ NUMERIC_WORD_PATTERN = re.compile(r"e|[ap]m?|(jan|feb|mar|apr|may|jun|jul|aug|se
 
 
 def encode_rows(rows: Iterable[Iterable[Cell]]) -> str:
-    """Return CSV lines. defusedcsv prefixes an apostrophe to text that Excel would evaluate as a formula."""
     output = io.StringIO()
     csv.writer(output, quoting=csv.QUOTE_NONNUMERIC).writerows(
         [_preserve_text(cell) if isinstance(cell, str) else cell for cell in row] for row in rows
@@ -28,8 +27,10 @@ def encode_rows(rows: Iterable[Iterable[Cell]]) -> str:
 
 
 def _preserve_text(text: str) -> str:
-    # defusedcsv checks only the first character, so leading whitespace would hide a formula from it.
+    # Leading whitespace would hide a formula from the prefix check.
     text = text.strip()
+    if text.startswith(FORMULA_PREFIXES):
+        return f"'{text}"
     # Excel converts 00123, 1E5 and 3-14 even when quoted. A trailing tab, which it does not display, prevents that.
     return f"{text}\t" if _is_convertible(text) else text
 
