@@ -11,8 +11,8 @@ export const RESULT_TONES = {
   onsetOver24Hours: "warning",
 };
 
-export default function AssessmentBadge({ assessment, style }) {
+export default function AssessmentBadge({ assessment }) {
   const { t } = useTranslation("assessment");
   const result = getAssessmentResult(assessment);
-  return <Badge label={t(`result.${result}`)} tone={RESULT_TONES[result]} style={style} />;
+  return <Badge label={t(`result.${result}`)} tone={RESULT_TONES[result]} />;
 }

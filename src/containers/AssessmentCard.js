@@ -22,7 +22,7 @@ export default function AssessmentCard({ assessment }) {
         <Text variant="label" color="muted">
           {t("cardTitle", { type: formatAssessmentType(assessment.type) })}
         </Text>
-        <AssessmentBadge assessment={assessment} style={styles.badge} />
+        <AssessmentBadge assessment={assessment} />
       </View>
       <View>
         {formatAssessmentSummary(assessment, currentTime).map((line) => (
@@ -46,5 +46,4 @@ const getStyles = ({ spacing }) => ({
     justifyContent: "space-between",
     gap: spacing.sm,
   },
-  badge: { maxWidth: "100%" },
 });

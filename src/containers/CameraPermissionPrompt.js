@@ -6,8 +6,17 @@ import EmptyState from "~/components/EmptyState";
 import useAdapters from "~/hooks/useAdapters";
 import { useThemedStyles } from "~/theme";
 
-/** Explains a camera `permission` that is not granted. `onEnterManually` adds the manual entry button. */
-export default function CameraPermissionPrompt({ permission, message, onRequest, onEnterManually }) {
+/**
+ * Explains a camera `permission` that is not granted, under `children`.
+ * `onEnterManually` adds the manual entry button.
+ */
+export default function CameraPermissionPrompt({
+  permission,
+  message,
+  onRequest,
+  onEnterManually,
+  children,
+}) {
   const { t } = useTranslation("scanner");
   const styles = useThemedStyles(getStyles);
   const { camera } = useAdapters();
@@ -21,6 +30,7 @@ export default function CameraPermissionPrompt({ permission, message, onRequest,
   return (
     <>
       <ScrollView contentContainerStyle={styles.content}>
+        {children}
         <EmptyState
           icon={isRefused ? "camera-off-outline" : "camera-outline"}
           title={t(isRefused ? "permission.refusedTitle" : "permission.undeterminedTitle")}
@@ -36,7 +46,13 @@ export default function CameraPermissionPrompt({ permission, message, onRequest,
   );
 }
 
-const getStyles = ({ spacing }) => ({
+const getStyles = ({ colors, spacing }) => ({
   content: { flexGrow: 1 },
-  actions: { gap: spacing.sm, padding: spacing.lg },
+  actions: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

@@ -43,7 +43,7 @@ function CrewActions({ record, isCompact = false, style }) {
   const step = needsDestination(record)
     ? {
         label: t("crewStep.needsDestination"),
-        icon: "call-split",
+        icon: "directions-fork",
         variant: "danger",
         onPress: () => navigation.navigate("NotifyFacility", { recordId: record.id }),
       }

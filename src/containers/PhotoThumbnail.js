@@ -5,6 +5,7 @@ import Icon from "~/components/Icon";
 import Text from "~/components/Text";
 import Touchable from "~/components/Touchable";
 import usePhotoImage from "~/hooks/usePhotoImage";
+import { joinSpokenParts } from "~/i18n/joinParts";
 import { useThemedStyles } from "~/theme";
 
 import SyncIcon from "./SyncIcon";
@@ -24,7 +25,7 @@ export default function PhotoThumbnail({ photo, title, onPress }) {
   const { loadState, uri } = usePhotoImage(photo, "thumbnail");
   const { caption, uploadState } = photo;
   const isUnsent = uploadState !== "uploaded";
-  const label = [title, caption, isUnsent && t(`uploadState.${uploadState}`)].filter(Boolean).join(", ");
+  const label = joinSpokenParts(title, caption, isUnsent && t(`uploadState.${uploadState}`));
 
   return (
     <Touchable label={label} style={styles.thumbnail} onPress={onPress}>

@@ -14,7 +14,7 @@ import useRecordsStore from "~/hooks/useRecordsStore";
 import useStatusText from "~/hooks/useStatusText";
 import { formatRecordName, getDisplayTag } from "~/i18n/formatRecord";
 import { formatElapsedTime } from "~/i18n/formatTime";
-import { joinParts } from "~/i18n/joinParts";
+import { joinParts, joinSpokenParts } from "~/i18n/joinParts";
 import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
 import NextStepButton from "./NextStepButton";
@@ -39,7 +39,7 @@ function RecordRow({ record, onPress }) {
   const notification = getCurrentNotification(record);
   const replyState = notification && getReplyState(notification, currentTime);
   const isReplyActionable = ACTIONABLE_REPLY_STATES.includes(replyState);
-  const spokenParts = [
+  const label = joinSpokenParts(
     t(`domain:triage.${record.triage}`),
     tag,
     name,
@@ -48,16 +48,11 @@ function RecordRow({ record, onPress }) {
     isReplyActionable && t(`domain:replyState.${replyState}`),
     duplicateText,
     t(`syncQueue:syncState.${record.syncState}`),
-  ];
+  );
 
   return (
     <View style={styles.item}>
-      <Touchable
-        testID="record-row"
-        label={spokenParts.filter(Boolean).join(", ")}
-        onPress={() => onPress(record.id)}
-        style={styles.row}
-      >
+      <Touchable testID="record-row" label={label} onPress={() => onPress(record.id)} style={styles.row}>
         <TriageChip triage={record.triage} kind={record.kind} />
         <View style={styles.summary}>
           <Text numberOfLines={2} color={getFullName(record) ? "text" : "muted"}>

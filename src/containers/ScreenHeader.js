@@ -39,7 +39,7 @@ export default function ScreenHeader({ title, subtitle, actions = [] }) {
           onPress={() => navigation.goBack()}
         />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, isFirstRoute && !hasLogo && styles.leadingTitles]}>
         <Text role="heading" variant="title" {...TEXT_PROPS}>
           {title}
         </Text>
@@ -70,5 +70,7 @@ const getStyles = ({ colors, spacing, targetSizes }) => ({
     backgroundColor: colors.header,
   },
   logo: { width: targetSizes.control, alignItems: "center" },
-  titles: { flex: 1, minHeight: 60, justifyContent: "center", paddingHorizontal: spacing.sm },
+  titles: { flex: 1, minHeight: 60, justifyContent: "center", padding: spacing.sm },
+  // With the header's own padding, this is the page margin.
+  leadingTitles: { paddingLeft: spacing.md },
 });

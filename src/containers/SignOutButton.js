@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import ConfirmSheet from "~/components/ConfirmSheet";
 import Notice from "~/components/Notice";
+import Text from "~/components/Text";
 import useAuthStore from "~/hooks/useAuthStore";
 import useSyncStore from "~/hooks/useSyncStore";
 
@@ -21,7 +22,6 @@ export default function SignOutButton() {
       <ConfirmSheet
         isVisible={isConfirming}
         title={t("title")}
-        message={t("message")}
         confirmLabel={t(hasUnsentItems ? "signOutAnyway" : "signOut")}
         cancelLabel={t("cancel")}
         isDestructive={hasUnsentItems}
@@ -35,6 +35,7 @@ export default function SignOutButton() {
             message={t("unsentMessage", { count: unsentCount })}
           />
         )}
+        <Text>{t("message")}</Text>
       </ConfirmSheet>
     </>
   );

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import Button from "~/components/Button";
 import useCameraPermission from "~/hooks/useCameraPermission";
@@ -27,39 +27,41 @@ export default function TagScanner({ onTag, isPaused = false, overlay }) {
   return (
     <View style={styles.scanner}>
       {permission === "granted" && (
-        <TagScanArea
-          mode="tag"
-          isTorchOn={isTorchOn}
-          isPaused={isPaused || isEntryOpen}
-          onTag={onTag}
-          overlay={
-            <>
-              {overlay || <ScanHint mode="tag" />}
-              <View style={styles.controls}>
-                <Button
-                  variant="tonal"
-                  isCompact
-                  icon="keyboard-outline"
-                  label={t("enterManually")}
-                  style={styles.entryButton}
-                  onPress={openEntry}
-                />
-                <Button variant="tonal" isCompact isIconOnly {...torchAction} />
-              </View>
-            </>
-          }
-        />
+        // With enlarged text, `overlay` and the controls can be taller than the screen.
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <TagScanArea
+            mode="tag"
+            isTorchOn={isTorchOn}
+            isPaused={isPaused || isEntryOpen}
+            onTag={onTag}
+            overlay={
+              <>
+                {overlay || <ScanHint mode="tag" />}
+                <View style={styles.controls}>
+                  <Button
+                    variant="tonal"
+                    isCompact
+                    icon="keyboard-outline"
+                    label={t("enterManually")}
+                    style={styles.entryButton}
+                    onPress={openEntry}
+                  />
+                  <Button variant="tonal" isCompact isIconOnly {...torchAction} />
+                </View>
+              </>
+            }
+          />
+        </ScrollView>
       )}
       {permission !== "granted" && permission !== null && (
-        <>
+        <CameraPermissionPrompt
+          permission={permission}
+          message={t("permission.message")}
+          onRequest={requestPermission}
+          onEnterManually={openEntry}
+        >
           {overlay && <View style={styles.overlay}>{overlay}</View>}
-          <CameraPermissionPrompt
-            permission={permission}
-            message={t("permission.message")}
-            onRequest={requestPermission}
-            onEnterManually={openEntry}
-          />
-        </>
+        </CameraPermissionPrompt>
       )}
       {isEntryOpen && <TagEntrySheet onTag={onTag} onClose={() => setIsEntryOpen(false)} />}
     </View>
@@ -68,6 +70,7 @@ export default function TagScanner({ onTag, isPaused = false, overlay }) {
 
 const getStyles = ({ spacing }) => ({
   scanner: { flex: 1 },
+  content: { flexGrow: 1 },
   controls: { flexDirection: "row", gap: spacing.sm },
   entryButton: { flex: 1 },
   overlay: { padding: spacing.lg, paddingBottom: 0 },

@@ -10,6 +10,7 @@ import { PRE_ARRIVAL_STATUSES } from "~/domain/enums";
 import useOpenRecord from "~/hooks/useOpenRecord";
 import useStatusText from "~/hooks/useStatusText";
 import { formatRecordName } from "~/i18n/formatRecord";
+import { joinSpokenParts } from "~/i18n/joinParts";
 import { useThemedStyles } from "~/theme";
 
 import ConfirmAction from "./ConfirmAction";
@@ -21,16 +22,12 @@ export default function MatchingRecord({ report, record, facilityName }) {
   const openRecord = useOpenRecord();
   const title = formatRecordName(record);
   const lines = [useStatusText(record), record.chiefComplaint];
-  const spokenParts = [t(`domain:triage.${record.triage}`), title, ...lines];
+  const label = joinSpokenParts(t(`domain:triage.${record.triage}`), title, ...lines);
   const canConfirm = canConfirmArrival(record, report);
 
   return (
     <>
-      <Touchable
-        style={styles.record}
-        label={spokenParts.filter(Boolean).join(", ")}
-        onPress={() => openRecord(record)}
-      >
+      <Touchable style={styles.record} label={label} onPress={() => openRecord(record)}>
         <SummaryRow
           leading={<TriageChip triage={record.triage} kind={record.kind} />}
           title={title}

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import SummaryRow from "~/components/SummaryRow";
 import Text from "~/components/Text";
@@ -8,9 +8,13 @@ import TriageChip from "~/containers/TriageChip";
 import { isIncoming } from "~/domain/inbox";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useOpenRecord from "~/hooks/useOpenRecord";
-import { COMPACT_FONT_SCALE } from "~/theme";
+import { joinSpokenParts } from "~/i18n/joinParts";
+import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
 import { formatCardTitle, formatCountdown, formatStatusTime } from "./formatCard";
+
+// Below this window width times the font scale, the time is one line under the text.
+const MIN_TIME_COLUMN_WIDTH = 300;
 
 /** The first row of a card, which opens the record. It counts down to the due time of `notification`. */
 export default function CardSummary({ record, notification, contextText }) {
@@ -23,12 +27,13 @@ export default function CardSummary({ record, notification, contextText }) {
   const time = isIncoming(record)
     ? notification && formatCountdown(notification, currentTime)
     : formatStatusTime(record, currentTime);
-  const spokenParts = [t(`triage.${record.triage}`), title, ...lines, time?.spokenText];
+  const label = joinSpokenParts(t(`triage.${record.triage}`), title, ...lines, time?.spokenText);
 
   return (
-    <Touchable label={spokenParts.filter(Boolean).join(", ")} onPress={() => openRecord(record)}>
+    <Touchable label={label} onPress={() => openRecord(record)}>
       <SummaryRow
         leading={<TriageChip triage={record.triage} kind={record.kind} />}
+        stacksBelowWidth={MIN_TIME_COLUMN_WIDTH}
         title={title}
         lines={lines}
         trailing={time && <CardTime {...time} />}
@@ -38,9 +43,12 @@ export default function CardSummary({ record, notification, contextText }) {
 }
 
 function CardTime({ value, caption, isOverdue }) {
-  const textProps = { align: "right", maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+  const styles = useThemedStyles(getStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const isColumn = width >= MIN_TIME_COLUMN_WIDTH * fontScale;
+  const textProps = isColumn && { align: "right", maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
-    <View>
+    <View style={!isColumn && styles.line}>
       <Text variant={isOverdue ? "title" : "headline"} color={isOverdue ? "error" : "text"} {...textProps}>
         {value}
       </Text>
@@ -50,3 +58,13 @@ function CardTime({ value, caption, isOverdue }) {
     </View>
   );
 }
+
+const getStyles = ({ spacing }) => ({
+  line: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: spacing.sm,
+  },
+});

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "~/components/EmptyState";
 import LoadingState from "~/components/LoadingState";
-import SyncNowButton from "~/containers/SyncNowButton";
+import NotDownloadedState from "~/containers/NotDownloadedState";
 
 const SECTION_ICONS = { incoming: "ambulance", arrived: "hospital-building", received: "bed-outline" };
 
@@ -17,13 +17,6 @@ export default function EmptySection({ section, inbox: { loadState, isOwnFacilit
       message={t(`empty.${section}.message`, { context: isOwnFacility ? "own" : undefined })}
     />
   ) : (
-    <EmptyState
-      icon="cloud-off-outline"
-      tone="warning"
-      title={t("notDownloaded.title")}
-      message={t("notDownloaded.message")}
-    >
-      <SyncNowButton variant="tonal" isCompact />
-    </EmptyState>
+    <NotDownloadedState title={t("notDownloaded.title")} message={t("notDownloaded.message")} />
   );
 }

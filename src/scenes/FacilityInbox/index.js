@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import Banner from "~/components/Banner";
 import EmptyState from "~/components/EmptyState";
+import ScrollPage from "~/components/ScrollPage";
 import TabBar from "~/components/TabBar";
 import { INBOX_SECTIONS } from "~/domain/inbox";
 import { canReportArrival, hasRole } from "~/domain/permissions";
@@ -33,12 +34,14 @@ export default function FacilityInbox() {
 
   if (!isSupervisor && !ownFacilityId) {
     return (
-      <EmptyState
-        icon="hospital-building"
-        tone="warning"
-        title={t("noFacility.title")}
-        message={t("noFacility.message")}
-      />
+      <ScrollPage>
+        <EmptyState
+          icon="hospital-building"
+          tone="warning"
+          title={t("noFacility.title")}
+          message={t("noFacility.message")}
+        />
+      </ScrollPage>
     );
   }
 

@@ -13,7 +13,7 @@ const REPLY_ICONS = {
   pending: "timer-sand",
   noResponse: "clock-alert",
   confirmed: "check-circle",
-  diverted: "call-split",
+  diverted: "directions-fork",
   cancelled: "cancel",
 };
 

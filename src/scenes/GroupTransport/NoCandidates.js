@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "~/components/EmptyState";
 import LoadingState from "~/components/LoadingState";
 import ScrollPage from "~/components/ScrollPage";
+import NotDownloadedState from "~/containers/NotDownloadedState";
 import { isOnlyReceiver } from "~/domain/incidentTabs";
 import useUser from "~/hooks/useUser";
 
@@ -11,15 +12,20 @@ export default function NoCandidates({ loadState }) {
   const context = isOnlyReceiver(useUser()) ? "receiver" : undefined;
   if (loadState === "loading") return <LoadingState label={t("recordList:loading")} />;
 
-  const isDownloaded = loadState === "ready";
-  const textKey = isDownloaded ? "empty" : "recordList:notDownloaded";
   return (
     <ScrollPage>
-      <EmptyState
-        icon={isDownloaded ? "bus" : "cloud-off-outline"}
-        title={t(`${textKey}.title`, { context })}
-        message={t(`${textKey}.message`, { context })}
-      />
+      {loadState === "ready" ? (
+        <EmptyState
+          icon="bus"
+          title={t("empty.title", { context })}
+          message={t("empty.message", { context })}
+        />
+      ) : (
+        <NotDownloadedState
+          title={t("recordList:notDownloaded.title")}
+          message={t("recordList:notDownloaded.message")}
+        />
+      )}
     </ScrollPage>
   );
 }

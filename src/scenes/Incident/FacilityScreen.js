@@ -25,8 +25,8 @@ export default function FacilityScreen({ facilityId, children }) {
   return (
     <Screen
       title={facilityName ?? t("title")}
-      subtitle={loadState === "ready" && t("counts", countInboxRecords(records, incidents))}
-      headerActions={[groupAction, scanAction]}
+      subtitle={facilityId && loadState === "ready" && t("counts", countInboxRecords(records, incidents))}
+      headerActions={facilityId ? [groupAction, scanAction] : []}
       hasBottomInset={false}
     >
       {children}

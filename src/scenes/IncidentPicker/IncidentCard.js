@@ -7,7 +7,7 @@ import SummaryRow from "~/components/SummaryRow";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import { formatClockTime } from "~/i18n/formatTime";
-import { joinParts } from "~/i18n/joinParts";
+import { joinParts, joinSpokenParts } from "~/i18n/joinParts";
 import { INCIDENT_TYPE_ICONS } from "~/theme";
 
 export default function IncidentCard({ incident, onPress }) {
@@ -19,10 +19,16 @@ export default function IncidentCard({ incident, onPress }) {
   const timeText = isClosed
     ? t("closed", { time: formatClockTime(incident.closedAt, currentTime) })
     : t("started", { time: formatClockTime(incident.startedAt, currentTime) });
-  const labelParts = [incident.name, typeText, timeText, incident.locationText, isOpen && t("current")];
+  const label = joinSpokenParts(
+    incident.name,
+    typeText,
+    timeText,
+    incident.locationText,
+    isOpen && t("current"),
+  );
 
   return (
-    <Card label={labelParts.filter(Boolean).join(", ")} isSelected={isOpen} onPress={onPress}>
+    <Card label={label} isSelected={isOpen} onPress={onPress}>
       <SummaryRow
         leading={
           isClosed ? (

@@ -26,7 +26,13 @@ export default function IncidentList({ canCreate }) {
         title={t("error.title")}
         message={t("error.message")}
       >
-        <Button icon="refresh" label={t("common:retry")} variant="tonal" onPress={refreshDirectory} />
+        <Button
+          icon="refresh"
+          label={t("common:retry")}
+          variant="tonal"
+          isCompact
+          onPress={refreshDirectory}
+        />
       </EmptyState>
     );
   }

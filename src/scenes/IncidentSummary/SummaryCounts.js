@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import Notice from "~/components/Notice";
 import Row from "~/components/Row";
@@ -19,7 +20,7 @@ const TRIAGE_ROWS = [TRIAGE_CATEGORIES.slice(0, 3), TRIAGE_CATEGORIES.slice(3)];
 /** Each count opens the Records tab with the filters that select exactly the counted records. */
 export default function SummaryCounts({ summary, capacities }) {
   const { t } = useTranslation("incidentSummary");
-  const { colors, triage: triageColors } = useTheme();
+  const { colors, spacing, triage: triageColors } = useTheme();
   const navigation = useNavigation();
   const getFilterLabel = useFilterLabel();
   const immediateText = t("immediateOnScene", { count: summary.immediateOnSceneCount });
@@ -37,19 +38,21 @@ export default function SummaryCounts({ summary, capacities }) {
 
   return (
     <>
-      {TRIAGE_ROWS.map((categories) => (
-        <Row key={categories[0]}>
-          {categories.map((triage) => (
-            <CountTile
-              key={triage}
-              label={t(`domain:triage.${triage}`)}
-              count={summary.people.byTriage[triage]}
-              colors={triageColors[triage]}
-              onPress={() => openRecords({ triage: [triage] })}
-            />
-          ))}
-        </Row>
-      ))}
+      <View style={{ gap: spacing.sm }}>
+        {TRIAGE_ROWS.map((categories) => (
+          <Row key={categories[0]}>
+            {categories.map((triage) => (
+              <CountTile
+                key={triage}
+                label={t(`domain:triage.${triage}`)}
+                count={summary.people.byTriage[triage]}
+                colors={triageColors[triage]}
+                onPress={() => openRecords({ triage: [triage] })}
+              />
+            ))}
+          </Row>
+        ))}
+      </View>
       {summary.immediateOnSceneCount > 0 && (
         <Touchable
           label={immediateText}

@@ -1,20 +1,16 @@
 import { useTranslation } from "react-i18next";
 
-import Button from "~/components/Button";
-import EmptyState from "~/components/EmptyState";
-import ScrollPage from "~/components/ScrollPage";
 import MissingRecordScreen from "~/containers/MissingRecordScreen";
-import Screen from "~/containers/Screen";
+import RecordMessageScreen from "~/containers/RecordMessageScreen";
 import { PRE_ARRIVAL_STATUSES } from "~/domain/enums";
 import { canNotify } from "~/domain/permissions";
 import useOpenIncident from "~/hooks/useOpenIncident";
 import useRecord from "~/hooks/useRecord";
 import useUser from "~/hooks/useUser";
-import { formatRecordTitle } from "~/i18n/formatRecord";
 
 import NotificationForm from "./NotificationForm";
 
-export default function NotifyFacility({ navigation, route }) {
+export default function NotifyFacility({ route }) {
   const { t } = useTranslation("notifyFacility");
   const user = useUser();
   const incident = useOpenIncident();
@@ -25,19 +21,13 @@ export default function NotifyFacility({ navigation, route }) {
   if (!restrictionKey) return <NotificationForm key={record.id} record={record} incident={incident} />;
 
   return (
-    <Screen
-      title={t("title")}
-      subtitle={formatRecordTitle(record)}
-      footer={<Button label={t("common:close")} onPress={() => navigation.goBack()} />}
-    >
-      <ScrollPage>
-        <EmptyState
-          icon="send-lock"
-          title={t(`${restrictionKey}.title`)}
-          message={t(`${restrictionKey}.message`)}
-        />
-      </ScrollPage>
-    </Screen>
+    <RecordMessageScreen
+      record={record}
+      screenTitle={t("title")}
+      icon="send-lock"
+      title={t(`${restrictionKey}.title`)}
+      message={t(`${restrictionKey}.message`)}
+    />
   );
 }
 
