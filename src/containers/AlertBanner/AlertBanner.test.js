@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
-
-import { LOCK_TIMEOUT_MS } from "~/auth/lockPolicy";
 
 import { addReply, buildNotifiedRecord, facility, receiver } from "../../../dev/testing/alertScenarios";
 import { buildArrivalReport, buildIncident, buildUser } from "../../../dev/testing/builders";
+import { lockApp } from "../../../dev/testing/lockApp";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderApp, renderAppInIncident } from "../../../dev/testing/renderApp";
 
@@ -118,14 +117,7 @@ describe("an alert of another incident", () => {
 
 test("sounds under the lock screen without showing the patient", async () => {
   const { adapters, emitReply } = await renderSender();
-  adapters.deviceAuthentication.setResult("cancelled");
-  await act(async () => {
-    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(new Date().getTime() - LOCK_TIMEOUT_MS);
-    adapters.appState.setState("background");
-    clockSpy.mockRestore();
-    adapters.appState.setState("active");
-  });
-  await screen.findByRole("heading", { name: "Locked" });
+  await lockApp(adapters);
 
   emitReply("diverted");
 

@@ -91,13 +91,19 @@ test("opens the findings from an assessment's badge", async () => {
   expect(await screen.findByTestId("assessment-card")).toHaveTextContent(/GCS 9/);
 });
 
-test("diverts a confirmed patient with a reason", async () => {
+test("confirms a patient", async () => {
   const record = buildNotifiedRecord();
   const { server } = await renderInbox({ records: [record] });
+
   await pressCardButton("Confirm");
   await waitFor(() =>
     expect(server.getRecord(record.id)).toMatchObject({ notifications: [{ status: "confirmed" }] }),
   );
+});
+
+test("diverts a confirmed patient with a reason", async () => {
+  const record = buildNotifiedRecord({}, { status: "confirmed", repliedAt: new Date().toISOString() });
+  const { server } = await renderInbox({ records: [record] });
 
   await pressCardButton("Divert");
   await userEvent.press(await screen.findByRole("radio", { name: "CT down" }));

@@ -56,6 +56,15 @@ test.each([
   expect(screen.queryByText(/closed/i)).toBeNull();
 });
 
+test("shows a receiver without a facility neither counts nor inbox actions", async () => {
+  await renderScene(Incident, { user: buildUser({ roles: ["receiver"], facilityId: null }) });
+
+  await screen.findByText("No facility assigned");
+
+  expect(screen.queryByText(/0 incoming/)).toBeNull();
+  expect(screen.queryByRole("button", { name: /^(Group|Scan)$/ })).toBeNull();
+});
+
 test("offers the picker if the incident is no longer available", async () => {
   const { getCurrentRoute } = await renderScene(Incident, { incident: null });
 

@@ -76,6 +76,12 @@ test("names who is on scene or in transport before it closes the incident", asyn
   for (const text of ["1 person still on scene", "T-1 · Ana", "1 person in transport", "T-2 · Unknown"]) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
+});
+
+test("closes an active incident", async () => {
+  await renderSummary();
+
+  await pressButton("Close incident");
   await pressButton("Close for everyone");
 
   expect(await screen.findByRole("button", { name: "Reopen incident" })).toBeOnTheScreen();

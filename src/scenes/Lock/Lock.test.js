@@ -1,30 +1,13 @@
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 import { BackHandler, Keyboard } from "react-native";
 
-import { LOCK_TIMEOUT_MS } from "~/auth/lockPolicy";
-
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
 import { buildUser } from "../../../dev/testing/builders";
+import { lockApp, resumeApp } from "../../../dev/testing/lockApp";
 import { pressButton } from "../../../dev/testing/pressButton";
 import { renderApp, renderAppInIncident, saveRecordOffline } from "../../../dev/testing/renderApp";
 
 const findHeading = (name) => screen.findByRole("heading", { name });
-
-async function resumeApp({ appState }, backgroundDurationMs = 0) {
-  await act(async () => {
-    const backgroundTime = Date.now() - backgroundDurationMs;
-    const clockSpy = jest.spyOn(Date, "now").mockReturnValue(backgroundTime);
-    appState.setState("background");
-    clockSpy.mockRestore();
-    appState.setState("active");
-  });
-}
-
-async function lockApp(adapters, promptResult = "cancelled") {
-  adapters.deviceAuthentication.setResult(promptResult);
-  await resumeApp(adapters, LOCK_TIMEOUT_MS);
-  await findHeading("Locked");
-}
 
 test("hides the app in the app switcher", async () => {
   const { adapters } = await renderApp();
@@ -59,16 +42,23 @@ test("hides a half-filled form and its sheet until the unlock", async () => {
   expect(screen.getByDisplayValue("Luis")).toBeOnTheScreen();
 });
 
-test("dismisses the keyboard and consumes Android back", async () => {
+test("dismisses the keyboard", async () => {
   const { adapters } = await renderAppInIncident();
   const dismissSpy = jest.spyOn(Keyboard, "dismiss").mockClear();
+
+  await lockApp(adapters);
+
+  expect(dismissSpy).toHaveBeenCalled();
+});
+
+test("consumes Android back", async () => {
+  const { adapters } = await renderAppInIncident();
   const addListenerSpy = jest.spyOn(BackHandler, "addEventListener");
 
   await lockApp(adapters);
 
   const [, handleBackPress] = addListenerSpy.mock.lastCall;
   expect(handleBackPress()).toBe(true);
-  expect(dismissSpy).toHaveBeenCalled();
 });
 
 test("releases the camera and the location", async () => {

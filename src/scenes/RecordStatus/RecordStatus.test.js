@@ -116,11 +116,18 @@ test("an arrival at another facility changes the destination", async () => {
 });
 
 test("a release on site requires a disposition", async () => {
-  const { getServerRecord } = await renderRecordStatus({});
+  await renderRecordStatus({});
   await pressButton("Treat and release");
 
   await pressButton("Release");
+
   expect(screen.getByText("Choose one above, or type your own.")).toBeOnTheScreen();
+});
+
+test("releases on site with the chosen disposition", async () => {
+  const { getServerRecord } = await renderRecordStatus({});
+
+  await pressButton("Treat and release");
   await pressRadio("Refused care");
   await pressButton("Release");
 
