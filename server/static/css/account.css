@@ -77,3 +77,47 @@
   gap: var(--space-2);
   list-style: none;
 }
+
+.field-password input {
+  padding-right: var(--target-size);
+}
+
+.password-toggle {
+  z-index: 1;
+  display: grid;
+  grid-area: 2 / 1;
+  place-items: center;
+  justify-self: end;
+  width: var(--target-size);
+  border: 0;
+  border-radius: var(--radius-control);
+  background: none;
+  color: var(--color-primary);
+  cursor: pointer;
+}
+
+.password-toggle:active {
+  background: var(--color-primary-container);
+}
+
+.password-toggle .icon {
+  mask-image: url("../icons/eye.svg");
+}
+
+.password-toggle[aria-pressed="true"] .icon {
+  mask-image: url("../icons/eye-off.svg");
+}
+
+.alert {
+  display: flex;
+  gap: var(--space-3);
+  padding: var(--space-3);
+  border-radius: var(--radius-control);
+  background: var(--color-error-container);
+  color: var(--color-error);
+  font-size: var(--font-size-secondary);
+}
+
+.icon-alert {
+  mask-image: url("../icons/alert-circle.svg");
+}

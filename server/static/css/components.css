@@ -43,14 +43,6 @@ svg.icon {
   vertical-align: middle;
 }
 
-.icon-alert {
-  mask-image: url("../icons/alert-circle.svg");
-}
-
-.icon-logo {
-  mask-image: url("../icons/tag-heart.svg");
-}
-
 .button {
   display: grid;
   place-items: center;
@@ -84,16 +76,6 @@ svg.icon {
   filter: brightness(0.82);
 }
 
-.alert {
-  display: flex;
-  gap: var(--space-3);
-  padding: var(--space-3);
-  border-radius: var(--radius-control);
-  background: var(--color-error-container);
-  color: var(--color-error);
-  font-size: var(--font-size-secondary);
-}
-
 .field {
   display: grid;
   gap: var(--space-1);
@@ -118,45 +100,15 @@ svg.icon {
   font: inherit;
 }
 
-.field input[aria-invalid] {
+.field [aria-invalid] {
   outline: 2px solid var(--color-error);
 }
 
-.field .errorlist {
+.errorlist {
   padding: 0;
   color: var(--color-error);
   font-size: var(--font-size-secondary);
   list-style: none;
-}
-
-.field-password input {
-  padding-right: var(--target-size);
-}
-
-.password-toggle {
-  z-index: 1;
-  display: grid;
-  grid-area: 2 / 1;
-  place-items: center;
-  justify-self: end;
-  width: var(--target-size);
-  border: 0;
-  border-radius: var(--radius-control);
-  background: none;
-  color: var(--color-primary);
-  cursor: pointer;
-}
-
-.password-toggle:active {
-  background: var(--color-primary-container);
-}
-
-.password-toggle .icon {
-  mask-image: url("../icons/eye.svg");
-}
-
-.password-toggle[aria-pressed="true"] .icon {
-  mask-image: url("../icons/eye-off.svg");
 }
 
 .visually-hidden {

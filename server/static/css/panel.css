@@ -34,6 +34,10 @@ body {
   color: var(--color-header);
 }
 
+.icon-logo {
+  mask-image: url("../icons/tag-heart.svg");
+}
+
 .panel-product-name {
   font-size: 2rem;
   font-weight: 700;

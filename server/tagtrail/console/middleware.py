@@ -4,6 +4,8 @@ from zoneinfo import available_timezones
 from django.http import HttpRequest, HttpResponseBase
 from django.utils import timezone
 
+from tagtrail.accounts.idle import SESSION_PATH_PREFIXES
+
 # Written by static/js/time-zone.js.
 TIME_ZONE_COOKIE = "time_zone"
 
@@ -17,7 +19,7 @@ class TimeZoneMiddleware:
 
     def __call__(self, request: HttpRequest) -> HttpResponseBase:
         name = request.COOKIES.get(TIME_ZONE_COOKIE)
-        if name not in self.time_zone_names or not request.path.startswith(("/console/", "/admin/", "/accounts/")):
+        if name not in self.time_zone_names or not request.path.startswith(SESSION_PATH_PREFIXES):
             return self.get_response(request)
         with timezone.override(name):
             return self.get_response(request)

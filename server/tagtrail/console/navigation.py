@@ -28,3 +28,9 @@ SECTIONS = (
 
 def get_allowed_sections(user: User) -> list[Section]:
     return [section for section in SECTIONS if section.is_allowed(user)]
+
+
+def get_current_section(sections: list[Section], path: str) -> Section | None:
+    """A record or an export outside every section's URL belongs to the first section, from which it was opened."""
+    matches = (section for section in sections if path.startswith(section.url))
+    return next(matches, sections[0] if sections else None)

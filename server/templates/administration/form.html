@@ -26,7 +26,7 @@
       {% if fieldset.name %}<h3>{{ fieldset.name }}</h3>{% endif %}
       {% for line in fieldset %}
         <div class="field-row">
-          {% for admin_field in line %}{% include "administration/field.html" with field=admin_field.field %}{% endfor %}
+          {% for admin_field in line %}{% include "console/partials/field.html" with field=admin_field.field %}{% endfor %}
         </div>
       {% endfor %}
     {% endfor %}

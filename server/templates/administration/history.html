@@ -17,7 +17,7 @@
         <tbody>
           {% for entry in action_list.paginator.object_list reversed %}
             <tr>
-              <td>{{ entry.action_time|date:"j M Y, H:i" }}</td>
+              <td>{{ entry.action_time|date:"M j, Y, H:i" }}</td>
               <td>{{ entry.user.display_name }}</td>
               <td>{{ entry.change_message }}</td>
             </tr>

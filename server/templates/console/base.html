@@ -13,7 +13,7 @@
     "timeout": 20000,
     "responseHandling": [
       {"code": "204", "swap": false},
-      {"code": "2..|422", "swap": true},
+      {"code": "2..", "swap": true},
       {"code": "...", "swap": false, "error": true}
     ]
   }'>

@@ -60,48 +60,6 @@
   user-select: all;
 }
 
-.choice-field {
-  display: grid;
-  justify-items: start;
-  gap: var(--space-1);
-}
-
-.choice-field fieldset {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--space-2);
-}
-
-.choice-field legend {
-  padding: 0 0 var(--space-1);
-  color: var(--color-text-muted);
-  font-size: var(--font-size-secondary);
-  font-weight: 600;
-}
-
-.choice-field label {
-  display: flex;
-  align-items: center;
-  gap: var(--space-2);
-  min-height: var(--target-size);
-  padding-inline: var(--space-3);
-  border: 1px solid var(--color-divider);
-  border-radius: var(--radius-control);
-  cursor: pointer;
-}
-
-.choice-field label:has(:checked) {
-  border-color: var(--color-primary);
-  background: var(--color-primary-container);
-}
-
-.choice-field .errorlist {
-  padding: 0;
-  color: var(--color-error);
-  font-size: var(--font-size-secondary);
-  list-style: none;
-}
-
 @media (max-width: 1100px) {
   .administration {
     grid-template-columns: minmax(0, 1fr);

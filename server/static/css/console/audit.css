@@ -27,9 +27,16 @@
   display: flex;
   flex-wrap: wrap;
   align-items: center;
+  min-width: 11rem;
   gap: var(--space-1) var(--space-2);
 }
 
 .audit-records .button {
   overflow-wrap: anywhere;
+}
+
+.audit-record-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));
+  gap: var(--space-2);
 }

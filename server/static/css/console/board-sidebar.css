@@ -13,7 +13,7 @@
   justify-content: space-between;
 }
 
-.attention a {
+.attention > a {
   align-items: start;
   text-decoration: none;
 }
@@ -85,9 +85,4 @@
 
 .arrival-report p {
   width: 100%;
-}
-
-.attention .arrival-report a {
-  color: inherit;
-  text-decoration: underline;
 }

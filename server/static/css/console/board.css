@@ -73,12 +73,7 @@
 .record-filters select {
   max-width: 11rem;
   padding-inline: 10px 26px;
-  /* The native arrow ignores padding. */
-  appearance: none;
-  background: conic-gradient(from -45deg at bottom, currentcolor 90deg, transparent 0) right 10px center /
-    10px 5px no-repeat var(--color-surface);
   field-sizing: content;
-  text-overflow: ellipsis;
 }
 
 .record-filters select:has(option:checked:not([value=""])) {

@@ -116,6 +116,10 @@
     flex-basis: 100%;
     order: 1;
   }
+
+  .user-menu-button span {
+    max-width: calc(100vw - 15rem);
+  }
 }
 
 @media print {

@@ -41,6 +41,10 @@
 }
 
 @media screen and (width < 64rem) {
+  .page-header select {
+    width: 10.25rem;
+  }
+
   .hics-table {
     font-size: 0.75rem;
   }
@@ -85,6 +89,11 @@
     display: block;
     padding: 0;
     border: 0;
+  }
+
+  /* A scroll container cannot break across pages. */
+  .hics-sheet .table-scroll {
+    overflow: visible;
   }
 
   .hics-table {

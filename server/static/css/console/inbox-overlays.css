@@ -26,34 +26,6 @@
   color: var(--color-primary);
 }
 
-.inbox-choices {
-  display: flex;
-  flex-wrap: wrap;
-  gap: var(--space-2);
-}
-
-.inbox-choices legend {
-  padding: 0 0 var(--space-1);
-  font-size: var(--font-size-secondary);
-  font-weight: 600;
-}
-
-.inbox-choices label {
-  display: flex;
-  align-items: center;
-  gap: var(--space-2);
-  min-height: var(--target-size);
-  padding-inline: var(--space-3);
-  border: 1px solid var(--color-outline);
-  border-radius: var(--radius-control);
-  cursor: pointer;
-}
-
-.inbox-choices label:has(:checked) {
-  border-color: var(--color-primary);
-  background: var(--color-primary-container);
-}
-
 dialog:has(.inbox-details) {
   width: min(100% - var(--space-8), 54rem);
 }

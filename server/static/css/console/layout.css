@@ -59,17 +59,6 @@ a {
   background: var(--color-surface);
 }
 
-.assessment-card {
-  display: grid;
-  align-content: start;
-  gap: var(--space-1);
-  font-size: var(--font-size-secondary);
-}
-
-.assessment-card .toolbar {
-  justify-content: space-between;
-}
-
 .empty-state {
   --icon-size: 48px;
 

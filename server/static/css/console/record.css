@@ -5,10 +5,6 @@
   text-decoration: none;
 }
 
-.notice p a {
-  color: inherit;
-}
-
 .record-columns {
   display: grid;
   grid-template-columns: minmax(0, 2fr) minmax(0, 1fr);
@@ -63,6 +59,17 @@
 
 .record-assessments {
   --column-width: 18rem;
+}
+
+.assessment-card {
+  display: grid;
+  align-content: start;
+  gap: var(--space-1);
+  font-size: var(--font-size-secondary);
+}
+
+.assessment-card .toolbar {
+  justify-content: space-between;
 }
 
 .record-photos {

@@ -11,10 +11,6 @@
   grid-row: 3;
 }
 
-.search-results td {
-  white-space: normal;
-}
-
 .search-location {
   --icon-size: 20px;
 

@@ -21,6 +21,10 @@
   font-size: var(--font-size-secondary);
 }
 
+.notice a:not(.button) {
+  color: inherit;
+}
+
 .notice > .button {
   flex: none;
   margin-left: auto;

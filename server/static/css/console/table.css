@@ -49,3 +49,10 @@
     padding-inline: 6px;
   }
 }
+
+/* On a phone, a table scrolls instead of wrapping after each word. */
+@media screen and (max-width: 700px) {
+  .table-scroll table {
+    min-width: 44rem;
+  }
+}

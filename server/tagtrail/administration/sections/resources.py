@@ -87,7 +87,7 @@ class UnitAdmin(ResourceAdmin[Unit]):
     description = "Your ambulances, buses and other vehicles."
     empty_message = "Add a unit so that patients can be assigned to its crew."
 
-    form = ResourceForm
+    form = ResourceForm[Unit]
     fields = ["name"]
     list_display = ["name", "get_crew"]
 

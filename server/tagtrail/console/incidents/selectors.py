@@ -3,8 +3,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from django.db.models import Case, Count, Prefetch, Q, QuerySet, TextField, Value, When
-from django.db.models.functions import Replace
+from django.db.models import Case, Count, Prefetch, Q, QuerySet, Value, When
 
 from tagtrail.accounts.models import User
 from tagtrail.console.incidents.attention import AttentionReason, build_attention_filters
@@ -18,7 +17,7 @@ from tagtrail.records.models import (
     TrackingRecord,
     Triage,
 )
-from tagtrail.records.search_expressions import SEARCH_NAME, SEARCH_TAG, NormalizeSearchText
+from tagtrail.records.search_expressions import SEARCH_NAME, SEARCH_TAG, NormalizeSearchText, remove_spaces
 
 MAX_ATTENTION_ROW_COUNT = 3
 FIELD_NAME_BY_FILTER = {"status": "status", "triage": "triage", "kind": "kind", "destination": "destination_facility"}
@@ -99,8 +98,7 @@ def get_attention_groups(records: QuerySet[TrackingRecord]) -> list[AttentionGro
 
 def _build_term_filter(term: str) -> Q:
     normalized_term = NormalizeSearchText(Value(term))
-    compact_term = Replace(normalized_term, Value(" "), output_field=TextField())
-    return Q(search_name__contains=normalized_term) | Q(search_tag__contains=compact_term)
+    return Q(search_name__contains=normalized_term) | Q(search_tag__contains=remove_spaces(normalized_term))
 
 
 def _get_current_notification(record: TrackingRecord) -> Notification | None:

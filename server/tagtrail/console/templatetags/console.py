@@ -12,7 +12,7 @@ from tagtrail.accounts.idle import IDLE_TIMEOUT
 from tagtrail.console import formatting
 from tagtrail.console.access import ConsoleRequest
 from tagtrail.console.assessment_summary import format_assessment_summary
-from tagtrail.console.navigation import get_allowed_sections
+from tagtrail.console.navigation import get_allowed_sections, get_current_section
 from tagtrail.records.assessment_rules import AssessmentResult, get_assessment_result
 from tagtrail.records.models import Assessment, Notification, NotificationStatus
 from tagtrail.records.services.reminder import REPLY_TIMEOUT
@@ -60,8 +60,8 @@ def render_reply_badge(notification: Notification | None) -> str:
         return ""
     status = NotificationStatus(notification.status)
     if status == NotificationStatus.PENDING and timezone.now() - notification.delivered_at >= REPLY_TIMEOUT:
-        return _render_badge("No response", "warning")
-    return _render_badge(status.label, REPLY_TONES[status])
+        return formatting.render_badge("warning", "No response")
+    return formatting.render_badge(REPLY_TONES[status], status.label)
 
 
 @register.inclusion_tag("console/partials/assessment_card.html", name="assessment_card")
@@ -69,7 +69,7 @@ def build_assessment_card_context(assessment: Assessment) -> dict[str, Any]:
     result = get_assessment_result(assessment)
     return {
         "assessment": assessment,
-        "result_badge": _render_badge(result.label, RESULT_TONES[result]),
+        "result_badge": formatting.render_badge(RESULT_TONES[result], result.label),
         "summary_lines": format_assessment_summary(assessment),
     }
 
@@ -83,14 +83,9 @@ def build_pagination_context(page: "Page[Any]", form_id: str = "") -> dict[str, 
 @register.inclusion_tag("console/partials/header.html", name="console_header")
 def build_header_context(request: ConsoleRequest) -> dict[str, Any]:
     sections = get_allowed_sections(request.user)
-    current_section = next((section for section in sections if request.path.startswith(section.url)), None)
-    return {"user": request.user, "sections": sections, "current_section": current_section}
+    return {"user": request.user, "sections": sections, "current_section": get_current_section(sections, request.path)}
 
 
 @register.simple_tag(name="idle_timeout_seconds")
 def get_idle_timeout_seconds() -> int:
     return int(IDLE_TIMEOUT.total_seconds())
-
-
-def _render_badge(label: str, tone: str) -> str:
-    return format_html('<span class="badge badge-{}">{}</span>', tone, label)

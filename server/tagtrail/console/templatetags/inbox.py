@@ -1,6 +1,6 @@
 from django import template
-from django.utils.html import format_html
 
+from tagtrail.console.formatting import render_badge
 from tagtrail.console.templatetags.console import RESULT_TONES
 from tagtrail.records.assessment_rules import get_assessment_result
 from tagtrail.records.models import Assessment
@@ -12,4 +12,4 @@ register = template.Library()
 def render_assessment_badge(assessment: Assessment) -> str:
     result = get_assessment_result(assessment)
     label = f"{assessment.get_type_display()} {result.label.lower()}"
-    return format_html('<span class="badge badge-{}">{}</span>', RESULT_TONES[result], label)
+    return render_badge(RESULT_TONES[result], label)

@@ -77,6 +77,12 @@ def test_hides_foreign_user_in_foreign_incident(client, organisation):
     assert client.get(reverse("console:audit-event", args=[event.id])).status_code == 404
 
 
+def test_failed_sign_in_without_user_is_not_attributed_to_system(client, organisation):
+    create_audit_event(user_id=None, organisation_id=organisation.id, action=AuditAction.SIGN_IN_FAILED)
+
+    assert "Unknown user" in client.get(reverse("console:audit")).text
+
+
 def test_shows_tag_without_patient_name(client, responder, incident):
     create_event(responder, RecordFactory(incident=incident, tag_number="T-1003", last_name="Okafor"))
 

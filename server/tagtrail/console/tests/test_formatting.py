@@ -8,7 +8,7 @@ from django.utils import timezone
 from tagtrail.console import formatting
 from tagtrail.console.assessment_summary import FINDING_LABELS, QUESTION_LABELS, format_assessment_summary
 from tagtrail.console.templatetags.console import render_reply_badge
-from tagtrail.records.models import Assessment, Notification, Triage
+from tagtrail.records.models import Assessment, Notification, TrackingRecord, Triage
 
 CURRENT_TIME = datetime(2027, 1, 9, 21, 14, tzinfo=UTC)
 
@@ -61,6 +61,19 @@ def test_formats_time(elapsed_time, expected_texts):
 )
 def test_formats_age(dob, expected_text):
     assert formatting.format_age(dob) == expected_text
+
+
+@pytest.mark.parametrize(
+    ("estimated_age", "expected_text"), [(None, ""), (0, "under 1 year"), (1, "about 1 year"), (40, "about 40 years")]
+)
+def test_formats_estimated_age(estimated_age, expected_text):
+    assert formatting.format_record_age(TrackingRecord(estimated_age=estimated_age)) == expected_text
+
+
+def test_date_of_birth_overrides_estimated_age():
+    record = TrackingRecord(dob=date(2000, 1, 1), estimated_age=80)
+
+    assert formatting.format_record_age(record) == formatting.format_age(record.dob)
 
 
 @pytest.mark.parametrize(

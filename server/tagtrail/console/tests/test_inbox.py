@@ -149,6 +149,11 @@ def test_alerts_for_new_and_cancelled_patients_in_any_section(client, receiver, 
     alert = refresh_inbox(client, section="received", alerts_since=alerts_since).context["alert"]
 
     assert (alert.new_count, alert.cancelled_count) == (2, 1)
+
+
+def test_dismissed_alert_does_not_return(client, record):
+    alert = refresh_inbox(client, alerts_since=record.created_at.isoformat()).context["alert"]
+
     assert refresh_inbox(client, alerts_since=alert.latest_at.isoformat()).context["alert"] is None
 
 
@@ -212,6 +217,11 @@ def test_idle_inbox_alerts_without_identity_actions_or_filter(client, sign_in, r
     assert "T-1012" in content
     assert "1 new patient" in content
     assert [text for text in ("Reyes", "Slurred", "hx-post", "hx-get") if text in content] == []
+
+
+def test_idle_session_cannot_open_details(sign_in, receiver, record):
+    client = sign_in(receiver, is_idle=True)
+
     assert client.get(reverse("console:inbox-details", args=[record.id])).status_code == 302
 
 

@@ -5,7 +5,7 @@ from django.urls import reverse
 from django.utils import timezone
 from pytest_django.asserts import assertContains, assertNotContains
 
-from tagtrail.accounts.idle import BACKGROUND_HEADER, LAST_ACTIVITY_SESSION_KEY
+from tagtrail.accounts.idle import BACKGROUND_HEADER
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.console.incidents.selectors import MAX_ATTENTION_ROW_COUNT
 from tagtrail.console.incidents.views import RECORD_PAGE_SIZE
@@ -26,10 +26,8 @@ def refresh_board(client, board_url):
 
 
 @pytest.fixture
-def idle_session(client, board_url):
-    session = client.session
-    session[LAST_ACTIVITY_SESSION_KEY] = 0
-    session.save()
+def idle_session(sign_in, supervisor, board_url):
+    sign_in(supervisor, is_idle=True)
 
 
 def get_listed_tags(response):

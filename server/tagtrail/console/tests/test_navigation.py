@@ -4,7 +4,6 @@ from django.urls import reverse
 from django.utils import timezone
 from pytest_django.asserts import assertContains
 
-from tagtrail.accounts.idle import LAST_ACTIVITY_SESSION_KEY
 from tagtrail.console.middleware import TIME_ZONE_COOKIE, TimeZoneMiddleware
 
 pytestmark = pytest.mark.django_db
@@ -31,11 +30,8 @@ def test_anonymous_htmx_request_redirects_whole_page(client):
     assert response["HX-Redirect"] == "/accounts/login/?next=/console/inbox"
 
 
-def test_session_state_reports_idle_session(client, supervisor):
-    client.force_login(supervisor)
-    session = client.session
-    session[LAST_ACTIVITY_SESSION_KEY] = 0
-    session.save()
+def test_session_state_reports_idle_session(sign_in, supervisor):
+    client = sign_in(supervisor, is_idle=True)
 
     assert client.get("/console/session").json() == {"userId": str(supervisor.id), "isIdle": True}
 

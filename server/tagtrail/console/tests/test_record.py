@@ -5,7 +5,6 @@ from django.urls import reverse
 from django.utils import timezone
 from pytest_django.asserts import assertContains, assertNotContains
 
-from tagtrail.accounts.idle import LAST_ACTIVITY_SESSION_KEY
 from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.console.record.history import get_record_history
@@ -77,11 +76,8 @@ def test_only_allowed_reads_succeed_and_are_audited(client, request, record, url
     assert AuditEvent.objects.filter(user_id=user.id, record_ids=[record.id]).exists() == (expected_status == 200)
 
 
-def test_idle_session_is_redirected_to_login(client, supervisor, url):
-    client.force_login(supervisor)
-    session = client.session
-    session[LAST_ACTIVITY_SESSION_KEY] = 0
-    session.save()
+def test_idle_session_is_redirected_to_login(sign_in, supervisor, url):
+    client = sign_in(supervisor, is_idle=True)
 
     assert client.get(url).url.startswith(reverse("account_login"))
 
@@ -104,6 +100,13 @@ def test_page_shows_record_content(client, supervisor, record, expected_text):
     PhotoFactory(record=record, caption="Left forearm")
 
     assertContains(get_record_page(client, supervisor, record), expected_text)
+
+
+@pytest.mark.parametrize(("role", "expected_label"), [("supervisor", "Incidents"), ("receiver", "Facility desk")])
+def test_header_marks_section_of_role(client, request, record, role, expected_label):
+    response = get_record_page(client, request.getfixturevalue(role), record)
+
+    assertContains(response, f'aria-current="page">{expected_label}<')
 
 
 def test_record_with_same_tag_is_shown_only_if_visible(client, supervisor, receiver, record):

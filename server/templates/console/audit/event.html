@@ -12,10 +12,10 @@
   </div>
   <form class="stack" method="post" action="{% url 'console:audit' %}">
     {% csrf_token %}
-    <div class="card">{% include "console/audit/table.html" %}</div>
+    <div class="card">{% include "console/audit/table.html" with hides_records=True %}</div>
     <section class="card stack" aria-labelledby="records-heading">
       <h2 id="records-heading">{{ page.paginator.count|intcomma }} record{{ page.paginator.count|pluralize }}</h2>
-      <div class="audit-records">{% include "console/audit/record_buttons.html" %}</div>
+      <div class="audit-records audit-record-grid">{% include "console/audit/record_buttons.html" %}</div>
       {% pagination page %}
     </section>
   </form>

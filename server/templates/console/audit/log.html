@@ -17,13 +17,7 @@
   <div id="audit-log" class="stack" hx-target="this" hx-select="#audit-log" hx-swap="outerHTML show:window:top" hx-sync="this:replace">
     <form class="card audit-filters" method="post" hx-post="{{ audit_url }}" autocomplete="off" aria-label="Filters">
       {% csrf_token %}
-      {% for field in form.visible_fields %}
-        <div class="field">
-          <label for="{{ field.id_for_label }}">{{ field.label }}</label>
-          {{ field }}
-          {{ field.errors }}
-        </div>
-      {% endfor %}
+      {% for field in form.visible_fields %}{% include "console/partials/field.html" %}{% endfor %}
       <div class="toolbar">
         <button id="apply-filters" class="button">Apply</button>
         <a class="button button-outlined" href="{{ audit_url }}">Clear</a>

@@ -7,7 +7,7 @@
         <th scope="col">User</th>
         <th scope="col">Action</th>
         <th scope="col">Incident</th>
-        <th scope="col">Records</th>
+        {% if not hides_records %}<th scope="col">Records</th>{% endif %}
       </tr>
     </thead>
     <tbody>
@@ -24,6 +24,8 @@
             {% elif row.event.user_id %}
               <strong>Removed user</strong>
               <div class="muted">{{ row.event.user_id }}</div>
+            {% elif row.event.action == "sign_in_failed" %}
+              <strong>Unknown user</strong>
             {% else %}
               <strong>System</strong>
             {% endif %}
@@ -33,14 +35,16 @@
             {% if row.event.detail %}<div class="muted">{{ row.event.detail }}</div>{% endif %}
           </td>
           <td>{{ row.incident.name|default:"–" }}</td>
-          <td>
-            <div class="audit-records">
-              {% include "console/audit/record_buttons.html" with tag_numbers=row.tag_numbers %}
-              {% if row.unlisted_record_count %}
-                <a href="{% url 'console:audit-event' row.event.id %}">and {{ row.unlisted_record_count|intcomma }} more</a>
-              {% endif %}
-            </div>
-          </td>
+          {% if not hides_records %}
+            <td>
+              <div class="audit-records">
+                {% include "console/audit/record_buttons.html" with tag_numbers=row.tag_numbers %}
+                {% if row.unlisted_record_count %}
+                  <a href="{% url 'console:audit-event' row.event.id %}">and {{ row.unlisted_record_count|intcomma }} more</a>
+                {% endif %}
+              </div>
+            </td>
+          {% endif %}
         </tr>
       {% endfor %}
     </tbody>

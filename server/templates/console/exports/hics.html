@@ -30,5 +30,7 @@
     {% endif %}
     <button id="print-button" class="button" type="button">{% icon "printer" %}Print</button>
   </div>
-  <div class="card hics-sheet">{% include "console/exports/hics_table.html" %}</div>
+  <div class="card hics-sheet">
+    <div class="table-scroll" role="region" aria-labelledby="hics-title" tabindex="0">{% include "console/exports/hics_table.html" %}</div>
+  </div>
 {% endblock %}

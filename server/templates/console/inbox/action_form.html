@@ -5,10 +5,5 @@
 {% block submit_label %}{{ action }} patient{% endblock %}
 
 {% block fields %}
-  <fieldset class="inbox-choices">
-    <legend class="muted">{{ form.choice.label }}</legend>
-    {% for option in form.choice %}{{ option }}{% endfor %}
-    {{ form.choice.errors }}
-  </fieldset>
-  {% include "console/partials/field.html" with field=form.text %}
+  {% for field in form %}{% include "console/partials/field.html" %}{% endfor %}
 {% endblock %}

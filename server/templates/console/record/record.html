@@ -11,7 +11,7 @@
     {% if can_open_board %}
       <a class="back-link" href="{% url 'console:incident-board' record.incident_id %}">{% icon "chevron-left" %}{{ record.incident.name }}</a>
     {% else %}
-      <a class="back-link" href="{% url 'console:inbox' %}">{% icon "chevron-left" %}Facility inbox</a>
+      <a class="back-link" href="{% url 'console:inbox' %}">{% icon "chevron-left" %}Facility desk</a>
     {% endif %}
     {% include "console/partials/live_status.html" %}
   </div>

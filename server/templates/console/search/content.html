@@ -29,7 +29,7 @@
     </div>
     {% if result.matches %}
       <div class="table-scroll" role="region" aria-label="Matches" tabindex="0">
-        <table class="table search-results">
+        <table class="table">
           <thead>
             <tr><th scope="col">Name</th><th scope="col">Date of birth</th><th scope="col">Sex</th><th scope="col" class="identifier-column">Tag</th><th scope="col">Incident</th><th scope="col">Location</th></tr>
           </thead>
