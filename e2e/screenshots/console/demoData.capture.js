@@ -20,6 +20,34 @@ test("supervisor", async ({ page }) => {
   await capturePage(page, "board-no-match");
   await page.goto(`${boardUrl}/hics-254`);
   await capturePage(page, "hics-254", { fullPage: false });
+  await page.emulateMedia({ media: "print" });
+  await capturePage(page, "hics-254-print", { fullPage: false });
+});
+
+test("closed incident", async ({ page, api, incident }) => {
+  await api.createRecord({ incidentId: incident.id, tagNumber: "C-1001", triage: "minor" });
+  await api.sendRequest("POST", `/incidents/${incident.id}/close`);
+  await signInToConsole(page, { username: "supervisor" });
+  await capturePage(page, "incidents-closed");
+  await page.goto(`/console/incidents/${incident.id}`);
+  await capturePage(page, "board-closed");
+});
+
+test("unreachable server", async ({ page }) => {
+  await page.routeWebSocket(/\/console\/live\//, (socket) => socket.close());
+  await signInToConsole(page, { username: "supervisor" });
+  await page.getByRole("link", { name: "I-35 bus collision" }).click();
+  await page.getByText("Reconnecting").waitFor();
+  await page.route("/console/**", (route) => route.abort());
+  await page.getByText("Not updating").waitFor();
+  await page.getByRole("searchbox").fill("Okafor");
+  await page.getByRole("alert").waitFor();
+  await capturePage(page, "board-request-error", { fullPage: false });
+});
+
+test("responder", async ({ page }) => {
+  await signInToConsole(page, { username: "responder" });
+  await capturePage(page, "no-sections");
 });
 
 test("person search", async ({ page }) => {
@@ -38,18 +66,22 @@ test("audit log", async ({ page }) => {
   await page.getByPlaceholder("Tag or record ID").fill("Z-0");
   await Promise.all([page.waitForResponse("/console/audit"), page.keyboard.press("Enter")]);
   await capturePage(page, "audit-no-match");
+
+  await page.getByLabel("From", { exact: true }).fill("2025-03-14T12:00");
+  await page.getByLabel("To", { exact: true }).fill("2025-03-13T12:00");
+  await getButton(page, "Apply").click();
+  await page.getByText("Check the filters").waitFor();
+  await capturePage(page, "audit-filter-error");
 });
 
-test("administration", async ({ page }) => {
-  await signInToConsole(page, { username: "admin" });
-  for (const section of ["user", "facility", "unit", "incident"]) {
-    await page.goto(`/admin/${section}/`);
-    await capturePage(page, `admin-${section}-list`, { fullPage: false });
-    await page.getByRole("table").locator("tbody").getByRole("link").first().click();
-    await capturePage(page, `admin-${section}-form`);
+test("audit event", async ({ page, api, incident }) => {
+  for (let index = 0; index < 12; index += 1) {
+    await api.createRecord({ incidentId: incident.id, tagNumber: `A-${1000 + index}` });
   }
-  for (const path of ["user/add", "devicesession", "organisation"]) {
-    await page.goto(`/admin/${path}/`);
-    await capturePage(page, `admin-${path.replace("/", "-")}`);
-  }
+  const [record] = await api.listRecords(incident.id);
+  await signInToConsole(page, { username: "privacy_officer" });
+  await page.getByPlaceholder("Tag or record ID").fill(record.id);
+  await Promise.all([page.waitForResponse("/console/audit"), page.keyboard.press("Enter")]);
+  await page.getByRole("link", { name: "and 11 more" }).first().click();
+  await capturePage(page, "audit-event");
 });
