@@ -4,6 +4,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useThemedStyles } from "~/theme";
 
+import { MaxFontScaleContext } from "./contexts";
+
+// At a font scale of 2, a notice and a button would cover most of the screen.
+export const FOOTER_FONT_SCALE = 1.5;
+
 /** Holds a screen's main actions above the home bar, or above the keyboard while that is open. */
 export default function Footer({ children }) {
   const styles = useThemedStyles(getStyles);
@@ -11,7 +16,9 @@ export default function Footer({ children }) {
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
-        <View style={styles.content}>{children}</View>
+        <View style={styles.content}>
+          <MaxFontScaleContext value={FOOTER_FONT_SCALE}>{children}</MaxFontScaleContext>
+        </View>
       </View>
     </KeyboardStickyView>
   );

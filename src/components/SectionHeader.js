@@ -4,7 +4,7 @@ import { useThemedStyles } from "~/theme";
 
 import Text from "./Text";
 
-/** `children` sit at the right of the title. */
+/** `children` sit at the right of the title, or under it if both do not fit. */
 export default function SectionHeader({ title, children }) {
   const styles = useThemedStyles(getStyles);
   return (
@@ -18,6 +18,6 @@ export default function SectionHeader({ title, children }) {
 }
 
 const getStyles = ({ spacing }) => ({
-  row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  title: { flex: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

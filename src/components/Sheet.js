@@ -7,7 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
-import { SheetHostContext } from "./contexts";
+import { MaxFontScaleContext, SheetHostContext } from "./contexts";
+import { FOOTER_FONT_SCALE } from "./Footer";
 import IconButton from "./IconButton";
 import Text from "./Text";
 import useAnnouncement from "./useAnnouncement";
@@ -60,7 +61,11 @@ function OpenSheet({ title, onClose, footer, children }) {
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && (
+            <View style={styles.footer}>
+              <MaxFontScaleContext value={FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+            </View>
+          )}
         </View>
       </Modal>
     </Portal>
@@ -77,7 +82,7 @@ const getStyles = ({ colors, radii, spacing }) => ({
   },
   dialog: { flexShrink: 1 },
   header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
 });

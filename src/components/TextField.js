@@ -1,7 +1,7 @@
-import { View } from "react-native";
+import { TextInput as NativeTextInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
-import { useThemedStyles } from "~/theme";
+import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
 import FieldError from "./FieldError";
 import useTypedText from "./useTypedText";
@@ -33,7 +33,9 @@ export default function TextField({
         autoComplete="off"
         importantForAutofill="no"
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        // Paper clips a larger floating label, so only the typed text scales fully.
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        render={(inputProps) => <NativeTextInput {...inputProps} maxFontSizeMultiplier={2} />}
         outlineStyle={styles.outline}
         style={readOnly ? styles.readOnlyInput : styles.input}
         right={

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import Icon from "~/components/Icon";
 import Text from "~/components/Text";
@@ -14,6 +14,7 @@ const MIN_COLUMN_WIDTHS = { hr: 36, bp: 76, rr: 34, spo2: 48, gcs: 42 };
 export default function VitalReadings({ vitals, trends }) {
   const { t } = useTranslation("clinicalHistory");
   const styles = useThemedStyles(getStyles);
+  const { fontScale } = useWindowDimensions();
 
   function renderReading({ name, text }) {
     const trend = trends[name === "bp" ? "sbp" : name];
@@ -24,7 +25,7 @@ export default function VitalReadings({ vitals, trends }) {
         accessible
         role="group"
         aria-label={trend ? `${spokenValue}, ${t(`trend.${trend.direction}`, trend)}` : spokenValue}
-        style={[styles.reading, { minWidth: MIN_COLUMN_WIDTHS[name] }]}
+        style={[styles.reading, { minWidth: MIN_COLUMN_WIDTHS[name] * fontScale }]}
       >
         <View style={styles.label}>
           <Text variant="caption" color="muted">

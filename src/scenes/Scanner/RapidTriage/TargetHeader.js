@@ -10,9 +10,7 @@ import { isPossibleDuplicate } from "~/domain/duplicates";
 import { getFullName } from "~/domain/recordFields";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import { joinParts } from "~/i18n/joinParts";
-import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
-
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
+import { useThemedStyles } from "~/theme";
 
 /** Names the patient that the category buttons apply to. */
 export default function TargetHeader({ targetName, isTagged, record, canTriage }) {
@@ -27,11 +25,11 @@ export default function TargetHeader({ targetName, isTagged, record, canTriage }
       {!targetName && <Icon name="barcode-scan" color="muted" />}
       <View style={styles.names}>
         {/* The tags of one batch differ only in their last characters. */}
-        <Text variant="headline" color={targetName ? "text" : "muted"} ellipsizeMode="head" {...LINE_PROPS}>
+        <Text variant="headline" color={targetName ? "text" : "muted"} ellipsizeMode="head" numberOfLines={1}>
           {targetName ?? t("scanPrompt")}
         </Text>
         {detail ? (
-          <Text variant="secondary" color={isDuplicate ? "warning" : "muted"} {...LINE_PROPS}>
+          <Text variant="secondary" color={isDuplicate ? "warning" : "muted"} numberOfLines={1}>
             {detail}
           </Text>
         ) : null}
@@ -40,7 +38,7 @@ export default function TargetHeader({ targetName, isTagged, record, canTriage }
       {record && !canTriage && <Badge label={t(`domain:kind.${record.kind}`)} tone="warning" />}
       {record && canTriage && (
         <>
-          <Text variant="secondary" color="muted" {...LINE_PROPS}>
+          <Text variant="secondary" color="muted" numberOfLines={1}>
             {t("currentTriage")}
           </Text>
           <TriageBadge triage={record.triage} />

@@ -3,9 +3,10 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import Button from "~/components/Button";
+import { MaxFontScaleContext } from "~/components/contexts";
 import { getFieldsForKind } from "~/domain/recordFields";
 import useKeepAwake from "~/hooks/useKeepAwake";
-import { useThemedStyles } from "~/theme";
+import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
 import CategoryButtons from "./CategoryButtons";
 import formatTargetName from "./formatTargetName";
@@ -60,7 +61,7 @@ export default function RapidTriage({ renderViewfinder }) {
   );
 
   return (
-    <>
+    <MaxFontScaleContext value={COMPACT_FONT_SCALE}>
       <View style={styles.camera}>{renderViewfinder({ isPaused, onTag: scanTag, overlay })}</View>
       <View style={styles.panel}>
         <TargetHeader
@@ -98,7 +99,7 @@ export default function RapidTriage({ renderViewfinder }) {
           onClose={closeGuide}
         />
       )}
-    </>
+    </MaxFontScaleContext>
   );
 }
 
