@@ -9,8 +9,11 @@ import useAdapters from "~/hooks/useAdapters";
 import useIsLocked from "~/hooks/useIsLocked";
 import { useThemedStyles } from "~/theme";
 
-/** The adapter's Viewfinder, unmounted while its route is unfocused or the app is locked or in the background. */
-export default function CameraViewfinder({ style, ...props }) {
+/**
+ * The adapter's Viewfinder, unmounted while its route is unfocused or the app is locked or in the background.
+ * If the camera fails to start, a notice replaces both the Viewfinder and `children`.
+ */
+export default function CameraViewfinder({ style, children, ...props }) {
   const { t } = useTranslation("scanner");
   const styles = useThemedStyles(getStyles);
   const { appState, camera } = useAdapters();
@@ -22,17 +25,27 @@ export default function CameraViewfinder({ style, ...props }) {
 
   if (hasFailed) {
     return (
-      <View style={[style, styles.failure]}>
+      <View style={styles.failure}>
         <Notice tone="error" title={t("cameraFailed")}>
           <Button label={t("common:retry")} isCompact onPress={() => setHasFailed(false)} />
         </Notice>
       </View>
     );
   }
-  if (!isFocused || isLocked || isInBackground) return <View style={style} />;
-  return <camera.Viewfinder style={style} onError={() => setHasFailed(true)} {...props} />;
+
+  const isActive = isFocused && !isLocked && !isInBackground;
+  return (
+    <>
+      {isActive ? (
+        <camera.Viewfinder style={style} onError={() => setHasFailed(true)} {...props} />
+      ) : (
+        <View style={style} />
+      )}
+      {children}
+    </>
+  );
 }
 
 const getStyles = ({ spacing }) => ({
-  failure: { justifyContent: "center", padding: spacing.xxl },
+  failure: { flexGrow: 1, justifyContent: "center", paddingHorizontal: spacing.lg },
 });

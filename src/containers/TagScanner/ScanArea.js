@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ThemeProvider } from "react-native-paper";
 
+import { MaxFontScaleContext } from "~/components/contexts";
 import SegmentedControl from "~/components/SegmentedControl";
 import CameraViewfinder from "~/containers/CameraViewfinder";
-import { DARK_THEME } from "~/theme";
+import { COMPACT_FONT_SCALE, DARK_THEME } from "~/theme";
 
 /** The camera picture with the mode switch and aiming frame, dark in both themes. `children` sit at its bottom. */
 export default function ScanArea({ mode, modes = [mode], onModeChange, isTorchOn, onScan, children }) {
@@ -13,20 +14,23 @@ export default function ScanArea({ mode, modes = [mode], onModeChange, isTorchOn
   return (
     <View style={styles.area}>
       <ThemeProvider theme={DARK_THEME}>
+        {modes.length > 1 && (
+          <View style={styles.modeSwitch}>
+            <SegmentedControl label={t("modeLabel")} options={options} value={mode} onChange={onModeChange} />
+          </View>
+        )}
         <CameraViewfinder
           mode={mode === "licence" ? "licence" : "tag"}
           isTorchOn={isTorchOn}
           onScan={onScan}
           style={StyleSheet.absoluteFill}
-        />
-        {modes.length > 1 && (
-          <SegmentedControl label={t("modeLabel")} options={options} value={mode} onChange={onModeChange} />
-        )}
+        >
+          <View style={styles.frameContainer}>
+            <View style={styles.frame} />
+          </View>
+        </CameraViewfinder>
       </ThemeProvider>
-      <View style={styles.frameContainer}>
-        <View style={styles.frame} />
-      </View>
-      {children}
+      <MaxFontScaleContext value={COMPACT_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }
@@ -40,6 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     backgroundColor: colors.surface,
   },
+  modeSwitch: { zIndex: 1 },
   frameContainer: {
     flexGrow: 1,
     justifyContent: "center",

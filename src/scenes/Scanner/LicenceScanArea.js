@@ -1,14 +1,14 @@
 import moment from "moment";
 import { useState } from "react";
 
+import ScanArea from "~/containers/TagScanner/ScanArea";
+import ScanHint from "~/containers/TagScanner/ScanHint";
+import useReadFilter from "~/containers/TagScanner/useReadFilter";
 import parseLicence from "~/domain/parseLicence";
 import useAdapters from "~/hooks/useAdapters";
 import useCurrentTime from "~/hooks/useCurrentTime";
 
 import LicenceSheet from "./LicenceSheet";
-import ScanArea from "~/containers/TagScanner/ScanArea";
-import ScanHint from "~/containers/TagScanner/ScanHint";
-import useReadFilter from "~/containers/TagScanner/useReadFilter";
 
 /** Calls `onResult` with `{fields}` after confirmation, or with `{isLicenceUnreadable: true}`. */
 export default function LicenceScanArea({ currentFields, onResult, ...props }) {

@@ -7,7 +7,7 @@ import SummaryRow from "~/components/SummaryRow";
 import Text from "~/components/Text";
 import TriageChip from "~/containers/TriageChip";
 import useDirectoryStore from "~/hooks/useDirectoryStore";
-import { formatRecordTitle } from "~/i18n/formatRecord";
+import { formatRecordName } from "~/i18n/formatRecord";
 import { joinParts } from "~/i18n/joinParts";
 
 /** Shows the "ambiguous" `prompt` of useTagLookup, for a tag that several incidents or duplicates share. */
@@ -22,19 +22,21 @@ export default function TagMatchesSheet({ prompt: { tagNumber, records, onSelect
   }
 
   function renderRecord(record) {
-    const title = formatRecordTitle(record);
+    const name = formatRecordName(record);
     const origin = isOneIncident
       ? t("createdBy", { name: record.createdByName })
       : incidents.find(({ id }) => id === record.incidentId)?.name;
-    const lines = [origin, record.chiefComplaint];
+    const lines = [origin, record.chiefComplaint].filter(Boolean);
     return (
-      <Card key={record.id} label={joinParts(title, ...lines)} onPress={() => selectRecord(record)}>
+      <Card key={record.id} label={joinParts(tagNumber, name, ...lines)} onPress={() => selectRecord(record)}>
         <SummaryRow
           leading={<TriageChip triage={record.triage} kind={record.kind} />}
-          title={title}
-          lines={lines}
+          title={name}
           trailing={<Icon name="chevron-right" color="muted" />}
         />
+        <Text variant="secondary" color="muted">
+          {lines.join("\n")}
+        </Text>
       </Card>
     );
   }

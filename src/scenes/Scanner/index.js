@@ -5,16 +5,16 @@ import Button from "~/components/Button";
 import CameraPermissionGate from "~/containers/CameraPermissionGate";
 import SaveErrorNotice from "~/containers/SaveErrorNotice";
 import Screen from "~/containers/Screen";
+import ScanHint from "~/containers/TagScanner/ScanHint";
+import TagEntrySheet from "~/containers/TagScanner/TagEntrySheet";
+import TagScanArea from "~/containers/TagScanner/TagScanArea";
 import useTorch from "~/hooks/useTorch";
 import { formatRecordTitle } from "~/i18n/formatRecord";
 
 import LicenceScanArea from "./LicenceScanArea";
 import RapidTriage from "./RapidTriage";
-import ScanHint from "~/containers/TagScanner/ScanHint";
-import TagEntrySheet from "~/containers/TagScanner/TagEntrySheet";
 import TagMatchesSheet from "./TagMatchesSheet";
 import TagPromptSheet from "./TagPromptSheet";
-import TagScanArea from "~/containers/TagScanner/TagScanArea";
 import useScanTarget from "./useScanTarget";
 import useTagLookup from "./useTagLookup";
 
