@@ -1,5 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 import moment from "moment";
+import { ScrollView } from "react-native";
 
 import { buildIncident, buildRecord } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
@@ -143,15 +144,24 @@ test("defers the range error of a partial vital until Save", async () => {
   expect(await screen.findByText(/^GCS must be/)).toBeOnTheScreen();
 });
 
-test("returns to an out-of-range vital on save, and excludes it from the result", async () => {
+test("excludes an out-of-range vital from the result", async () => {
+  await renderAssessment("trauma");
+
+  await fireEventAsync.changeText(screen.getByLabelText("Glasgow Coma Scale"), "2");
+
+  expect(getResult()).toHaveTextContent(/Incomplete/);
+});
+
+test("returns to an out-of-range vital instead of saving", async () => {
   const { session } = await renderAssessment("trauma");
   await fireEventAsync.changeText(screen.getByLabelText("Glasgow Coma Scale"), "2");
   await selectType("Stroke");
+  ScrollView.prototype.scrollTo.mockClear();
 
   await pressButton("Save");
 
   expect(await screen.findByText("GCS must be a whole number, 3–15.")).toBeOnTheScreen();
-  expect(getResult()).toHaveTextContent(/Incomplete/);
+  expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
   expect(session.stores.sync.getState().items).toEqual([]);
 });
 

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -29,9 +29,16 @@ export default function AssessmentForm({ record, initialType, isNotifiable, rest
   const { type } = values;
   const editedTypes = getEditedTypes(values, defaultValues);
   const { discardDialog, skipDiscardPrompt } = useDiscardPrompt(editedTypes.length > 0);
+  const scrollViewRef = useRef(null);
 
   function clearAnswers() {
     getInputNames(type).forEach((name) => form.resetField(name));
+  }
+
+  /** Only the vitals can be invalid, and they are at the top of the trauma checklist. */
+  function showVitalErrors() {
+    form.setValue("type", "trauma");
+    scrollViewRef.current.scrollTo({ y: 0, animated: false });
   }
 
   const footer = restriction ? (
@@ -42,6 +49,7 @@ export default function AssessmentForm({ record, initialType, isNotifiable, rest
       displayedType={type}
       drafts={getDraftsToSave(values, defaultValues)}
       isNotifiable={isNotifiable}
+      onInvalid={showVitalErrors}
       onSaved={skipDiscardPrompt}
     />
   );
@@ -49,7 +57,7 @@ export default function AssessmentForm({ record, initialType, isNotifiable, rest
   return (
     <FormProvider {...form}>
       <Screen title={t("title")} subtitle={formatRecordTitle(record)} footer={footer}>
-        <ScrollPage>
+        <ScrollPage ref={scrollViewRef}>
           <TypeField />
           {type === "stemi" && <StemiChecklist />}
           {type === "stroke" && <StrokeChecklist />}

@@ -14,11 +14,11 @@ import { formatAssessmentType } from "~/i18n/formatAssessment";
 import { useThemedStyles } from "~/theme";
 
 /** Saves each of `drafts` as an assessment and leaves the screen, for NotifyFacility if the user chooses so. */
-export default function SaveAction({ recordId, displayedType, drafts, isNotifiable, onSaved }) {
+export default function SaveAction({ recordId, displayedType, drafts, isNotifiable, onInvalid, onSaved }) {
   const { t } = useTranslation("assessment");
   const styles = useThemedStyles(getStyles);
   const navigation = useNavigation();
-  const { handleSubmit, setValue } = useFormContext();
+  const { handleSubmit } = useFormContext();
   const { isSubmitted } = useFormState();
   const { haptics } = useAdapters();
   const createAssessments = useRecordsStore((state) => state.createAssessments);
@@ -39,15 +39,15 @@ export default function SaveAction({ recordId, displayedType, drafts, isNotifiab
     });
   }
 
-  function showVitalErrors() {
+  function handleInvalidForm() {
     haptics.signalError();
-    setValue("type", "trauma");
+    onInvalid();
   }
 
-  const saveAndClose = handleSubmit(() => saveDrafts(() => navigation.goBack()), showVitalErrors);
+  const saveAndClose = handleSubmit(() => saveDrafts(() => navigation.goBack()), handleInvalidForm);
   const saveAndNotify = handleSubmit(
     () => saveDrafts(() => navigation.replace("NotifyFacility", { recordId })),
-    showVitalErrors,
+    handleInvalidForm,
   );
 
   return (
