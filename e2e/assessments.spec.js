@@ -19,9 +19,7 @@ test("a stroke assessment saved offline reaches a second device", async ({ api, 
   await expect(getVisibleText(responder, "Offline · 1 change waiting")).toBeVisible();
   await setAirplaneMode(responder, false);
 
-  await expect(supervisor.getByTestId("assessment-card")).toContainText(/Stroke.*Positive.*Facial droop/, {
-    timeout: 30_000,
-  });
+  await expect(supervisor.getByTestId("assessment-card")).toContainText(/Stroke.*Positive.*Facial droop/);
   expect(await api.listRecords(incident.id)).toMatchObject([
     { assessments: [{ type: "stroke", answers: { facialDroop: 1 }, positive: true }] },
   ]);

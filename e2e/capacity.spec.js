@@ -1,5 +1,4 @@
-import { randomInt } from "node:crypto";
-
+import { createUniqueTag } from "./support/createUniqueTag.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getRecordRow, getTab, getVisibleText, setAirplaneMode } from "./support/screens.js";
 
@@ -8,7 +7,7 @@ test("a capacity stated offline reaches the responder, warns without blocking an
   incident,
   openDevice,
 }) => {
-  const tagNumber = `C-${randomInt(100_000, 1_000_000)}`;
+  const tagNumber = createUniqueTag();
   const fields = { incidentId: incident.id, kind: "patient", triage: "immediate" };
   const facility = (await api.listFacilities()).find(({ name }) => name === "Mercy General");
   await api.sendNotification({ recordId: (await api.createRecord(fields)).id, facilityId: facility.id });

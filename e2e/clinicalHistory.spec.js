@@ -1,6 +1,5 @@
-import { randomInt } from "node:crypto";
-
 import { getProfile } from "./support/accounts.js";
+import { createUniqueTag } from "./support/createUniqueTag.js";
 import { expect, test } from "./support/fixtures.js";
 import { editRecord, getButton, getInboxCard, getRecordRow, setAirplaneMode } from "./support/screens.js";
 
@@ -10,8 +9,7 @@ test("a crew's offline vitals reach the receiver as a trend with time and author
   openDevice,
 }) => {
   const [crewProfile, receiverProfile] = await Promise.all(["transport", "receiver"].map(getProfile));
-  // The inbox spans incidents, so the tag must be unique among all tests.
-  const tagNumber = `H-${randomInt(100_000, 1_000_000)}`;
+  const tagNumber = createUniqueTag();
   const record = await api.createRecord({
     incidentId: incident.id,
     tagNumber,

@@ -1,3 +1,4 @@
+import { createUniqueTag } from "./support/createUniqueTag.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getInboxCard, getRadio, getTab } from "./support/screens.js";
 
@@ -6,8 +7,7 @@ test("acceptance check 9: receiving and discharging an arrived patient logs 2 st
   incident,
   openDevice,
 }) => {
-  // The inbox spans incidents, so the tag must differ from those of other tests.
-  const tagNumber = `T-${incident.id.slice(0, 8)}`;
+  const tagNumber = createUniqueTag();
   const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name === "Mercy General");
   const { id: recordId } = await api.createRecord({ incidentId: incident.id, tagNumber });
   await api.createStatusEvent(recordId, { from: "registered", to: "awaiting_transport", facilityId });

@@ -1,11 +1,11 @@
-import { randomUUID } from "node:crypto";
-
 import { openApiSession } from "../dev/launcher/apiSession.mjs";
+import { createUniqueTag } from "./support/createUniqueTag.js";
 import { SERVER_URL } from "./support/environment.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getRecordRow, getVisibleText, setAirplaneMode } from "./support/screens.js";
 
-const waitForHeldFeedRequest = (page) => page.waitForRequest(/\/records\?.*wait=true/);
+// If a request is already held, the next one starts up to 25 s later.
+const waitForHeldFeedRequest = (page) => page.waitForRequest(/\/records\?.*wait=true/, { timeout: 60_000 });
 
 test("a held feed request delivers another phone's entry", async ({ api, incident, openDevice }) => {
   const page = await openDevice("responder");
@@ -35,7 +35,7 @@ test("a diversion reaches its sender on another screen and stays until acknowled
   const receiverApi = await openApiSession({ serverUrl: SERVER_URL, username: "receiver" });
   const { id: recordId, tagNumber } = await api.createRecord({
     incidentId: incident.id,
-    tagNumber: randomUUID().slice(0, 8),
+    tagNumber: createUniqueTag(),
   });
   const notification = await senderApi.sendNotification({
     recordId,

@@ -1,5 +1,4 @@
-import { randomInt } from "node:crypto";
-
+import { createUniqueTag } from "./support/createUniqueTag.js";
 import { expect, test } from "./support/fixtures.js";
 import {
   getButton,
@@ -10,9 +9,9 @@ import {
   setAirplaneMode,
 } from "./support/screens.js";
 
-/** Creates a patient and resolves with its tag, which is unique because the inbox spans incidents. */
+/** Creates a patient and resolves with its tag. */
 async function createPatient(api, incident) {
-  const tagNumber = `N-${randomInt(100_000, 1_000_000)}`;
+  const tagNumber = createUniqueTag();
   await api.createRecord({ incidentId: incident.id, kind: "patient", tagNumber });
   return tagNumber;
 }

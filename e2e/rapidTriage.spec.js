@@ -1,4 +1,5 @@
 import { showBarcode } from "./support/camera.js";
+import { countTaps } from "./support/countTaps.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getRadio, getVisibleText, setAirplaneMode } from "./support/screens.js";
 
@@ -22,21 +23,20 @@ test("ten tags are triaged offline with ten taps, and all ten reach the server",
   const responder = await openDevice("responder");
   await openRapidTriage(responder);
   await setAirplaneMode(responder, true);
-  let tapCount = 0;
-  await responder.exposeFunction("countTap", () => (tapCount += 1));
-  await responder.evaluate(() => window.addEventListener("pointerdown", () => window.countTap(), true));
 
-  for (const { tagNumber, label } of entries) {
-    await showBarcode(responder, tagNumber);
-    await expect(responder.getByTestId("triage-target")).toContainText(tagNumber);
-    await getButton(responder, label).click();
-    await expect(getVisibleText(responder, `${tagNumber} saved as ${label}`)).toBeVisible();
-  }
+  const tapCount = await countTaps(responder, async () => {
+    for (const { tagNumber, label } of entries) {
+      await showBarcode(responder, tagNumber);
+      await expect(responder.getByTestId("triage-target")).toContainText(tagNumber);
+      await getButton(responder, label).click();
+      await expect(getVisibleText(responder, `${tagNumber} saved as ${label}`)).toBeVisible();
+    }
+  });
   expect(tapCount).toBe(10);
   expect(await api.listRecords(incident.id)).toEqual([]);
   await setAirplaneMode(responder, false);
 
-  await expect.poll(() => api.listRecords(incident.id), { timeout: 30_000 }).toHaveLength(10);
+  await expect.poll(() => api.listRecords(incident.id)).toHaveLength(10);
   const records = await api.listRecords(incident.id);
   expect(records.map(({ tagNumber, triage }) => [tagNumber, triage]).sort()).toEqual(
     entries.map(({ tagNumber, label }) => [tagNumber, label.toLowerCase()]),

@@ -31,7 +31,7 @@ test("acceptance check 8: the triage control is read-only for transport crew", a
   incident,
   openDevice,
 }) => {
-  const units = await api.sendRequest("GET", "/units");
+  const units = await api.listUnits();
   const unit = units.find(({ name }) => name === getDemoAccount("transport").unit);
   const record = await api.createRecord({ incidentId: incident.id, tagNumber: "T-1001", triage: "delayed" });
   await api.sendRequest("POST", `/records/${record.id}/assignment`, { unitId: unit.id });

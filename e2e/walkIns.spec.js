@@ -1,3 +1,4 @@
+import { createUniqueTag } from "./support/createUniqueTag.js";
 import { expect, test } from "./support/fixtures.js";
 import { getButton, getInboxCard, getTab, setAirplaneMode } from "./support/screens.js";
 
@@ -6,7 +7,7 @@ test("a walk-in that is reported offline arrives there, and the notified facilit
   incident,
   openDevice,
 }) => {
-  const tagNumber = `W-${incident.id.slice(0, 8).toUpperCase()}`;
+  const tagNumber = createUniqueTag();
   const getByTag = (page, testId) => page.getByTestId(testId).filter({ hasText: tagNumber, visible: true });
   const notifiedFacility = (await api.listFacilities()).find(({ name }) => name === "St. Luke’s");
   const unit = (await api.listUnits()).find(({ name }) => name === "Medic 7");
