@@ -22,6 +22,8 @@ function createPlatformProject(platform) {
 module.exports = {
   // With an empty cache, the first render of a file also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // A worker grows with each file, and Jest kills one that needs more than 500 ms to free its heap on exit.
+  workerIdleMemoryLimit: "512MB",
   projects: [
     {
       displayName: "node",
