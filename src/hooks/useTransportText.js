@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { getEffectiveStatusEvents } from "~/domain/status";
 import { getDueTime } from "~/domain/notifications";
+import { getEffectiveStatusEvents } from "~/domain/status";
 import { getCurrentNotification } from "~/domain/transportProgress";
 import { formatDisposition } from "~/i18n/formatDisposition";
 import { formatClockTime } from "~/i18n/formatTime";
