@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -21,6 +21,7 @@ import KindSection from "./KindSection";
 import OwnerSection from "./OwnerSection";
 import { recordResolver } from "./recordResolver";
 import SaveButton from "./SaveButton";
+import { ScrollViewContext } from "./ScrollViewContext";
 import TagSection from "./TagSection";
 import TriageSection from "./TriageSection";
 import useScannedFields from "./useScannedFields";
@@ -47,11 +48,25 @@ export default function RecordForm({ baseRecord, record, initialFields, scan }) 
   useScannedFields(form, scan?.fields);
   const { discardDialog, skipDiscardPrompt } = useDiscardPrompt(form.formState.isDirty);
 
+  const scrollViewRef = useRef(null);
+  useEffect(() => {
+    // The notice is the first child of the ScrollPage.
+    if (scan?.isLicenceUnreadable) scrollViewRef.current.scrollTo({ y: 0, animated: false });
+  }, [scan]);
+
   // Recomputed only when the kind changes, so that an input does not disappear while it is being cleared.
   const computeKindFields = () => getVisibleFormFields(form.getValues(), currentTime);
   const [kindFields, setKindFields] = useState(computeKindFields);
   const hasDob = useWatch({ control: form.control, name: "dob" }).trim() !== "";
   const visibleFields = hasDob ? kindFields.filter((field) => field !== "estimatedAge") : kindFields;
+
+  // These come first for a transport crew, which can edit nothing in the other sections.
+  const clinicalSections = (
+    <>
+      {visibleFields.includes("vitals") && <VitalsSection />}
+      <DetailsSection />
+    </>
+  );
 
   return (
     <FormProvider {...form}>
@@ -75,7 +90,7 @@ export default function RecordForm({ baseRecord, record, initialFields, scan }) 
             </>
           }
         >
-          <ScrollPage>
+          <ScrollPage ref={scrollViewRef}>
             {isPartiallyEditable && <RestrictionNotice restriction={restriction} tone="info" />}
             {scan?.isLicenceUnreadable && (
               <Notice
@@ -84,13 +99,15 @@ export default function RecordForm({ baseRecord, record, initialFields, scan }) 
                 message={t("scanner:licence.unreadableMessage")}
               />
             )}
-            <KindSection onKindChange={() => setKindFields(computeKindFields())} />
-            {visibleFields.includes("triage") && <TriageSection />}
-            <TagSection />
-            <IdentitySection />
-            {visibleFields.includes("ownerId") && <OwnerSection />}
-            {visibleFields.includes("vitals") && <VitalsSection />}
-            <DetailsSection />
+            <ScrollViewContext value={scrollViewRef}>
+              {isPartiallyEditable && clinicalSections}
+              <KindSection onKindChange={() => setKindFields(computeKindFields())} />
+              {visibleFields.includes("triage") && <TriageSection />}
+              <TagSection />
+              <IdentitySection />
+              {visibleFields.includes("ownerId") && <OwnerSection />}
+              {!isPartiallyEditable && clinicalSections}
+            </ScrollViewContext>
           </ScrollPage>
           {discardDialog}
         </Screen>

@@ -1,4 +1,5 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import { buildLicencePayload } from "../../../dev/fakes/buildLicencePayload";
 import { pressButton } from "../../../dev/testing/pressButton";
@@ -46,4 +47,12 @@ test("returns to manual entry when the licence is not readable", async () => {
 
   expect(await screen.findByText("Licence not readable")).toBeOnTheScreen();
   expect(screen.getByLabelText("First name")).toHaveDisplayValue("Jo");
+});
+
+test("scrolls to the notice of an unreadable licence", async () => {
+  ScrollView.prototype.scrollTo.mockClear();
+
+  await scanFromEditor("Scan licence", "not a licence");
+
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 0, animated: false }));
 });

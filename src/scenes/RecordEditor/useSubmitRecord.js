@@ -9,12 +9,12 @@ import useRecordsStore from "~/hooks/useRecordsStore";
 import useSaveAction from "~/hooks/useSaveAction";
 import { DuplicateTagError } from "~/stores/errors";
 
-import { getEditedFields, TEXT_INPUT_NAMES, toRecordFields } from "./formValues";
+import { getEditedFields, toRecordFields } from "./formValues";
 
 /** Validates the form, saves it and leaves the screen. Without `recordToUpdate`, it creates a record. */
 export default function useSubmitRecord({ recordToUpdate, onSaved }) {
   const navigation = useNavigation();
-  const { handleSubmit, setError, setFocus } = useFormContext();
+  const { handleSubmit, setError } = useFormContext();
   const { haptics } = useAdapters();
   const currentTime = useCurrentTime();
   const createRecord = useRecordsStore((state) => state.createRecord);
@@ -34,25 +34,21 @@ export default function useSubmitRecord({ recordToUpdate, onSaved }) {
       if (error instanceof DuplicateTagError) {
         const params = { recordId: error.recordId, tagNumber: normalizeTagNumber(values.tagNumber) };
         setError("tagNumber", { type: "duplicateTag", params });
-        setFocus("tagNumber");
       }
       throw error;
     }
+    Keyboard.dismiss();
     onSaved();
     navigation.goBack();
-  }
-
-  function focusFirstError(errors) {
-    haptics.signalError();
-    setFocus(TEXT_INPUT_NAMES.find((name) => name in errors));
   }
 
   async function submitRecord() {
     // A second tap during the closing transition would create a second record.
     if (!navigation.isFocused()) return;
-    // An input scrolls into view only when it gains focus, so the focused one must lose it first.
-    Keyboard.dismiss();
-    await handleSubmit((values) => runSave(() => saveAndLeave(values)), focusFirstError)();
+    await handleSubmit(
+      (values) => runSave(() => saveAndLeave(values)),
+      () => haptics.signalError(),
+    )();
   }
 
   return { submitRecord, isSaving, saveError: saveError instanceof DuplicateTagError ? null : saveError };

@@ -1,4 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import { ScrollView, View } from "react-native";
 
 import { buildRecord } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
@@ -39,6 +40,23 @@ describe("validation", () => {
     await pressButton("Save");
 
     await waitFor(() => expect(getFocusedLabel()).toBe("Systolic"));
+  });
+
+  test.each([
+    ["an invalid date of birth", { "Date of birth": "2/30/1981" }],
+    ["a tag that is in use", { "Tag number": "T-1001" }],
+  ])("scrolls to the row of %s on each save", async (_description, textByLabel) => {
+    await renderEditor({ records: [buildRecord({ tagNumber: "T-1001" })] });
+    await fillInputs(textByLabel);
+
+    for (const rowTop of [300, 400]) {
+      View.prototype.measureLayout.mockImplementationOnce((_ancestor, onSuccess) => onSuccess(16, rowTop));
+      await pressButton("Save");
+
+      await waitFor(() =>
+        expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: rowTop - 8, animated: false }),
+      );
+    }
   });
 
   test("clears the diastolic error when systolic is corrected", async () => {
