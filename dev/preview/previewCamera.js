@@ -1,8 +1,17 @@
+import { useEffect } from "react";
+
 import { getCameraPermission, setCameraPermission } from "./cameraPermission";
 import PreviewBarcodeViewfinder from "./PreviewBarcodeViewfinder";
 import PreviewPhotoViewfinder from "./PreviewPhotoViewfinder";
 
-function Viewfinder(props) {
+// End-to-end tests make the camera fail to start through this sessionStorage key.
+const FAILURE_STORAGE_KEY = "preview.cameraFailure";
+
+function Viewfinder({ onError, ...props }) {
+  useEffect(() => {
+    if (sessionStorage.getItem(FAILURE_STORAGE_KEY) === "true") onError();
+  }, [onError]);
+
   return props.mode === "photo" ? (
     <PreviewPhotoViewfinder {...props} />
   ) : (

@@ -1,4 +1,4 @@
-import { getButton, getRadio, getRecordRow } from "../support/screens.js";
+import { getButton, getRadio, getRecordRow, getVisibleText } from "../support/screens.js";
 import { captureState } from "./captureState.js";
 import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
 
@@ -7,11 +7,15 @@ test("assessments", async ({ api, incident, openDevice }) => {
   const page = await openDevice(RESPONDER);
   await getRecordRow(page, tagNumber).click();
   await getButton(page, "Assess").click();
+  await getButton(page, "Save").click();
+  await captureState(page, "assessment-unanswered");
   await getRadio(page, "Yes").click();
   await captureState(page, "assessment-stemi");
 
   await getRadio(page, "Trauma").click();
   await captureState(page, "assessment-trauma");
+  await page.getByRole("textbox", { name: "Respiratory rate" }).fill("99");
+  await captureState(page, "assessment-invalid");
 
   await getRadio(page, "Stroke").click();
   await getRadio(page, "Abnormal").first().click();
@@ -19,4 +23,9 @@ test("assessments", async ({ api, incident, openDevice }) => {
   await captureState(page, "assessment-stroke");
   await page.getByRole("button", { name: "Last known well" }).click();
   await captureState(page, "assessment-exact-time");
+  await getButton(page, "Close").click();
+
+  await api.sendRequest("POST", `/incidents/${incident.id}/close`, {});
+  await getVisibleText(page, "This incident is closed").waitFor();
+  await captureState(page, "assessment-closed");
 });

@@ -4,7 +4,7 @@ import { ROOT_DIRECTORY } from "../../dev/launcher/processes.mjs";
 
 const SCREENSHOT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const COLOR_SCHEMES = ["dark", "light"];
-const PHONE_SIZES = [
+export const PHONE_SIZES = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
 ];

@@ -2,9 +2,7 @@ import { SERVER_URL } from "../support/environment.js";
 import {
   createRecord,
   editRecord,
-  fillEditor,
   getButton,
-  getRadio,
   getRecordRow,
   getVisibleText,
   openIncident,
@@ -36,6 +34,10 @@ test("record list and detail", async ({ api, incident, openDevice }) => {
   await getButton(page, "Show all records").click();
 
   await getRecordRow(page, "T-1").click();
+  await captureState(page, "record-unidentified");
+  await getButton(page, "Assign unit").click();
+  await captureState(page, "record-assign-unit");
+  await getButton(page, "Close").click();
   await getButton(page, "Delete record").click();
   await captureState(page, "record-delete");
   await getButton(page, "Delete").click();
@@ -46,32 +48,6 @@ test("record list and detail", async ({ api, incident, openDevice }) => {
   await captureState(page, "record-long-names");
   await getVisibleText(page, owner.notes).scrollIntoViewIfNeeded();
   await captureState(page, "record-long-names-end");
-});
-
-test("record editor", async ({ api, incident, openDevice }) => {
-  await api.createRecord({ incidentId: incident.id, ...LONG_RECORD_FIELDS });
-  const page = await openDevice(RESPONDER);
-  await getRecordRow(page, tagNumber).waitFor();
-  await getButton(page, "New record").click();
-  await captureState(page, "editor-new");
-
-  await fillEditor(page, { "Tag number": tagNumber, Triage: "Immediate" });
-  await getButton(page, "Save").click();
-  await captureState(page, "editor-duplicate-tag");
-  await fillEditor(page, { "Date of birth": "02/30/1981", Systolic: "120", Diastolic: "150" });
-  await getButton(page, "Save").click();
-  await captureState(page, "editor-invalid");
-  await getButton(page, "Back").click();
-  await captureState(page, "editor-discard");
-  await getButton(page, "Discard").click();
-
-  await getButton(page, "New record").click();
-  await getRadio(page, "Pet").click();
-  await captureState(page, "editor-pet");
-  await getButton(page, "Scan owner’s tag").click();
-  await getButton(page, "Unused").click();
-  await getVisibleText(page, "No record has tag").waitFor();
-  await captureState(page, "owner-scanner-unknown-tag");
 });
 
 test("conflict, sync queue and closed incident", async ({ api, incident, openDevice }) => {
@@ -111,12 +87,21 @@ test("conflict, sync queue and closed incident", async ({ api, incident, openDev
 test("records that are not downloaded, refused or deleted", async ({ api, incident, page }) => {
   const record = await api.createRecord({ incidentId: incident.id, ...LONG_RECORD_FIELDS });
   const feedUrl = `${SERVER_URL}/incidents/*/records*`;
-  await page.route(feedUrl, (route) => route.abort());
+  const pendingRoutes = [];
+  await page.route(feedUrl, (route) => pendingRoutes.push(route));
   await page.goto("/");
   await signIn(page, RESPONDER);
   await openIncident(page, incident.name);
+  await page.getByRole("progressbar", { name: "Loading records" }).waitFor();
+  await captureState(page, "record-list-loading");
+
+  await page.route(feedUrl, (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
   await getVisibleText(page, "Records not downloaded yet").waitFor();
   await captureState(page, "record-list-not-downloaded");
+  await createRecord(page, { "Tag number": "T-1", Triage: "Delayed" });
+  await getVisibleText(page, "List incomplete").waitFor();
+  await captureState(page, "record-list-incomplete");
 
   await page.unroute(feedUrl);
   await getRecordRow(page, tagNumber).click();

@@ -7,3 +7,8 @@ export function showBarcode(page, text) {
 export function setCameraPermission(page, state) {
   return page.evaluate((value) => localStorage.setItem("preview.cameraPermission", value), state);
 }
+
+/** While `shouldFail` is true, the preview camera reports an error when it starts. */
+export function setCameraFailure(page, shouldFail) {
+  return page.evaluate((value) => sessionStorage.setItem("preview.cameraFailure", value), String(shouldFail));
+}

@@ -1,6 +1,5 @@
-import { setCameraPermission, showBarcode } from "../support/camera.js";
-import { takePhoto } from "../support/photos.js";
-import { getButton, getRadio, getRecordRow, getVisibleText, setAirplaneMode } from "../support/screens.js";
+import { setCameraFailure, setCameraPermission, showBarcode } from "../support/camera.js";
+import { getButton, getRadio, getRecordRow, getVisibleText } from "../support/screens.js";
 import { captureState } from "./captureState.js";
 import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
 
@@ -53,29 +52,47 @@ test("rapid triage", async ({ openDevice }) => {
   await captureState(page, "rapid-triage-guide");
   await getButton(page, "Yes, walking").click();
   await captureState(page, "rapid-triage-suggestion");
+
+  await getButton(page, "Choose another category").click();
+  await getButton(page, "No tag").click();
+  await captureState(page, "rapid-triage-skipped");
 });
 
-test("photos", async ({ api, incident, openDevice }) => {
+test("camera permissions and failure", async ({ openDevice }) => {
   const page = await openDevice(RESPONDER);
-  await getRecordRow(page, tagNumber).click();
-  await takePhoto(page, "ECG");
-  await setAirplaneMode(page, true);
-  await takePhoto(page, "Second 12-lead ECG, taken after extrication and before the tourniquet was applied");
-  const thumbnail = page.getByRole("button", { name: "Photo 2 of 2" });
-  await thumbnail.scrollIntoViewIfNeeded();
-  await captureState(page, "record-photos");
-  await thumbnail.click();
-  await captureState(page, "photo-viewer");
-  await getButton(page, "Back").click();
-  await setAirplaneMode(page, false);
+  for (const permission of ["undetermined", "blocked"]) {
+    await setCameraPermission(page, permission);
+    await getButton(page, "Scan").click();
+    await captureState(page, `scanner-${permission}`);
+    await getButton(page, "Back").click();
+  }
 
-  await getButton(page, "Photo").click();
-  await captureState(page, "photo-capture");
-  await getButton(page, "Take photo").click();
-  await getButton(page, "Retake").waitFor();
-  await captureState(page, "photo-review");
-  await getButton(page, "Retake").click();
-  await api.sendRequest("POST", `/incidents/${incident.id}/close`, {});
-  await getVisibleText(page, "You cannot add a photo now.").waitFor();
-  await captureState(page, "photo-capture-closed");
+  await setCameraPermission(page, "granted");
+  await setCameraFailure(page, true);
+  await getButton(page, "Scan").click();
+  await getVisibleText(page, "The camera did not start").waitFor();
+  await captureState(page, "scanner-camera-failed");
+  await getRadio(page, "Rapid triage").click();
+  await captureState(page, "rapid-triage-camera-failed");
+});
+
+test("refused barcodes", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getRecordRow(page, lastName).waitFor();
+  await getButton(page, "New record").click();
+  await getButton(page, "Scan tag").click();
+  await showBarcode(page, "https://tags.example/1");
+  await getVisibleText(page, "Not a triage tag").waitFor();
+  await captureState(page, "scanner-invalid-tag");
+
+  await showBarcode(page, tagNumber);
+  await getButton(page, "Open existing record").waitFor();
+  await captureState(page, "scanner-used-tag");
+  await showBarcode(page, "");
+  await getButton(page, "Try another tag").click();
+
+  await getRadio(page, "Licence").click();
+  await getButton(page, "Damaged").click();
+  await getVisibleText(page, "Licence not readable").waitFor();
+  await captureState(page, "editor-licence-unreadable");
 });

@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+
+import { setCameraFailure, setCameraPermission } from "../support/camera.js";
+import { SERVER_URL } from "../support/environment.js";
+import { takePhoto } from "../support/photos.js";
+import { getButton, getRecordRow, getVisibleText, setAirplaneMode } from "../support/screens.js";
+import { captureState } from "./captureState.js";
+import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
+
+const { tagNumber } = LONG_RECORD_FIELDS;
+
+test.beforeEach(({ api, incident }) => api.createRecord({ incidentId: incident.id, ...LONG_RECORD_FIELDS }));
+
+test("taking and viewing photos", async ({ api, incident, openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getRecordRow(page, tagNumber).click();
+  await takePhoto(page, "ECG");
+  await setAirplaneMode(page, true);
+  await takePhoto(page, "Second 12-lead ECG, taken after extrication and before the tourniquet was applied");
+  const thumbnail = page.getByRole("button", { name: "Photo 2 of 2" });
+  await thumbnail.scrollIntoViewIfNeeded();
+  await captureState(page, "record-photos");
+  await thumbnail.click();
+  await captureState(page, "photo-viewer");
+  await getButton(page, "Back").click();
+  await setAirplaneMode(page, false);
+
+  await getButton(page, "Photo").click();
+  await captureState(page, "photo-capture");
+  await getButton(page, "Take photo").click();
+  await getButton(page, "Retake").waitFor();
+  await captureState(page, "photo-review");
+  await getButton(page, "Retake").click();
+  await api.sendRequest("POST", `/incidents/${incident.id}/close`, {});
+  await getVisibleText(page, "You cannot add a photo now.").waitFor();
+  await captureState(page, "photo-capture-closed");
+});
+
+test("photo capture without a camera", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getRecordRow(page, tagNumber).click();
+  await setCameraPermission(page, "denied");
+  await getButton(page, "Photo").click();
+  await captureState(page, "photo-capture-denied");
+
+  await setCameraFailure(page, true);
+  await getButton(page, "Allow camera").click();
+  await getVisibleText(page, "The camera did not start").waitFor();
+  await captureState(page, "photo-capture-camera-failed");
+});
+
+test("a photo from another phone", async ({ openDevice }) => {
+  const otherPage = await openDevice(RESPONDER);
+  await getRecordRow(otherPage, tagNumber).click();
+  await takePhoto(otherPage, "ECG");
+
+  const page = await openDevice(RESPONDER);
+  const pendingRoute = new Promise((resolve) =>
+    page.route(`${SERVER_URL}/photos/*/file`, resolve, { times: 1 }),
+  );
+  await getRecordRow(page, tagNumber).click();
+  await getButton(page, "Photo 1 of 1, ECG").click();
+  await getVisibleText(page, "Loading photo").waitFor();
+  await captureState(page, "photo-viewer-loading");
+
+  await (await pendingRoute).continue({ url: `${SERVER_URL}/photos/${randomUUID()}/file` });
+  await getVisibleText(page, "Photo could not be loaded").waitFor();
+  await captureState(page, "photo-viewer-failed");
+
+  await setAirplaneMode(page, true);
+  await getButton(page, "Retry").click();
+  await getVisibleText(page, "Photo not downloaded").waitFor();
+  await captureState(page, "photo-viewer-not-downloaded");
+});
