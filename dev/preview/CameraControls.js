@@ -1,21 +1,8 @@
-import { useEffect, useState } from "react";
-
 import { getCameraPermission, setCameraPermission } from "./cameraPermission";
+import useStoredSetting from "./useStoredSetting";
 
 export default function CameraControls() {
-  const [permission, setPermission] = useState(getCameraPermission);
-
-  useEffect(() => {
-    const readPermission = () => setPermission(getCameraPermission());
-    window.addEventListener("storage", readPermission);
-    return () => window.removeEventListener("storage", readPermission);
-  }, []);
-
-  function handleChange({ target }) {
-    setCameraPermission(target.value);
-    setPermission(target.value);
-  }
-
+  const [permission, setPermission] = useStoredSetting(getCameraPermission, setCameraPermission);
   return (
     <section>
       <label className="preview-switch">
@@ -23,7 +10,7 @@ export default function CameraControls() {
           <strong>Camera permission</strong>
           <small>Applies when the camera next opens.</small>
         </span>
-        <select value={permission} onChange={handleChange}>
+        <select value={permission} onChange={(event) => setPermission(event.target.value)}>
           <option value="granted">Granted</option>
           <option value="undetermined">Not asked</option>
           <option value="denied">Denied</option>

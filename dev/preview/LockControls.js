@@ -1,21 +1,8 @@
-import { useSyncExternalStore } from "react";
-
-import "./lockControls.css";
 import { hasPasscode, lockApp, setHasPasscode } from "./lockSettings";
-
-function subscribeToStorage(listener) {
-  window.addEventListener("storage", listener);
-  return () => window.removeEventListener("storage", listener);
-}
-
-function changePasscode(event) {
-  setHasPasscode(event.target.checked);
-  // The browser dispatches `storage` only in the other windows.
-  window.dispatchEvent(new Event("storage"));
-}
+import useStoredSetting from "./useStoredSetting";
 
 export default function LockControls() {
-  const isPasscodeSet = useSyncExternalStore(subscribeToStorage, hasPasscode);
+  const [isPasscodeSet, setIsPasscodeSet] = useStoredSetting(hasPasscode, setHasPasscode);
   return (
     <section>
       <label className="preview-switch">
@@ -23,7 +10,12 @@ export default function LockControls() {
           <strong>Phone passcode</strong>
           <small>Unlocks the app without a signal.</small>
         </span>
-        <input type="checkbox" role="switch" checked={isPasscodeSet} onChange={changePasscode} />
+        <input
+          type="checkbox"
+          role="switch"
+          checked={isPasscodeSet}
+          onChange={(event) => setIsPasscodeSet(event.target.checked)}
+        />
       </label>
       <button type="button" className="preview-lock-button" onClick={lockApp}>
         Lock the app

@@ -118,6 +118,26 @@
   background-position: right;
 }
 
+.preview-switch select {
+  padding: 8px;
+  border-radius: 8px;
+  font: inherit;
+}
+
+.preview-lock-button {
+  width: 100%;
+  min-height: 40px;
+  margin-top: 12px;
+  border: 2px solid currentcolor;
+  border-radius: 12px;
+  background: none;
+  color: var(--primary);
+  font:
+    14px var(--bold-font),
+    sans-serif;
+  cursor: pointer;
+}
+
 /* A window that is narrowed after loading; the limit is MIN_FRAMED_WINDOW_WIDTH of the entry point. */
 @media (width < 720px) {
   .preview-phone {
@@ -130,10 +150,4 @@
   .preview-panel {
     display: none;
   }
-}
-
-.preview-switch select {
-  padding: 8px;
-  border-radius: 8px;
-  font: inherit;
 }
