@@ -9,7 +9,7 @@ import Text from "~/components/Text";
 import TextField from "~/components/TextField";
 import TriageBadge from "~/containers/TriageBadge";
 import { MAX_CAPACITY, parseCapacity, stepCapacity } from "~/domain/capacity";
-import { COMPACT_FONT_SCALE, FONT_FAMILIES, TEXT_VARIANTS, useThemedStyles } from "~/theme";
+import { FONT_FAMILIES, TEXT_VARIANTS, useThemedStyles } from "~/theme";
 
 /** A stepper that also accepts typing. `load` is the number of `triage` patients sent to the facility. */
 export default function CapacityField({ control, triage, load }) {
@@ -52,7 +52,6 @@ export default function CapacityField({ control, triage, load }) {
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.field}
           contentStyle={styles.value}
         />
@@ -75,6 +74,7 @@ const getStyles = ({ spacing }) => ({
   field: { flex: 1 },
   value: {
     minWidth: 0,
+    paddingHorizontal: 0,
     textAlign: "center",
     fontFamily: FONT_FAMILIES.bold,
     fontSize: TEXT_VARIANTS.headline.fontSize,
