@@ -1,8 +1,9 @@
 import { SERVER_URL } from "../support/environment.js";
 import { createRecord, getButton, getVisibleText, setAirplaneMode } from "../support/screens.js";
-import { signIn, submitLogin } from "../support/signIn.js";
+import { openLoginPopup, signIn, submitLogin } from "../support/signIn.js";
 import { captureState } from "./captureState.js";
 import { RESPONDER, test } from "./fieldFixtures.js";
+import { holdRequests } from "./responses.js";
 
 /** Does what the preview's control panel does, which a phone-sized window does not show. */
 function resumeApp(page, options) {
@@ -16,6 +17,10 @@ test("sign-in and no access", async ({ page }) => {
   await page.goto("/");
   await getButton(page, "Sign in with your organisation").waitFor();
   await captureState(page, "sign-in");
+
+  const popup = await openLoginPopup(page);
+  await captureState(page, "sign-in-loading");
+  await popup.close();
 
   await page.route(`${SERVER_URL}/auth/token`, (route) => route.abort(), { times: 1 });
   await submitLogin(page, "no_role");
@@ -52,6 +57,9 @@ test("drawer, lock and lost key", async ({ openDevice }) => {
   await captureState(page, "passcode-warning");
   await resumeApp(page, { hasPasscode: false, shouldLock: true });
   await captureState(page, "lock-without-passcode");
+  await submitLogin(page, RESPONDER);
+  await getVisibleText(page, "Not unlocked").waitFor();
+  await captureState(page, "lock-failed");
 
   await page.evaluate(() =>
     localStorage.removeItem(Object.keys(localStorage).find((key) => /data.?key/i.test(key))),
@@ -65,11 +73,15 @@ test("drawer, lock and lost key", async ({ openDevice }) => {
 
 test("incident picker and new incident", async ({ incident, page }) => {
   const incidentsUrl = `${SERVER_URL}/incidents`;
-  await page.route(incidentsUrl, (route) => route.abort());
+  const failRequests = await holdRequests(page, "/incidents");
   // This feed also delivers incidents.
-  await page.route(`${SERVER_URL}/changes*`, () => {});
+  await holdRequests(page, "/changes*");
   await page.goto("/");
   await signIn(page, "supervisor");
+  await getVisibleText(page, "Loading incidents").waitFor();
+  await captureState(page, "incident-picker-loading");
+
+  failRequests();
   await getButton(page, "Retry").waitFor();
   await captureState(page, "incident-picker-error");
 
@@ -87,6 +99,7 @@ test("incident picker and new incident", async ({ incident, page }) => {
   await captureState(page, "incident-picker-offline");
 
   await getButton(page, "New incident").click();
+  await captureState(page, "new-incident");
   await getButton(page, "Start incident").click();
   await captureState(page, "new-incident-invalid");
 });

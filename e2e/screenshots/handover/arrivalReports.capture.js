@@ -5,6 +5,11 @@ import { captureState } from "../captureState.js";
 import { FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
 
+function reportArrival(receiverApi, incident, tagNumber) {
+  const report = { id: randomUUID(), tagNumber, reportedAt: new Date() };
+  return receiverApi.sendRequest("POST", `/incidents/${incident.id}/arrival-reports`, report);
+}
+
 test("reporting an arrival", async ({ page, openApp }) => {
   await openApp("receiver");
   await setCameraPermission(page, "denied");
@@ -24,6 +29,9 @@ test("reporting an arrival", async ({ page, openApp }) => {
   await pressButtons(page, "Patient is here");
   await waitForText(page, "Waiting for a supervisor");
   await captureState(page, "arrival-report-scan");
+
+  await page.getByRole("radio", { name: "Reported (1)" }).click();
+  await captureState(page, "arrival-report-list");
 });
 
 test("reviewing arrival reports", async ({
@@ -36,10 +44,7 @@ test("reviewing arrival reports", async ({
 }) => {
   await sendPatient(await createPatient("T-2001"));
   await openApp("supervisor");
-  for (const tagNumber of ["T-2001", "T-2099"]) {
-    const report = { id: randomUUID(), tagNumber, reportedAt: new Date() };
-    await receiverApi.sendRequest("POST", `/incidents/${incident.id}/arrival-reports`, report);
-  }
+  for (const tagNumber of ["T-2001", "T-2099"]) await reportArrival(receiverApi, incident, tagNumber);
   await pressButtons(page, "View alert 1 of 2");
   await waitForText(page, "No matching record yet");
   await captureState(page, "arrival-review", FULL_HEIGHT);
@@ -50,4 +55,14 @@ test("reviewing arrival reports", async ({
   await pressButtons(page, "Dismiss report", "Confirm arrival");
   await waitForText(page, "No walk-ins to review");
   await captureState(page, "arrival-review-empty");
+});
+
+test("a report of a duplicated tag", async ({ page, receiverApi, incident, createPatient, openApp }) => {
+  await createPatient("T-2001");
+  await createPatient(null, { duplicateTagNumber: "T-2001", firstName: "Lupita", triage: "delayed" });
+  await openApp("supervisor");
+  await reportArrival(receiverApi, incident, "T-2001");
+  await pressButtons(page, "View alert");
+  await waitForText(page, "2 records have this tag");
+  await captureState(page, "arrival-review-ambiguous", FULL_HEIGHT);
 });

@@ -34,6 +34,13 @@ test("a group's departure", async ({ page, createPatient, sendPatient, openApp }
   await captureState(page, "group-result-offline");
 });
 
+test("a crew without records", async ({ page, openApp }) => {
+  await openApp("transport");
+  await pressButtons(page, "Group");
+  await waitForText(page, "Nobody to move");
+  await captureState(page, "group-empty");
+});
+
 test("a group's reception", async ({ page, createPatient, sendPatient, openApp }) => {
   await openApp("receiver");
   await pressButtons(page, "Group");

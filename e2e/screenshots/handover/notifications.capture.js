@@ -41,6 +41,19 @@ test("a notification and its replies", async ({ page, receiverApi, incident, cre
   await captureState(page, "reply-diverted");
 });
 
+test("a cancelled notification", async ({ page, api, createPatient, sendPatient, openApp }) => {
+  const record = await createPatient("T-2001");
+  await sendPatient(record, { status: "in_transport" });
+  await openApp("supervisor");
+  await getRecordRow(page, "T-2001").click();
+  await page.getByRole("button", { name: "Pending" }).click();
+
+  const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name !== FACILITY_NAME);
+  await api.createStatusEvent(record.id, { from: "in_transport", to: "arrived", facilityId });
+  await waitForText(page, "Cancelled");
+  await captureState(page, "reply-cancelled");
+});
+
 test("an unanswered notification", async ({ page, createPatient, sendPatient, openApp }) => {
   await sendPatient(await createPatient("T-2001"));
   await page.clock.install();

@@ -28,6 +28,13 @@ test("the status of a registered patient", async ({ page, createPatient, openApp
   await captureState(page, "status-released");
 });
 
+test("the status of an arrived patient", async ({ page, createPatient, sendPatient, openApp }) => {
+  await sendPatient(await createPatient("T-2001"), { status: "arrived" });
+  await openApp("supervisor");
+  await openStatus(page);
+  await captureState(page, "status-read-only");
+});
+
 test("the status of a transport", async ({ page, accounts, api, createPatient, sendPatient, openApp }) => {
   const record = await createPatient("T-2001");
   const pet = { kind: "pet", firstName: "Sir Reginald Fluffington", ownerId: record.id };
