@@ -12,6 +12,7 @@ import {
   otherReceiver,
 } from "../../../dev/testing/alertScenarios";
 import { buildIncident, buildRecord, buildStatusEvent, buildUser } from "../../../dev/testing/builders";
+import { corruptRows } from "../../../dev/testing/deviceDatabase";
 import {
   openSyncedDevice,
   rejectRequests,
@@ -148,6 +149,18 @@ test("a report is open again if the server refuses the arrival", async () => {
 
   expect(server.getIncident(incidentId).arrivalReports).toMatchObject([{ status: "open" }]);
   expect(getReports(supervisor)).toMatchObject([{ status: "open" }]);
+});
+
+test("a report is open again if the unsent arrival is corrupt", async () => {
+  const { server, supervisor, reportId, recordId } = await startReportedWalkIn();
+  await supervisor.confirmArrival(reportId, recordId);
+  await corruptRows(supervisor, "outbox", { entity: "statusEvent" });
+  const restartedDevice = await restartDevice(server, supervisor, { user: supervisor.getDirectory().user });
+
+  await restartedDevice.syncNow();
+
+  expect(server.getIncident(incidentId).arrivalReports).toMatchObject([{ status: "open" }]);
+  expect(getReports(restartedDevice)).toMatchObject([{ status: "open" }]);
 });
 
 test("a confirmation does not upload before the arrival", async () => {

@@ -6,7 +6,7 @@ const ARRIVAL_RESOLUTION = { entity: "arrivalResolution", op: "upsert" };
 
 /**
  * `status` is confirmed or dismissed. `arrivalItemId` is the unsent status event that makes a confirmation
- * true: the resolution waits for that item, and is withdrawn if the item is refused or discarded.
+ * true: the resolution waits for that item, and is withdrawn if the item fails or is discarded.
  */
 export function queueArrivalResolution(transaction, { incident, report, arrivalItemId }, status) {
   return transaction.addItem({

@@ -42,14 +42,16 @@ export const statusEventHandler = {
 
   storeResponse: (transaction, _item, record) => transaction.saveResponseRecord(record),
 
-  /** Reopens the report of a walk-in whose arrival was refused. */
   async handleRefusal(transaction, item) {
-    if (item.state !== "failed") return;
-    await transaction.removeItems(
-      transaction.getItems().filter((other) => isArrivalConfirmation(item, other)),
-    );
+    if (item.state === "failed") await removeArrivalConfirmations(transaction, item);
   },
 };
+
+/** Reopens the report of a walk-in whose arrival is `failedItem`. */
+export function removeArrivalConfirmations(transaction, failedItem) {
+  const confirmations = transaction.getItems().filter((other) => isArrivalConfirmation(failedItem, other));
+  return transaction.removeItems(confirmations);
+}
 
 /** Returns the queued item that logs the arrival of `recordId`, or undefined. */
 export function findArrivalItem(transaction, recordId) {

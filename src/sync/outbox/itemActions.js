@@ -14,6 +14,7 @@ export async function discardItem(transaction, itemId) {
   const item = items.find(({ id }) => id === itemId);
   if (!item) return;
 
+  // The prompt for a corrupt item does not warn that its intact dependants would be discarded.
   const isDependant = isItemCorrupt(item) ? null : getHandler(item).isDependant;
   await transaction.removeItems(items.filter((other) => other === item || isDependant?.(item, other)));
 }

@@ -1,4 +1,5 @@
 export const NETWORK_ERROR_CODE = "network";
+export const CORRUPT_ITEM_ERROR_CODE = "item_corrupt";
 
 // The same request can succeed later after one of these errors.
 const TRANSIENT_ERROR_CODES = [NETWORK_ERROR_CODE, "server_error", "throttled"];

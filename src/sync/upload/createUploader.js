@@ -28,9 +28,10 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
   /** Selecting items reads every payload, which would decrypt a stored backlog without yielding. */
   async function decryptOutbox() {
     await mapInBatches(localStore.getState().items, (item) => item.payload);
+    // This precedes the uploads, because it removes items that must not be sent.
+    await failCorruptItems(localStore).catch(status.reportOutcome);
     isOutboxDecrypted = true;
     startRequests();
-    await failCorruptItems(localStore);
   }
 
   function startRequests() {
