@@ -1,6 +1,6 @@
 import { createDataKey } from "~/storage/dataKey";
 
-import { buildIncident, buildRecord } from "../../dev/testing/builders";
+import { buildIncident, buildRecord, buildUser } from "../../dev/testing/builders";
 import { corruptRows } from "../../dev/testing/deviceDatabase";
 import {
   isFeedRequest,
@@ -67,6 +67,22 @@ describe("a corrupt outbox item", () => {
     await restartedDevice.syncNow();
 
     expect(server.getRecord(id)).toMatchObject({ tagNumber: "T-3", triage: "immediate", notes: "intact" });
+  });
+
+  test("that is a creation blocks no event of a record that later edits recreate", async () => {
+    const { server, device } = await startWithRecords();
+    const id = await device.createRecord({ tagNumber: "T-3" });
+    await device.editRecord(id, { notes: "intact" });
+    await device.editRecord(id, { triage: "minor" });
+    await device.changeStatus(id, { to: "discharged", disposition: "other" });
+    const restartedDevice = await restartWithCorruptFirstItem(server, device);
+
+    // The first upload of the event can precede the edit.
+    await restartedDevice.syncNow();
+    await restartedDevice.syncNow();
+
+    expect(server.getRecord(id)).toMatchObject({ tagNumber: "T-3", triage: "minor", status: "discharged" });
+    expect(restartedDevice.getItems()).toMatchObject([{ lastError: "item_corrupt" }]);
   });
 
   test("that is the only data left by a sign-out does not prevent the next session", async () => {
@@ -154,6 +170,16 @@ describe("a corrupt value", () => {
     await restartedDevice.syncNow();
 
     expect(server.getRecord(record.id)).toMatchObject({ tagNumber: "T-1" });
+  });
+
+  test("that held the cursors leaves an unsent incident usable without a download", async () => {
+    const { server, device } = await startServerAndDevice({ user: buildUser({ roles: ["supervisor"] }) });
+    await device.openIncident(await device.createIncident({ name: "Marina fire", type: "mci" }));
+    await corruptRows(device, "named_values", { name: "feeds" });
+
+    const restartedDevice = await restartDevice(server, device);
+
+    expect(restartedDevice.getRecordsState().loadState).toBe("ready");
   });
 
   test("that held the cursors queues nothing for an incident that the user cannot access", async () => {

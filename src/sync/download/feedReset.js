@@ -1,3 +1,4 @@
+import { isIncidentCreation } from "../handlers/incidentCreation";
 import { saveFeed } from "../local/incidents";
 import { restoreIncident } from "../restore/restoreIncident";
 import { restoreMissingRecords } from "../restore/restoreRecords";
@@ -37,6 +38,10 @@ export async function resetAllFeeds(transaction) {
   const { incidents } = transaction.getValues();
   const unlistedFeed = { cursor: null, resetReason: null, retentionStartedAt: transaction.getTimestamp() };
 
+  // An unsent incident cannot be downloaded, so without a feed it would stay in the loading state.
+  for (const { incidentId } of transaction.getItems().filter(isIncidentCreation)) {
+    await saveFeed(transaction, incidentId, { cursor: null, resetReason: null });
+  }
   for (const incidentId of await transaction.getRecordIncidentIds()) {
     // A reset would mistake an unlisted incident for one that the server lost.
     const isListed = incidents?.some(({ id }) => id === incidentId);
