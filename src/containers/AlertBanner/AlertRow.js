@@ -11,6 +11,7 @@ import useDelayedFlag from "~/hooks/useDelayedFlag";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
 import { joinParts } from "~/i18n/joinParts";
+import { CORRUPT_ITEM_ERROR_CODE } from "~/sync/outbox/items";
 import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
 import useViewAlert from "./useViewAlert";
@@ -51,7 +52,8 @@ export default function AlertRow({ alert, alertCount, sameTypeIds }) {
     context: entity,
     facility: getFacilityName(facilityId) ?? t("unknownFacility"),
   });
-  const message = joinParts(tagNumber ?? t("noTag"), detail);
+  const isTagUnknown = errorCode === CORRUPT_ITEM_ERROR_CODE;
+  const message = isTagUnknown ? detail : joinParts(tagNumber ?? t("noTag"), detail);
   const bulkLabel = t(`acknowledgeAll.${type}`, { total: sameTypeIds.length });
   useAnnouncement(`${title}, ${message}`);
 
