@@ -9,6 +9,7 @@ from tagtrail.accounts.models import DeviceSession, User
 from tagtrail.accounts.tokens import decode_session_id, decode_unverified_session_id
 from tagtrail.core.compiled_query import CompiledQuery, Parameter
 
+# The lookups share one join. A second `filter` call would add its own, which matches any session of the user.
 SESSION_USER_QUERY = CompiledQuery(
     User.objects.filter(device_sessions=Parameter("session_id"), device_sessions__revoked_at=None).annotate(
         session_auth_hash=F("device_sessions__auth_hash")

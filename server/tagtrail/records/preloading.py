@@ -51,7 +51,7 @@ def preload_relations(records: Iterable[TrackingRecord]) -> list[TrackingRecord]
     children = [child for attribute in CHILD_QUERIES_BY_ATTRIBUTE for child in _preload_children(records, attribute)]
     corrections = _preload_corrections([event for record in records for event in record.preloaded_status_events])
     _preload_authors([*records, *children, *corrections])
-    # The other children do not read their record, and only the garbage collector frees such a cycle.
+    # Only a notification reads its `record`. On any other child it would be a needless reference cycle.
     for record in records:
         for notification in record.preloaded_notifications:
             notification.record = record

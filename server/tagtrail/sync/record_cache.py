@@ -20,6 +20,7 @@ MIN_BULK_RECORD_COUNT = 50
 
 # Keyed by epoch, record id and revision, oldest first. Django's cache would validate each key and unpickle each value.
 record_cache: OrderedDict[tuple[str, str, int], Fragment] = OrderedDict()
+# A read needs no lock, because `get` is atomic and does not reorder the entries.
 write_lock = Lock()
 # One write wakes many requests, which would otherwise all serialize the same records at once.
 # Bulk fills have their own lock, so that a first download does not delay the delivery of a new write.

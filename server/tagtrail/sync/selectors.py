@@ -72,6 +72,7 @@ def get_handover_revisions(user: User) -> dict[UUID, int]:
 
 @lru_cache(maxsize=1_000)
 def _compile_changes_query(was_visible: Q, is_visible: Q, limit: int) -> CompiledQuery[TrackingRecord]:
+    """`Q` objects compare by value, so users share a query only if their filters hold the same ids."""
     records = TrackingRecord.objects.filter(
         was_visible,
         incident=Parameter("incident_id"),

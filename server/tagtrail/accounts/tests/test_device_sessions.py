@@ -82,6 +82,15 @@ def test_account_change_ends_session(tokens, changes):
     assert_session_ended(tokens)
 
 
+@pytest.mark.parametrize("changes", [{"revoked_at": timezone.now()}, {"auth_hash": "outdated"}])
+def test_active_session_does_not_validate_another_session_of_its_user(responder, changes):
+    create_device_session(user=responder)
+    ended_session = create_device_session(user=responder)
+    DeviceSession.objects.filter(id=ended_session.id).update(**changes)
+
+    assert_session_ended(issue_tokens(device_session=ended_session))
+
+
 @pytest.mark.parametrize(
     ("model", "changes", "expected_reason"),
     [

@@ -21,6 +21,9 @@ def test_appends_tab_to_convertible_text(text):
     assert round_trip_cell(text) == f"{text}\t"
 
 
-@pytest.mark.parametrize("text", ["=SUM(A1)", "+1 555 0100", "- no pulse | cold", "@scene", "\t=SUM(A1)"])
+@pytest.mark.parametrize(
+    "text",
+    ["=SUM(A1)", "+1 555 0100", "- no pulse | cold", "-5", "@scene", "%A1", "|cmd", "\t=SUM(A1)", "\r\n=SUM(A1)"],
+)
 def test_prefixes_apostrophe_to_formula(text):
     assert round_trip_cell(text) == f"'{text.strip()}"

@@ -56,6 +56,16 @@ def test_put_replays_a_batch_item(post_batch, create_api_client, responder, inci
     assert {"status": replay.status_code, "body": replay.json()} == result
 
 
+def test_replays_each_result_under_a_key_with_json_or_array_syntax(post_batch, incident):
+    keys = ["0", "null", "NULL", "a.b", "{a,b}", '"%s"', "back\\slash", "🚑"]
+    batch = [{"idempotencyKey": key, "record": build_record_payload(incident, notes=key)} for key in keys]
+
+    response = post_batch(batch)
+
+    assert set(get_statuses(response)) == {201}
+    assert post_batch(batch).json() == response.json()
+
+
 def test_batch_replays_a_put_and_applies_the_other_items(post_batch, put_record, responder, incident):
     batch = build_batch([build_record_payload(incident) for _ in range(3)])
     put_record(responder, batch[1]["record"], key=batch[1]["idempotencyKey"])

@@ -1,6 +1,7 @@
 import pytest
 from django.core.management import call_command
 
+from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.audit.models import AuditAction, AuditEvent
 from tagtrail.incidents.models import Incident
 from tagtrail.organisations.tests.factories import FacilityFactory, UnitFactory
@@ -51,6 +52,17 @@ def test_cached_records_are_filtered_per_user(get_feed, supervisor, transport, r
 
     assert get_record_ids(get_feed(transport).json()) == [str(unit_record.id)]
     assert get_record_ids(get_feed(receiver).json()) == [str(facility_record.id)]
+
+
+@pytest.mark.parametrize("has_unit", [True, False])
+def test_cached_query_is_not_shared_with_another_crew(get_feed, transport, organisation, incident, has_unit):
+    RecordFactory(incident=incident, unit=transport.unit)
+    get_feed(transport)
+    other_unit = UnitFactory(organisation=organisation) if has_unit else None
+
+    page = get_feed(UserFactory(organisation=organisation, roles=transport.roles, unit=other_unit)).json()
+
+    assert (page["records"], page["removedIds"]) == ([], [])
 
 
 def test_reports_a_deletion(get_feed, supervisor, incident):
