@@ -2,11 +2,11 @@ import { getInboxCard, getVisibleText } from "../support/screens.js";
 import { captureState } from "./captureState.js";
 import { test } from "./handover/fixtures.js";
 
-/** Keeps the query for an incident's record ids from the SQLite worker, so the incident never finishes loading. */
+/** Drops the query of getIncidentRecordIds before it reaches the SQLite worker, so that loading never ends. */
 function blockRecordIdQuery() {
   const { postMessage } = Worker.prototype;
   Worker.prototype.postMessage = function (message) {
-    if (!JSON.stringify(message).includes("json_group_array(id)")) postMessage.call(this, message);
+    if (!JSON.stringify(message).includes("ORDER BY rowid DESC")) postMessage.call(this, message);
   };
 }
 
