@@ -5,27 +5,27 @@ each write holds the lock, and the writes that queue behind it would time out.
 """
 
 from threading import Event
+from time import monotonic
 
 from django.db import transaction
 
+# Also ends the pause of a transaction that rolls back, for which Django has no hook.
 MAX_PAUSE_SECONDS = 0.25
 
 
 class WritePriority:
     def __init__(self) -> None:
         self._latest_commit = Event()
-        self._latest_commit.set()
+        self._deadline = monotonic()
 
     def pause_long_polls(self) -> None:
         """Make `wait_for_commit` block until the current transaction commits."""
         self._latest_commit = commit = Event()
+        self._deadline = monotonic() + MAX_PAUSE_SECONDS
         transaction.on_commit(commit.set)
 
     def wait_for_commit(self) -> None:
-        commit = self._latest_commit
-        commit.wait(MAX_PAUSE_SECONDS)
-        # A transaction that rolled back never sets its event.
-        commit.set()
+        self._latest_commit.wait(timeout=max(self._deadline - monotonic(), 0))
 
 
 write_priority = WritePriority()
