@@ -4,7 +4,7 @@ from uuid import UUID
 
 from django.contrib.postgres.aggregates import ArrayAgg
 from django.db.models import Q, QuerySet
-from django.utils import timezone
+from django.db.models.functions import Now
 from rest_framework.exceptions import NotFound
 
 from tagtrail.accounts.models import User
@@ -16,7 +16,11 @@ from tagtrail.organisations.models import Facility, Organisation, Unit
 CLOSED_INCIDENT_LISTING_PERIOD = timedelta(days=7)
 # Annotating before filtering gives the aggregate its own join, so it lists every participant.
 ANNOTATED_INCIDENTS = Incident.objects.annotate(participant_ids=ArrayAgg("participants", distinct=True))
+RECENT_INCIDENTS = ANNOTATED_INCIDENTS.filter(
+    Q(status=IncidentStatus.ACTIVE) | Q(closed_at__gte=Now() - CLOSED_INCIDENT_LISTING_PERIOD)
+).order_by("-started_at")
 INCIDENT_QUERY = CompiledQuery(ANNOTATED_INCIDENTS.filter(id=Parameter("incident_id")))
+RECENT_INCIDENT_QUERY = CompiledQuery[Incident](RECENT_INCIDENTS.filter(participants=Parameter("organisation_id")))
 
 
 def get_visible_incidents(user: User) -> QuerySet[Incident]:
@@ -33,9 +37,12 @@ def get_incident(user: User, incident_id: UUID) -> Incident:
 
 def get_recent_incidents(user: User) -> QuerySet[Incident]:
     """Return the active and recently closed incidents with their `participant_ids`, newest first."""
-    closed_after = timezone.now() - CLOSED_INCIDENT_LISTING_PERIOD
-    is_recent = Q(status=IncidentStatus.ACTIVE) | Q(closed_at__gte=closed_after)
-    return _filter_by_participation(ANNOTATED_INCIDENTS, user).filter(is_recent).order_by("-started_at")
+    return _filter_by_participation(RECENT_INCIDENTS, user)
+
+
+def load_recent_incidents(user: User) -> list[Incident]:
+    """Return the rows of `get_recent_incidents` from a compiled query."""
+    return RECENT_INCIDENT_QUERY.fetch_instances(organisation_id=user.organisation_id) if user.roles else []
 
 
 def get_visible_arrival_reports(user: User) -> QuerySet[ArrivalReport]:

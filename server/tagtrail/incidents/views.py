@@ -24,7 +24,7 @@ class IncidentListView(APIView):
     @extend_schema(operation_id="listIncidents", responses=IncidentSerializer(many=True))
     def get(self, request: AuthenticatedRequest) -> Response:
         """List the user's active incidents and those closed within 7 days, newest first."""
-        return Response(serialize_incidents(request.user, list(selectors.get_recent_incidents(request.user))))
+        return Response(serialize_incidents(request.user, selectors.load_recent_incidents(request.user)))
 
     @extend_schema(
         operation_id="createIncident", request=IncidentCreationSerializer, responses={201: IncidentSerializer}

@@ -1,16 +1,16 @@
 from datetime import datetime
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
-from django.db.models import BooleanField, ExpressionWrapper, Max, Q, TextField
+from django.db.models import BooleanField, ExpressionWrapper, F, Max, Q, TextField
 from django.db.models.functions import Cast
 
 from tagtrail.accounts.models import User
-from tagtrail.core.compiled_query import CompiledQuery, Parameter
+from tagtrail.core.compiled_query import CompiledQuery, IsAnyOf, Parameter
 from tagtrail.incidents.models import Incident
 from tagtrail.incidents.permissions import can_resolve_arrival_report
-from tagtrail.incidents.selectors import get_recent_incidents
+from tagtrail.incidents.selectors import load_recent_incidents
 from tagtrail.records.models import Notification, TrackingRecord
 from tagtrail.records.permissions import build_visibility_filter, get_assignment_ids, has_field_role
 from tagtrail.sync.models import ServerEpoch
@@ -53,21 +53,32 @@ def get_handover_revisions(user: User) -> dict[UUID, int]:
 
     Arrival reports count as handovers that concern every supervisor.
     """
+    incidents = load_recent_incidents(user)
     assignment_ids = get_assignment_ids(user)
-    notifications = Notification.objects.filter(Q(facility__in=assignment_ids) | Q(sent_by=user))
+    rows = _compile_handover_query(has_assignment=bool(assignment_ids)).fetch_rows(
+        incident_ids=[incident.id for incident in incidents], assignment_ids=assignment_ids, user_id=user.id
+    )
+    revisions: dict[UUID, int] = dict(rows)
+    if can_resolve_arrival_report(user):
+        for incident in incidents:
+            if incident.arrival_report_revision > revisions.get(incident.id, 0):
+                revisions[incident.id] = incident.arrival_report_revision
+    return revisions
+
+
+@cache
+def _compile_handover_query(*, has_assignment: bool) -> CompiledQuery[TrackingRecord]:
+    notifications = Notification.objects.filter(
+        Q(IsAnyOf(F("facility"), Parameter("assignment_ids"))) | Q(sent_by=Parameter("user_id"))
+    )
     concerns_user = Q(id__in=notifications.values("record"))
     # No index serves this condition, so even an empty list would scan every record.
-    if assignment_ids:
-        concerns_user |= Q(assignment_history__overlap=assignment_ids)
+    if has_assignment:
+        concerns_user |= Q(assignment_history__overlap=Parameter("assignment_ids"))
     records = TrackingRecord.objects.filter(
-        concerns_user, incident__in=get_recent_incidents(user).values("id"), handover_revision__gt=0
+        concerns_user, IsAnyOf(F("incident"), Parameter("incident_ids")), handover_revision__gt=0
     )
-    revisions: dict[UUID, int] = dict(records.values_list("incident_id").annotate(Max("handover_revision")))
-    if can_resolve_arrival_report(user):
-        incidents = get_recent_incidents(user).filter(arrival_report_revision__gt=0)
-        for incident_id, report_revision in incidents.values_list("id", "arrival_report_revision"):
-            revisions[incident_id] = max(report_revision, revisions.get(incident_id, 0))
-    return revisions
+    return CompiledQuery(records.values_list("incident_id").annotate(Max("handover_revision")))
 
 
 @lru_cache(maxsize=1_000)
