@@ -1,5 +1,5 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { ScrollView, View } from "react-native";
+import { Dimensions, ScrollView, View } from "react-native";
 
 import { buildRecord } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
@@ -87,6 +87,27 @@ describe("validation", () => {
         params: { recordId: existingRecord.id },
       }),
     );
+  });
+});
+
+describe("on a 320 dp screen", () => {
+  const defaultWindow = Dimensions.get("window");
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test.each([
+    ["under the row", 1, ["Sex", "Date of birth cannot be in the future."]],
+    ["under its own field", 2, ["Date of birth cannot be in the future.", "Sex"]],
+  ])("an error is %s at a font scale of %d", async (_description, fontScale, expectedTexts) => {
+    Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale } });
+    await renderEditor();
+
+    await fillInputs({ "Date of birth": "1/1/2099" });
+    await pressButton("Save");
+    await screen.findByRole("alert");
+
+    const elements = screen.getAllByText(/^Sex$|in the future/, { includeHiddenElements: true });
+    // Paper renders each label several times.
+    expect([...new Set(elements.map(({ props }) => props.children))]).toEqual(expectedTexts);
   });
 });
 
