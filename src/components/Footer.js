@@ -2,12 +2,9 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useThemedStyles } from "~/theme";
+import { FOOTER_FONT_SCALE, useThemedStyles } from "~/theme";
 
 import { MaxFontScaleContext } from "./contexts";
-
-// At a font scale of 2, a notice and a button would cover most of the screen.
-export const FOOTER_FONT_SCALE = 1.5;
 
 /** Holds a screen's main actions above the home bar, or above the keyboard while that is open. */
 export default function Footer({ children }) {

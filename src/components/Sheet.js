@@ -5,10 +5,9 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { Modal, Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
+import { COMPACT_FONT_SCALE, FOOTER_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
 import { MaxFontScaleContext, SheetHostContext } from "./contexts";
-import { FOOTER_FONT_SCALE } from "./Footer";
 import IconButton from "./IconButton";
 import Text from "./Text";
 import useAnnouncement from "./useAnnouncement";
@@ -84,5 +83,11 @@ const getStyles = ({ colors, radii, spacing }) => ({
   header: { flexDirection: "row", alignItems: "center", padding: spacing.sm, paddingLeft: spacing.lg },
   title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
 });

@@ -1,14 +1,16 @@
+import { useContext } from "react";
 import { TextInput as NativeTextInput, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { COMPACT_FONT_SCALE, useThemedStyles } from "~/theme";
 
+import { MaxFontScaleContext } from "./contexts";
 import FieldError from "./FieldError";
 import useTypedText from "./useTypedText";
 
 /**
  * An outlined input with `error` under it. `isInvalid` only marks the outline, for fields whose row shows
- * the message. `action` is `{icon, label, onPress}`.
+ * the message. `action` is `{icon, label, onPress}`. `maxFontSizeMultiplier` applies to the typed text.
  */
 export default function TextField({
   label,
@@ -16,10 +18,12 @@ export default function TextField({
   isInvalid = Boolean(error),
   readOnly = false,
   action,
+  maxFontSizeMultiplier,
   style,
   ...props
 }) {
   const styles = useThemedStyles(getStyles);
+  const maxFontScale = useContext(MaxFontScaleContext);
   const textProps = useTypedText(props);
   return (
     <View style={[styles.field, style]}>
@@ -35,7 +39,9 @@ export default function TextField({
         autoCorrect={false}
         // Paper clips a larger floating label, so only the typed text scales fully.
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        render={(inputProps) => <NativeTextInput {...inputProps} maxFontSizeMultiplier={2} />}
+        render={(inputProps) => (
+          <NativeTextInput {...inputProps} maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScale} />
+        )}
         outlineStyle={styles.outline}
         style={readOnly ? styles.readOnlyInput : styles.input}
         right={

@@ -2,9 +2,10 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
 import Button from "~/components/Button";
+import { MaxFontScaleContext } from "~/components/contexts";
 import EmptyState from "~/components/EmptyState";
 import useAdapters from "~/hooks/useAdapters";
-import { useThemedStyles } from "~/theme";
+import { FOOTER_FONT_SCALE, useThemedStyles } from "~/theme";
 
 /**
  * Explains a camera `permission` that is not granted, under `children`.
@@ -38,9 +39,11 @@ export default function CameraPermissionPrompt({
         />
       </ScrollView>
       <View style={styles.actions}>
-        {actions.map((action, index) => (
-          <Button key={action.label} variant={index === 0 ? "primary" : "outlined"} {...action} />
-        ))}
+        <MaxFontScaleContext value={FOOTER_FONT_SCALE}>
+          {actions.map((action, index) => (
+            <Button key={action.label} variant={index === 0 ? "primary" : "outlined"} {...action} />
+          ))}
+        </MaxFontScaleContext>
       </View>
     </>
   );

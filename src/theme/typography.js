@@ -26,3 +26,6 @@ export const TEXT_VARIANTS = {
 
 /** Upper bound of the font scale for text inside a control of fixed width. */
 export const COMPACT_FONT_SCALE = 1.3;
+
+/** Upper bound of the font scale in a footer. At 2, a notice and a button would cover most of the screen. */
+export const FOOTER_FONT_SCALE = 1.5;

@@ -9,7 +9,7 @@ import Text from "~/components/Text";
 import TextField from "~/components/TextField";
 import TriageBadge from "~/containers/TriageBadge";
 import { MAX_CAPACITY, parseCapacity, stepCapacity } from "~/domain/capacity";
-import { FONT_FAMILIES, TEXT_VARIANTS, useThemedStyles } from "~/theme";
+import { COMPACT_FONT_SCALE, FONT_FAMILIES, TEXT_VARIANTS, useThemedStyles } from "~/theme";
 
 /** A stepper that also accepts typing. `load` is the number of `triage` patients sent to the facility. */
 export default function CapacityField({ control, triage, load }) {
@@ -52,6 +52,7 @@ export default function CapacityField({ control, triage, load }) {
           inputMode="numeric"
           returnKeyType="done"
           selectTextOnFocus
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           style={styles.field}
           contentStyle={styles.value}
         />
