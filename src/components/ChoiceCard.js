@@ -1,3 +1,5 @@
+import { joinSpokenParts } from "~/i18n/joinParts";
+
 import Card from "./Card";
 import Icon from "./Icon";
 import SummaryRow from "./SummaryRow";
@@ -22,7 +24,7 @@ export default function ChoiceCard({
   return (
     <Card
       role={role}
-      label={label ?? [title, ...lines].filter(Boolean).join(", ")}
+      label={label ?? joinSpokenParts(title, ...lines)}
       aria-checked={isSelected}
       isSelected={isSelected}
       {...props}

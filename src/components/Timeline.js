@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { joinSpokenParts } from "~/i18n/joinParts";
 import { useThemedStyles } from "~/theme";
 
 import Icon from "./Icon";
@@ -31,7 +32,7 @@ export default function Timeline({ steps }) {
             key={key}
             accessible
             role="listitem"
-            aria-label={[title, detail, note, t(state)].filter(Boolean).join(", ")}
+            aria-label={joinSpokenParts(title, detail, note, t(state))}
             style={styles.step}
           >
             <View style={styles.markerColumn}>

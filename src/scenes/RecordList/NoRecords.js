@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import EmptyState from "~/components/EmptyState";
 import LoadingState from "~/components/LoadingState";
-import SyncNowButton from "~/containers/SyncNowButton";
+import NotDownloadedState from "~/containers/NotDownloadedState";
 import { canCreateRecord, hasRole } from "~/domain/permissions";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useUser from "~/hooks/useUser";
@@ -24,14 +24,10 @@ export default function NoRecords({ incident }) {
 
   if (loadState === "notDownloaded") {
     return (
-      <EmptyState
-        icon="cloud-off-outline"
-        tone="warning"
+      <NotDownloadedState
         title={t("notDownloaded.title")}
         message={t("notDownloaded.message", { context: variant })}
-      >
-        <SyncNowButton variant="tonal" isCompact />
-      </EmptyState>
+      />
     );
   }
 

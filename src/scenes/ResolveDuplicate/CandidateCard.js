@@ -11,7 +11,7 @@ import { formatDateOfBirth } from "~/domain/dateOfBirth";
 import { formatAttachmentCounts } from "~/i18n/formatAttachmentCounts";
 import { formatEstimatedAge, formatRecordName } from "~/i18n/formatRecord";
 import { formatClockTime } from "~/i18n/formatTime";
-import { joinParts } from "~/i18n/joinParts";
+import { joinParts, joinSpokenParts } from "~/i18n/joinParts";
 
 /** The details that distinguish `record` from another one with the same tag. */
 export default function CandidateCard({ label, record, currentTime, onPress }) {
@@ -28,17 +28,17 @@ export default function CandidateCard({ label, record, currentTime, onPress }) {
     t("created", { name: record.createdByName, time: formatClockTime(record.createdAt, currentTime) }),
   );
   const detailLines = [record.chiefComplaint, originText].filter(Boolean);
-  const spokenParts = [
+  const spokenLabel = joinSpokenParts(
     label,
     t(`domain:triage.${record.triage}`),
     name,
     statusText,
     identityText,
     ...detailLines,
-  ];
+  );
 
   return (
-    <Card label={spokenParts.filter(Boolean).join(", ")} onPress={onPress}>
+    <Card label={spokenLabel} onPress={onPress}>
       <SectionHeader title={label}>
         <Badge label={statusText} />
       </SectionHeader>
