@@ -4,11 +4,13 @@ import Button from "~/components/Button";
 import Text from "~/components/Text";
 import BrandScreen from "~/containers/BrandScreen";
 import useAuthStore from "~/hooks/useAuthStore";
+import { useThemedStyles } from "~/theme";
 
 import SignInNotice from "./SignInNotice";
 
 export default function SignIn() {
   const { t } = useTranslation("signIn");
+  const styles = useThemedStyles(getStyles);
   const { phase, signInError, unsentCount, signIn } = useAuthStore();
 
   return (
@@ -18,6 +20,7 @@ export default function SignIn() {
         icon="domain"
         label={t(signInError ? "retry" : "signIn")}
         isLoading={phase === "signingIn"}
+        style={styles.button}
         onPress={signIn}
       />
       <Text variant="secondary" color="muted" align="center">
@@ -26,3 +29,8 @@ export default function SignIn() {
     </BrandScreen>
   );
 }
+
+const getStyles = ({ spacing }) => ({
+  // Keeps the label on one line on a 320 dp screen.
+  button: { paddingHorizontal: spacing.sm },
+});
