@@ -6,6 +6,7 @@ import { takePhoto } from "../support/photos.js";
 import { getButton, getRecordRow, getVisibleText, setAirplaneMode } from "../support/screens.js";
 import { captureState } from "./captureState.js";
 import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
+import { buildErrorResponse } from "./responses.js";
 
 const { tagNumber } = LONG_RECORD_FIELDS;
 
@@ -71,4 +72,18 @@ test("a photo from another phone", async ({ openDevice }) => {
   await getButton(page, "Retry").click();
   await getVisibleText(page, "Photo not downloaded").waitFor();
   await captureState(page, "photo-viewer-not-downloaded");
+});
+
+test("a refused photo upload", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await page.route(`${SERVER_URL}/photos`, (route) =>
+    route.fulfill(buildErrorResponse(400, "invalid_image")),
+  );
+  await getRecordRow(page, tagNumber).click();
+  await takePhoto(page, "ECG");
+  const thumbnail = getButton(page, "Photo 1 of 1, ECG, Not sent");
+  await thumbnail.scrollIntoViewIfNeeded();
+  await captureState(page, "record-photo-refused");
+  await thumbnail.click();
+  await captureState(page, "photo-viewer-refused");
 });

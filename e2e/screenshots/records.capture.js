@@ -11,6 +11,7 @@ import {
 import { signIn } from "../support/signIn.js";
 import { captureState } from "./captureState.js";
 import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
+import { FEED_PATH, holdRequests } from "./responses.js";
 
 const { tagNumber } = LONG_RECORD_FIELDS;
 
@@ -76,6 +77,9 @@ test("conflict, sync queue and closed incident", async ({ api, incident, openDev
   await captureState(page, "record-conflict");
   await getButton(page, "Choose what to keep").click();
   await captureState(page, "conflict");
+  await page.getByRole("radio", { name: "Triage, Theirs" }).click();
+  await getVisibleText(page, "Your unsent reading will be discarded").waitFor();
+  await captureState(page, "conflict-discarded-readings");
 
   await api.sendRequest("POST", `/incidents/${incident.id}/close`, {});
   await getVisibleText(page, "This incident is closed").waitFor();
@@ -86,24 +90,21 @@ test("conflict, sync queue and closed incident", async ({ api, incident, openDev
 
 test("records that are not downloaded, refused or deleted", async ({ api, incident, page }) => {
   const record = await api.createRecord({ incidentId: incident.id, ...LONG_RECORD_FIELDS });
-  const feedUrl = `${SERVER_URL}/incidents/*/records*`;
-  const pendingRoutes = [];
-  await page.route(feedUrl, (route) => pendingRoutes.push(route));
+  const failRequests = await holdRequests(page, FEED_PATH);
   await page.goto("/");
   await signIn(page, RESPONDER);
   await openIncident(page, incident.name);
   await page.getByRole("progressbar", { name: "Loading records" }).waitFor();
   await captureState(page, "record-list-loading");
 
-  await page.route(feedUrl, (route) => route.abort());
-  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  failRequests();
   await getVisibleText(page, "Records not downloaded yet").waitFor();
   await captureState(page, "record-list-not-downloaded");
   await createRecord(page, { "Tag number": "T-1", Triage: "Delayed" });
   await getVisibleText(page, "List incomplete").waitFor();
   await captureState(page, "record-list-incomplete");
 
-  await page.unroute(feedUrl);
+  await page.unroute(SERVER_URL + FEED_PATH);
   await getRecordRow(page, tagNumber).click();
   await getButton(page, "Edit").click();
   await page.request.delete(`${SERVER_URL}/records/${record.id}`, {

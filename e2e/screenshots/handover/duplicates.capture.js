@@ -25,3 +25,38 @@ test("resolving a duplicate", async ({ page, api, createPatient, openApp }) => {
   await waitForText(page, "No duplicate left");
   await captureState(page, "duplicate-resolved");
 });
+
+test("a record that was closed as a duplicate", async ({ page, createPatient, openApp }) => {
+  await createPatient("T-2001");
+  await createPatient(null, { duplicateTagNumber: "T-2001" });
+  await openApp("supervisor");
+  await getRecordRow(page, "T-2001").first().click();
+  await pressButtons(page, "Resolve duplicate", "Same patient", "Keep selected");
+  await waitForText(page, "A duplicate with this tag was closed");
+  await captureState(page, "record-with-closed-duplicate");
+
+  await pressButtons(page, "Open duplicate");
+  await waitForText(page, "Closed as a duplicate");
+  await captureState(page, "record-closed-as-duplicate");
+});
+
+test("duplicates that cannot be merged", async ({
+  page,
+  api,
+  incident,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
+  await sendPatient(await createPatient("T-2001"));
+  await sendPatient(await createPatient(null, { duplicateTagNumber: "T-2001", firstName: "Lupita" }));
+  await openApp("supervisor");
+  await getRecordRow(page, "Lupita").click();
+  await pressButtons(page, "Resolve duplicate");
+  await waitForText(page, "they can’t be merged");
+  await captureState(page, "duplicate-unmergeable");
+
+  await api.sendRequest("POST", `/incidents/${incident.id}/close`, {});
+  await waitForText(page, "You can finish this if a supervisor reopens it.");
+  await captureState(page, "duplicate-closed-incident");
+});

@@ -1,4 +1,5 @@
-import { getInboxCard, getTab, setAirplaneMode } from "../../support/screens.js";
+import { expect } from "../../support/fixtures.js";
+import { getButton, getInboxCard, getTab, setAirplaneMode } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
 import { captureSheet, FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
@@ -37,6 +38,8 @@ test("a receiver's inbox", async ({ page, createPatient, sendPatient, openApp })
 
   await pressButtons(page, "Receive");
   await getTab(page, /^Received/).click();
+  // A click during the tab transition would scroll the pager sideways, and leave it offset.
+  await expect(getButton(page, "Discharge")).toBeInViewport({ ratio: 1 });
   await pressButtons(page, "Discharge");
   await captureSheet(page, "inbox-discharge");
 

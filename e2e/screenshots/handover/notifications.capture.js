@@ -71,3 +71,15 @@ test("an unanswered notification", async ({ page, createPatient, sendPatient, op
   await waitForText(page, "Earlier notifications");
   await captureState(page, "reply-resent", FULL_HEIGHT);
 });
+
+test("a discarded notification", async ({ page, createPatient, openApp }) => {
+  await createPatient("T-2001");
+  await openApp("supervisor");
+  await getRecordRow(page, "T-2001").click();
+  await pressButtons(page, "Notify");
+  await page.getByRole("radio", { name: FACILITY_NAME }).click();
+  await setAirplaneMode(page, true);
+  await pressButtons(page, `Send to ${FACILITY_NAME}`, "View", "Discard", "Discard change", "Back");
+  await waitForText(page, "No facility notified");
+  await captureState(page, "reply-empty");
+});
