@@ -48,6 +48,9 @@ test("photo capture without a camera", async ({ openDevice }) => {
   await getButton(page, "Allow camera").click();
   await getVisibleText(page, "The camera did not start").waitFor();
   await captureState(page, "photo-capture-camera-failed");
+  await getButton(page, "Take photo").click();
+  await getVisibleText(page, "Photo not taken").waitFor();
+  await captureState(page, "photo-not-taken");
 });
 
 test("a photo from another phone", async ({ openDevice }) => {
