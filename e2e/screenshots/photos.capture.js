@@ -48,6 +48,12 @@ test("photo capture without a camera", async ({ openDevice }) => {
   await getButton(page, "Allow camera").click();
   await getVisibleText(page, "The camera did not start").waitFor();
   await captureState(page, "photo-capture-camera-failed");
+
+  await setCameraFailure(page, false);
+  await getButton(page, "Retry").click();
+  await page.evaluate(() => {
+    OffscreenCanvas.prototype.convertToBlob = () => Promise.reject(new Error("JPEG encoding failed."));
+  });
   await getButton(page, "Take photo").click();
   await getVisibleText(page, "Photo not taken").waitFor();
   await captureState(page, "photo-not-taken");

@@ -13,7 +13,7 @@ import { useThemedStyles } from "~/theme";
  * The adapter's Viewfinder, unmounted while its route is unfocused or the app is locked or in the background.
  * If the camera fails to start, a notice replaces both the Viewfinder and `children`.
  */
-export default function CameraViewfinder({ style, children, ...props }) {
+export default function CameraViewfinder({ style, children, onFailureChange, ...props }) {
   const { t } = useTranslation("scanner");
   const styles = useThemedStyles(getStyles);
   const { appState, camera } = useAdapters();
@@ -23,11 +23,16 @@ export default function CameraViewfinder({ style, children, ...props }) {
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => appState.subscribe((state) => setIsInBackground(state === "background")), [appState]);
 
+  function updateFailure(value) {
+    setHasFailed(value);
+    onFailureChange?.(value);
+  }
+
   if (hasFailed) {
     return (
       <View style={styles.failure}>
         <Notice tone="error" title={t("cameraFailed")}>
-          <Button label={t("common:retry")} isCompact onPress={() => setHasFailed(false)} />
+          <Button label={t("common:retry")} isCompact onPress={() => updateFailure(false)} />
         </Notice>
       </View>
     );
@@ -37,7 +42,7 @@ export default function CameraViewfinder({ style, children, ...props }) {
   return (
     <>
       {isActive ? (
-        <camera.Viewfinder style={style} onError={() => setHasFailed(true)} {...props} />
+        <camera.Viewfinder style={style} onError={() => updateFailure(true)} {...props} />
       ) : (
         <View style={style} />
       )}

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -18,6 +18,7 @@ export default function CameraStep({ subtitle, onCapture }) {
   const { imageCompression } = useAdapters();
   const { runSave, isSaving, saveError } = useSaveAction();
   const viewfinderRef = useRef(null);
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { isTorchOn, torchAction } = useTorch();
 
   async function capturePhoto() {
@@ -29,14 +30,26 @@ export default function CameraStep({ subtitle, onCapture }) {
   const footer = (
     <>
       {saveError && <Notice tone="error" title={t("failed.title")} message={t("failed.message")} />}
-      <Button icon="camera" label={t("take")} isLoading={isSaving} onPress={() => runSave(capturePhoto)} />
+      <Button
+        icon="camera"
+        label={t("take")}
+        isLoading={isSaving}
+        disabled={hasCameraFailed}
+        onPress={() => runSave(capturePhoto)}
+      />
     </>
   );
 
   return (
     <CameraPermissionGate title={t("title")} subtitle={subtitle} message={t("permission")}>
       <Screen title={t("title")} subtitle={subtitle} headerActions={[torchAction]} footer={footer}>
-        <CameraViewfinder ref={viewfinderRef} mode="photo" isTorchOn={isTorchOn} style={styles.viewfinder} />
+        <CameraViewfinder
+          ref={viewfinderRef}
+          mode="photo"
+          isTorchOn={isTorchOn}
+          onFailureChange={setHasCameraFailed}
+          style={styles.viewfinder}
+        />
       </Screen>
     </CameraPermissionGate>
   );

@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { createFakeAdapters } from "../../../dev/fakes/createFakeAdapters";
 import { createFakeCamera } from "../../../dev/fakes/createFakeCamera";
@@ -80,6 +80,24 @@ test("reports a failed capture", async () => {
   await pressButton("Take photo");
 
   expect(await screen.findByText("Photo not taken")).toBeOnTheScreen();
+});
+
+describe("after the camera fails to start", () => {
+  beforeEach(async () => {
+    const { adapters } = await renderCapture();
+    await screen.findByRole("button", { name: "Take photo" });
+    act(() => adapters.camera.viewfinderProps.onError());
+  });
+
+  test("disables Take photo", () => {
+    expect(screen.getByRole("button", { name: "Take photo" })).toBeDisabled();
+  });
+
+  test("enables Take photo on Retry", async () => {
+    await pressButton("Retry");
+
+    expect(screen.getByRole("button", { name: "Take photo" })).toBeEnabled();
+  });
 });
 
 test("turns the torch on", async () => {
