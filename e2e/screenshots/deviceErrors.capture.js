@@ -1,4 +1,11 @@
-import { fillEditor, getButton, getRecordRow, getVisibleText, openIncident } from "../support/screens.js";
+import {
+  fillEditor,
+  getButton,
+  getRadio,
+  getRecordRow,
+  getVisibleText,
+  openIncident,
+} from "../support/screens.js";
 import { signIn } from "../support/signIn.js";
 import { captureState } from "./captureState.js";
 import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
@@ -31,6 +38,17 @@ test("failed local writes", async ({ api, incident, openDevice }) => {
   await getButton(page, "Save").click();
   await getVisibleText(page, "Not saved").waitFor();
   await captureState(page, "editor-not-saved");
+});
+
+test("a failed rapid triage", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getButton(page, "Scan").click();
+  await getRadio(page, "Rapid triage").click();
+  await getButton(page, "No tag").click();
+  await failDatabase(page);
+  await getButton(page, "Minor").click();
+  await getVisibleText(page, "Not saved").waitFor();
+  await captureState(page, "rapid-triage-not-saved");
 });
 
 test("a wrong device clock", async ({ incident, page }) => {

@@ -51,6 +51,20 @@ test("record list and detail", async ({ api, incident, openDevice }) => {
   await captureState(page, "record-long-names-end");
 });
 
+test("a conflict of equal edits", async ({ api, incident, openDevice }) => {
+  const fields = { incidentId: incident.id, ...LONG_RECORD_FIELDS };
+  const record = await api.createRecord(fields);
+  const page = await openDevice(RESPONDER);
+  await getRecordRow(page, tagNumber).click();
+  await setAirplaneMode(page, true);
+  await editRecord(page, { Triage: "Delayed" });
+  await api.sendRequest("PUT", `/records/${record.id}`, { ...fields, version: 1, triage: "delayed" });
+  await setAirplaneMode(page, false);
+  await getButton(page, "Choose what to keep").click();
+  await getVisibleText(page, "has the same values as yours").waitFor();
+  await captureState(page, "conflict-equal-values");
+});
+
 test("conflict, sync queue and closed incident", async ({ api, incident, openDevice }) => {
   const fields = { incidentId: incident.id, ...LONG_RECORD_FIELDS };
   const record = await api.createRecord(fields);

@@ -54,6 +54,18 @@ test("a cancelled notification", async ({ page, api, createPatient, sendPatient,
   await captureState(page, "reply-cancelled");
 });
 
+test("a patient who is no longer coming", async ({ page, api, createPatient, sendPatient, openApp }) => {
+  const record = await createPatient("T-2001");
+  await sendPatient(record);
+  await openApp("receiver");
+  await waitForText(page, "T-2001");
+
+  const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name !== FACILITY_NAME);
+  await api.sendNotification({ recordId: record.id, facilityId });
+  await waitForText(page, "No longer coming");
+  await captureState(page, "alert-cancelled");
+});
+
 test("an unanswered notification", async ({ page, createPatient, sendPatient, openApp }) => {
   await sendPatient(await createPatient("T-2001"));
   await page.clock.install();
