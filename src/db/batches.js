@@ -1,5 +1,5 @@
-/** Encrypting or decrypting this many rows blocks Hermes for less than one 16 ms frame. */
-export const CIPHER_BATCH_SIZE = 15;
+/** Encrypting or decrypting this many rows blocks Hermes on a slow processor for about one 16 ms frame. */
+export const CIPHER_BATCH_SIZE = 8;
 
 export function splitIntoBatches(elements, batchSize) {
   return Array.from({ length: Math.ceil(elements.length / batchSize) }, (_, index) =>
@@ -11,11 +11,11 @@ export function yieldToEventLoop() {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
-/** Maps `elements` through `transform`, yielding between batches. */
+/** Maps `elements` through `transform`, yielding before each batch if there are several. */
 export async function mapInBatches(elements, transform, batchSize = CIPHER_BATCH_SIZE) {
   const results = [];
   for (const batch of splitIntoBatches(elements, batchSize)) {
-    if (results.length > 0) await yieldToEventLoop();
+    if (elements.length > batchSize) await yieldToEventLoop();
     results.push(...batch.map(transform));
   }
   return results;

@@ -3,8 +3,8 @@ import { Gzip, strToU8 } from "fflate";
 import { yieldToEventLoop } from "~/db/batches";
 import { concatBytes } from "~/storage/concatBytes";
 
-/** A chunk takes about 15 ms without a JIT compiler. Each further chunk adds about 170 bytes. */
-const CHUNK_BYTES = 24_000;
+/** A chunk takes about 15 ms on a slow processor. Each further chunk adds about 170 bytes. */
+const CHUNK_BYTES = 12_000;
 
 /** Resolves with the gzipped JSON of `value`, yielding between chunks. */
 export async function gzipJson(value) {

@@ -61,11 +61,12 @@ const HANDLERS = [
   statusEventHandler,
 ];
 
-const getTypeKey = ({ entity, op }) => `${entity}/${op}`;
-const HANDLERS_BY_TYPE = new Map(HANDLERS.map((handler) => [getTypeKey(handler), handler]));
+// Nested, because the uploader looks up each item of a backlog several times and a joined key is slow to build.
+const HANDLERS_BY_OP = { upsert: {}, delete: {} };
+for (const handler of HANDLERS) HANDLERS_BY_OP[handler.op][handler.entity] = handler;
 
-export function getHandler(item) {
-  return HANDLERS_BY_TYPE.get(getTypeKey(item));
+export function getHandler({ op, entity }) {
+  return HANDLERS_BY_OP[op][entity];
 }
 
 export function isFileUpload(item) {

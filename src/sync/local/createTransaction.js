@@ -8,7 +8,7 @@ import { buildRecordView } from "./views";
 /** @typedef {ReturnType<typeof createTransaction>["transaction"]} Transaction */
 
 /** Building the views of a whole feed page at once would block the thread for about 50 ms. */
-const VIEW_BATCH_SIZE = 250;
+const VIEW_BATCH_SIZE = 125;
 
 /** Each operation writes to SQLite and to a draft of `state`, which a rollback discards. */
 export function createTransaction({ state, repositories, encryptRecords, ownVersionRanges, random }) {

@@ -1,4 +1,4 @@
-import { mapInBatches } from "~/db/batches";
+import { CIPHER_BATCH_SIZE, mapInBatches, yieldToEventLoop } from "~/db/batches";
 
 import { isFileUpload } from "../handlers";
 import { getOwnerId, getOwnerItems } from "../outbox/items";
@@ -76,6 +76,8 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
       if (signal.aborted) return;
       await localStore.runTransaction((transaction) => storeUploadResults(transaction, results));
       status.reportOutcome(results[0].error);
+      // In a backlog, committing one batch and selecting the next each take much of a frame.
+      if (items.length > CIPHER_BATCH_SIZE) await yieldToEventLoop();
     } catch (error) {
       if (error instanceof BatchFailedError) return items.forEach(({ id }) => unbatchedIds.add(id));
       status.reportOutcome(error);
