@@ -66,7 +66,7 @@ export async function openDevice({ account, ...linkOptions }) {
     });
     await openSession(authStore.getState());
     const { phase, session, error } = authStore.getState();
-    if (!session) throw new Error(`The app of ${account.username} is in phase ${phase}.`, { cause: error });
+    if (!session) throw error ?? new Error(`The app of ${account.username} is in phase ${phase}.`);
     device.app = createDeviceDriver({ adapters, session });
     device.user = device.app.getDirectory().user;
   }

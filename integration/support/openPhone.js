@@ -76,7 +76,7 @@ export async function openPhone({ serverUrl, account, adapterOverrides }) {
   async function launchApp(openSession) {
     await openSession(phone.createStores());
     const { phase, session, error } = phone.getAuthState();
-    if (!session) throw new Error(`The app of ${account.username} is in phase ${phase}.`, { cause: error });
+    if (!session) throw error ?? new Error(`The app of ${account.username} is in phase ${phase}.`);
   }
 
   phone.setConnected(true);
