@@ -8,9 +8,10 @@ const SILENT_CANCELLATION_REASONS = ["resent", "superseded"];
  * include unsent replies.
  */
 export function getFormerNotifications({ facilityId, notifications, records, currentTime }) {
-  const embeddedNotifications = records.flatMap(({ id, tagNumber, notifications: embedded }) =>
-    embedded.map((notification) => ({ ...notification, recordId: id, tagNumber })),
-  );
+  const embeddedNotifications = records.flatMap((record) => {
+    const tagNumber = record.tagNumber ?? record.duplicateTagNumber;
+    return record.notifications.map((notification) => ({ ...notification, recordId: record.id, tagNumber }));
+  });
   const latestByRecordId = new Map(
     [...[...notifications].reverse(), ...embeddedNotifications]
       .filter((notification) => notification.facilityId === facilityId)
