@@ -2,6 +2,9 @@
 // device's time zone cannot shift it.
 import moment from "moment";
 
+// The file extension lets Node import this module without a bundler.
+import { parseWholeNumber } from "./parseWholeNumber.js";
+
 export const MAX_AGE_YEARS = 120;
 
 const ISO_FORMAT = "YYYY-MM-DD";
@@ -54,9 +57,8 @@ export function parseDateOfBirth(text, referenceDate) {
 
 /** Parses a typed age in whole years. Blank `text` is valid and gives a null `estimatedAge`. */
 export function parseEstimatedAge(text) {
-  if (text.trim() === "") return { estimatedAge: null, isValid: true };
-  const isValid = /^\d+$/.test(text.trim()) && Number(text) <= MAX_AGE_YEARS;
-  return { estimatedAge: isValid ? Number(text) : null, isValid };
+  const estimatedAge = parseWholeNumber(text, MAX_AGE_YEARS);
+  return { estimatedAge, isValid: estimatedAge !== null || text.trim() === "" };
 }
 
 /** Returns `dob` as MM/DD/YYYY, or an empty string if it is null. */

@@ -1,4 +1,4 @@
-import { formatDateOfBirth, getAge, parseDateOfBirth } from "./dateOfBirth";
+import { formatDateOfBirth, getAge, parseDateOfBirth, parseEstimatedAge } from "./dateOfBirth";
 
 const REFERENCE_DATE = new Date(2026, 5, 15, 23, 30);
 
@@ -53,6 +53,16 @@ describe("parseDateOfBirth", () => {
   ])("rejects %j as %s", (text, error) => {
     expect(parseDateOfBirth(text, REFERENCE_DATE)).toEqual({ dob: null, error });
   });
+});
+
+test.each([
+  [" ", null, true],
+  ["0", 0, true],
+  [" 120 ", 120, true],
+  ["121", null, false],
+  ["4.5", null, false],
+])("parseEstimatedAge(%j) is %p with isValid %s", (text, estimatedAge, isValid) => {
+  expect(parseEstimatedAge(text)).toEqual({ estimatedAge, isValid });
 });
 
 test.each([

@@ -1,6 +1,7 @@
+import { parseWholeNumber } from "./parseWholeNumber";
+
 /** Returns null for blank `text`, and NaN, which fails validation, if it is not a whole number. */
 export function parseVital(text) {
-  const digits = text.trim();
-  if (digits === "") return null;
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+  if (text.trim() === "") return null;
+  return parseWholeNumber(text, Infinity) ?? NaN;
 }
