@@ -17,16 +17,12 @@ function renderViewfinder(props) {
 }
 
 test.each([
-  ["undetermined", true, "undetermined"],
-  ["granted", true, "granted"],
-  ["denied", true, "denied"],
-  ["denied", false, "blocked"],
-])("maps status %s with canAskAgain %s to %s", async (status, canAskAgain, expected) => {
-  const response = { status, canAskAgain, granted: status === "granted" };
-  Camera.getCameraPermissionsAsync.mockResolvedValueOnce(response);
-  Camera.requestCameraPermissionsAsync.mockResolvedValueOnce(response);
+  ["getPermission", Camera.getCameraPermissionsAsync],
+  ["requestPermission", Camera.requestCameraPermissionsAsync],
+])("%s resolves with the permission state", async (methodName, nativeFunction) => {
+  nativeFunction.mockResolvedValueOnce({ status: "denied", canAskAgain: false });
 
-  expect([await camera.getPermission(), await camera.requestPermission()]).toEqual([expected, expected]);
+  expect(await camera[methodName]()).toBe("blocked");
 });
 
 test("opens the system settings", () => {

@@ -28,10 +28,17 @@ test.each([
   [{ success: true }, "succeeded"],
   [{ success: false, error: "user_cancel" }, "cancelled"],
   [{ success: false, error: "lockout" }, "failed"],
-])("prompts with the passcode fallback and maps %j to %s", async (response, expected) => {
+])("maps the response %j to %s", async (response, expected) => {
   authenticateAsync.mockResolvedValue(response);
 
   expect(await deviceAuthentication.authenticateOwner("Unlock")).toBe(expected);
+});
+
+test("prompts without disabling the passcode fallback", async () => {
+  authenticateAsync.mockResolvedValue({ success: true });
+
+  await deviceAuthentication.authenticateOwner("Unlock");
+
   expect(authenticateAsync).toHaveBeenCalledWith({ promptMessage: "Unlock", requireConfirmation: false });
 });
 

@@ -23,14 +23,21 @@ function mockManipulator() {
   return { picture: { release: jest.fn() }, context, image, outputDirectory };
 }
 
-test("returns the resized JPEG's bytes and deletes its plaintext file", async () => {
-  const { picture, context, image, outputDirectory } = mockManipulator();
+test("returns the resized JPEG's bytes", async () => {
+  const { picture, context, image } = mockManipulator();
 
   expect(await imageCompression.compressPicture(picture, encodings)).toEqual([{ bytes, ...size }]);
 
   expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(picture);
   expect(context.resize).toHaveBeenCalledWith({ width: 2048 });
   expect(image.saveAsync).toHaveBeenCalledWith({ format: "jpeg", compress: 0.75 });
+});
+
+test("deletes the plaintext file", async () => {
+  const { picture, outputDirectory } = mockManipulator();
+
+  await imageCompression.compressPicture(picture, encodings);
+
   expect(Directory).toHaveBeenLastCalledWith("cache", "ImageManipulator");
   expect(outputDirectory.delete).toHaveBeenCalled();
 });

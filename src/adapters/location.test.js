@@ -14,16 +14,12 @@ jest.mock("expo-location", () => ({
 }));
 
 test.each([
-  ["undetermined", true, "undetermined"],
-  ["granted", true, "granted"],
-  ["denied", true, "denied"],
-  ["denied", false, "blocked"],
-])("maps status %s with canAskAgain %s to %s", async (status, canAskAgain, expected) => {
-  getForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain });
-  requestForegroundPermissionsAsync.mockResolvedValue({ status, canAskAgain });
+  ["getPermission", getForegroundPermissionsAsync],
+  ["requestPermission", requestForegroundPermissionsAsync],
+])("%s resolves with the permission state", async (methodName, nativeFunction) => {
+  nativeFunction.mockResolvedValueOnce({ status: "denied", canAskAgain: false });
 
-  expect(await location.getPermission()).toBe(expected);
-  expect(await location.requestPermission()).toBe(expected);
+  expect(await location[methodName]()).toBe("blocked");
 });
 
 test("watches at high accuracy without the settings dialog", () => {

@@ -1,4 +1,4 @@
-// An arrival report says that a tag turned up at a facility. It names no record: a supervisor matches it.
+// An arrival report states that a tag arrived at a facility. It has no record id: a supervisor matches it.
 import { getCountedRecords } from "./duplicates";
 import { PRE_ARRIVAL_STATUSES } from "./enums";
 import { getEffectiveStatusEvents } from "./status";
@@ -36,7 +36,7 @@ export function sortByNewestReport(reports) {
   return [...reports].sort((first, second) => Date.parse(second.reportedAt) - Date.parse(first.reportedAt));
 }
 
-/** A possible duplicate wears the same physical tag as the tag's holder. */
+/** A possible duplicate has its tag in `duplicateTagNumber`, because another record holds `tagNumber`. */
 export function hasTagNumber(record, tagNumber) {
   return (record.tagNumber ?? record.duplicateTagNumber) === tagNumber;
 }

@@ -76,7 +76,7 @@ test.each([
 test.each([
   ["2026-03-01T12:00:01.000Z", 7],
   ["2026-03-01T11:59:59.000Z", 3],
-])("keeps the load and the later figure after a statement of %s", (statedAt, expected) => {
+])("keeps the load and the later capacity after a statement of %s", (statedAt, expected) => {
   const incident = buildIncident({ capacities: [capacity] });
 
   const { capacities } = applyCapacityStatement(incident, buildCapacity({ immediate: 7, statedAt }));

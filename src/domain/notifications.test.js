@@ -30,7 +30,7 @@ test("the due time counts from sentAt, however late the delivery", () => {
   expect(getDueTime(notification)).toBe(Date.parse(toTimestamp("10:12:00")));
 });
 
-test("a diverted notification stays the latest after a superseded one, and is not open", () => {
+test("a superseded notification is never the latest", () => {
   const diverted = buildNotification({ status: "diverted" });
   const notifications = [
     diverted,
@@ -38,7 +38,17 @@ test("a diverted notification stays the latest after a superseded one, and is no
   ];
 
   expect(getLatestNotification({ notifications })).toBe(diverted);
-  expect(getOpenNotification({ notifications })).toBeNull();
+});
+
+test.each([
+  ["pending", true],
+  ["confirmed", true],
+  ["diverted", false],
+  ["cancelled", false],
+])("a %s notification is open: %s", (status, isOpen) => {
+  const notification = buildNotification({ status });
+
+  expect(getOpenNotification({ notifications: [notification] })).toBe(isOpen ? notification : null);
 });
 
 test.each([
