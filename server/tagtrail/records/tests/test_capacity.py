@@ -43,7 +43,7 @@ def test_newest_statement_applies(put_capacity, stated_at, expected):
 
 
 @pytest.mark.parametrize("minor", [-1, 10_000, 1.5, None])
-def test_invalid_figure_is_refused(put_capacity, minor):
+def test_invalid_capacity_is_refused(put_capacity, minor):
     assert list(put_capacity(minor=minor).json()["fields"]) == ["minor"]
 
 

@@ -85,7 +85,7 @@ def test_refuses_invalid_image(content):
 def test_refuses_too_many_pixels_from_the_header(size):
     header = encode_image(Image.new("1", size), "PNG", compress_level=1)[:100]
 
-    with pytest.raises(PhotoTooLarge):
+    with pytest.raises(PhotoTooLarge, match="50000000 pixels"):
         process_image(io.BytesIO(header))
 
 

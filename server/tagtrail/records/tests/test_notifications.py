@@ -13,12 +13,21 @@ from tagtrail.records.tests.factories import AssessmentFactory, NotificationFact
 PAST_TIME = "2025-03-01T10:00:00Z"
 
 
-def test_sets_destination_and_unit_and_logs_the_transition(notification, record, responder, transport, facility):
+def test_sets_status_destination_and_unit(notification, record, transport, facility):
     record.refresh_from_db()
 
     assert (record.status, record.destination_facility, record.unit) == ("awaiting_transport", facility, transport.unit)
+
+
+def test_advances_the_handover_revision_but_not_the_version(notification, record):
+    record.refresh_from_db()
+
     assert (record.version, record.handover_revision) == (1, record.revision)
+
+
+def test_logs_the_transition_at_the_send_time(notification, record, responder):
     event = record.status_events.get()
+
     assert (event.from_status, event.created_by, event.occurred_at) == ("registered", responder, notification.sent_at)
 
 

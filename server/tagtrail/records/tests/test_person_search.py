@@ -7,7 +7,6 @@ from rest_framework.exceptions import PermissionDenied
 from tagtrail.accounts.groups import ConsoleGroup
 from tagtrail.accounts.tests.factories import UserFactory
 from tagtrail.audit.models import AuditAction, AuditEvent
-from tagtrail.incidents.tests.factories import IncidentFactory
 from tagtrail.records.models import TrackingRecord
 from tagtrail.records.services import person_search
 from tagtrail.records.services.person_search import search_people
@@ -19,11 +18,6 @@ def searcher(organisation):
     user = UserFactory(organisation=organisation)
     user.groups.add(Group.objects.get_or_create(name=ConsoleGroup.REUNIFICATION)[0])
     return user
-
-
-@pytest.fixture
-def incident(organisation):
-    return IncidentFactory(organisation=organisation)
 
 
 def search_tags(user, query):

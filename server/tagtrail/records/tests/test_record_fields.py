@@ -1,3 +1,4 @@
+import uuid
 from datetime import date, datetime, timedelta
 
 import pytest
@@ -17,6 +18,8 @@ def test_round_trips_every_writable_field(put_record, responder, incident):
         "firstName": "José 🚑",
         "lastName": "<O'Neil>",
         "dob": "1981-03-14",
+        "estimatedAge": 120,
+        "ownerId": str(uuid.uuid4()),
         "sex": "m",
         "address": "1 Main St",
         "chiefComplaint": "Chest pain",
@@ -38,6 +41,7 @@ def test_round_trips_every_writable_field(put_record, responder, incident):
     [
         ("tagNumber", " t-01 ", "T-01"),
         ("firstName", "  ", None),
+        ("estimatedAge", 0, 0),
         ("vitals", {}, None),
         ("vitals", NULL_VITALS, None),
         ("vitals", {"hr": 0}, NULL_VITALS | {"hr": 0}),
@@ -81,6 +85,9 @@ def test_limits_text_length(put_record, responder, incident, field, max_length):
         ({"dob": "1981-03-14T00:00:00Z"}, "dob"),
         ({"dob": "1890-01-01"}, "dob"),
         ({"dob": "2999-01-01"}, "dob"),
+        ({"estimatedAge": -1}, "estimatedAge"),
+        ({"estimatedAge": 121}, "estimatedAge"),
+        ({"ownerId": "T-1"}, "ownerId"),
         ({"location": {"latitude": 91, "longitude": 0}}, "location.latitude"),
         ({"location": {"latitude": "NaN", "longitude": 0}}, "location.latitude"),
         ({"version": None}, "version"),
@@ -91,6 +98,10 @@ def test_refuses_invalid_field(put_record, responder, incident, fields, expected
     response = put_record(responder, build_record_payload(incident, **fields))
 
     assert (response.status_code, list(response.json()["fields"])) == (400, [expected_path])
+
+
+def test_record_cannot_own_itself(put_record, responder, record):
+    assert list(put_record(responder, build_edit_payload(record, ownerId=record.id)).json()["fields"]) == ["ownerId"]
 
 
 def test_refuses_a_body_that_is_not_an_object(create_api_client, responder):

@@ -30,7 +30,17 @@ def test_transition_stamps_time_user_and_unit(post_transition, responder, transp
     transition = {"recordId": str(record.id), "from": "registered", "to": "awaiting_transport", "disposition": None}
     correction = {"voidedAt": None, "voidedByName": None, "voidReason": None}
     assert body["statusEvents"] == [fields | author | transition | correction]
-    assert (body["destinationFacilityId"], body["unitId"]) == (fields["facilityId"], fields["unitId"])
+
+
+def test_transport_request_sets_destination_and_unit(post_transition, responder, transport, facility):
+    body = post_transition(responder, *TRANSPORT_REQUEST, facilityId=facility.id, unitId=transport.unit_id).json()
+
+    assert (body["destinationFacilityId"], body["unitId"]) == (str(facility.id), str(transport.unit_id))
+
+
+def test_transition_increments_revision_but_not_version(post_transition, responder, facility, record):
+    body = post_transition(responder, *TRANSPORT_REQUEST, facilityId=facility.id).json()
+
     assert (body["version"], body["revision"]) == (record.version, record.revision + 1)
 
 

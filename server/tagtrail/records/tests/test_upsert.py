@@ -94,6 +94,8 @@ def test_database_refuses_a_duplicate_tag(incident):
         ({"notes": "Stable", "triage": "minor", "lastName": ""}, 200),
         ({"triage": "immediate"}, 403),
         ({"lastName": "Alvarez"}, 403),
+        ({"estimatedAge": 40}, 403),
+        ({"ownerId": str(uuid.UUID(int=1))}, 403),
         ({"tagNumber": "INVISIBLE"}, 403),
     ],
 )
