@@ -18,6 +18,7 @@ from django.core.exceptions import ImproperlyConfigured
 from django.core.wsgi import get_wsgi_application
 from uvicorn.config import STARTUP_FAILURE
 
+from tagtrail.core.buffered_wsgi import BufferedWSGIAdapter
 from tagtrail.core.change_listener import ChangeListener
 from tagtrail.core.content_type import require_valid_content_type
 from tagtrail.core.write_priority import write_priority
@@ -48,7 +49,7 @@ application = LongPollMiddleware(
     application=ProtocolTypeRouter(
         {"http": http_application, "lifespan": http_application, "websocket": create_websocket_application(listener)}
     ),
-    long_poll_application=WSGIMiddleware(serve_long_poll, workers=settings.LONG_POLL_THREAD_COUNT),
+    long_poll_application=BufferedWSGIAdapter(serve_long_poll, thread_count=settings.LONG_POLL_THREAD_COUNT),
     listener=listener,
 )
 
