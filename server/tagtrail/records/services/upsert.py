@@ -118,16 +118,15 @@ def _resolve_record(
         raise PermissionDenied(f"Record {record.id} does not belong to incident {incident.id}.")
     record.incident = incident
     check_record_writable(user, record)
+    if not get_editable_fields(user, record):
+        raise PermissionDenied(f"The user's roles cannot edit record {record.id}.")
     if upsert.version != record.version:
         raise VersionConflict(f"Record {record.id} has version {record.version}, not {upsert.version}.", record=record)
     return record
 
 
 def _check_changes(user: User, record: TrackingRecord, changes: dict[str, Any]) -> None:
-    editable_fields = get_editable_fields(user, record)
-    if not editable_fields:
-        raise PermissionDenied(f"The user's roles cannot edit record {record.id}.")
-    if forbidden_fields := changes.keys() - editable_fields:
+    if forbidden_fields := changes.keys() - get_editable_fields(user, record):
         raise PermissionDenied(f"The user's roles cannot change {', '.join(sorted(forbidden_fields))}.")
     # Only a changed dob is validated, because a stored one can age past the limit.
     if changes.get("dob"):

@@ -104,3 +104,8 @@ def test_transport_changes_only_vitals_and_notes(put_record, transport, incident
     record = RecordFactory(incident=incident, unit=transport.unit, triage="minor")
 
     assert put_record(transport, build_edit_payload(record, **fields)).status_code == expected_status
+
+
+@pytest.mark.usefixtures("notification")
+def test_role_that_cannot_edit_is_refused_before_its_version_is_checked(put_record, receiver, record):
+    assert put_record(receiver, build_edit_payload(record, version=0)).status_code == 403
