@@ -86,7 +86,7 @@ export function findNotification({ notifications }, notificationId) {
 function isNotificationSuperseded(record, { sentAt, facilityId }) {
   const isLater = (timestamp) => Date.parse(timestamp) > Date.parse(sentAt);
   return (
-    record.notifications.some((other) => isLater(other.sentAt)) ||
+    record.notifications.some((other) => isLater(other.sentAt) && other.cancellationReason !== "corrected") ||
     getEffectiveStatusEvents(record).some(
       (event) => event.from === "registered" && event.facilityId !== facilityId && isLater(event.at),
     )
@@ -94,13 +94,17 @@ function isNotificationSuperseded(record, { sentAt, facilityId }) {
 }
 
 /** Tells whether the record has `event` itself, even voided, or the same transition since the last diversion. */
-function isEventLogged(record, { id, from, to, facilityId }) {
+function isEventLogged(record, { id, from, to, facilityId, disposition = null }) {
   const effectiveEvents = getEffectiveStatusEvents(record);
   const recentEvents = effectiveEvents.slice(effectiveEvents.findLastIndex(isDiversionEvent) + 1);
   return (
     record.statusEvents.some((logged) => logged.id === id) ||
     recentEvents.some(
-      (logged) => logged.from === from && logged.to === to && [null, logged.facilityId].includes(facilityId),
+      (logged) =>
+        logged.from === from &&
+        logged.to === to &&
+        [null, logged.facilityId].includes(facilityId) &&
+        logged.disposition === disposition,
     )
   );
 }

@@ -19,12 +19,14 @@ const departure = buildStatusEvent({
   facilityId: "facility-a",
 });
 const arrival = buildStatusEvent({ from: "in_transport", to: "arrived", facilityId: "facility-a" });
+const discharge = buildStatusEvent({ from: "registered", to: "discharged", disposition: "treated_released" });
 const confirmation = { status: "confirmed", reply: null };
 const diversion = { status: "diverted", reply: "CT down" };
 
 const notifiedRecord = applyNotification(buildRecord(), notification);
 const departedRecord = applyStatusEvent(notifiedRecord, departure);
 const arrivedRecord = applyStatusEvent(departedRecord, arrival);
+const dischargedRecord = applyStatusEvent(buildRecord(), discharge);
 const divertedRecord = applyReply(departedRecord, notification.id, diversion);
 
 const buildLaterNotification = (facilityId) =>
@@ -61,6 +63,18 @@ describe("a notification", () => {
       destinationFacilityId: "facility-a",
       notifications: [{ status: "pending" }, { status: "cancelled", cancellationReason: "superseded" }],
     });
+  });
+
+  test("that is older than a voided one stays open", () => {
+    const voidedNotification = {
+      ...buildLaterNotification("facility-b"),
+      status: "cancelled",
+      cancellationReason: "corrected",
+    };
+
+    const record = applyNotification(buildRecord({ notifications: [voidedNotification] }), notification);
+
+    expect(record.destinationFacilityId).toBe("facility-a");
   });
 
   test("changes nothing after arrival", () => {
@@ -107,6 +121,13 @@ describe("a status event", () => {
       "repeats a transition with another facility",
       arrivedRecord,
       { ...arrival, id: "other", facilityId: "facility-b" },
+      true,
+    ],
+    ["repeats a discharge", dischargedRecord, { ...discharge, id: "other" }, false],
+    [
+      "repeats a discharge with another disposition",
+      dischargedRecord,
+      { ...discharge, id: "other", disposition: "deceased" },
       true,
     ],
     ["starts from another status", notifiedRecord, arrival, true],

@@ -86,7 +86,11 @@ def _check_record_status(user: User, record: TrackingRecord) -> None:
 
 def _is_superseded(record: TrackingRecord, notification: Notification) -> bool:
     """Return whether someone sent a notification, or chose another destination, after `notification.sent_at`."""
-    return any(other.sent_at > notification.sent_at for other in record.preloaded_notifications) or any(
+    has_later_notification = any(
+        other.sent_at > notification.sent_at and other.cancellation_reason != CancellationReason.CORRECTED
+        for other in record.preloaded_notifications
+    )
+    return has_later_notification or any(
         event.from_status == RecordStatus.REGISTERED
         and event.occurred_at > notification.sent_at
         and event.facility_id != notification.facility_id

@@ -47,6 +47,7 @@ def create_status_event(
         from_status=from_status,
         to_status=to_status,
         facility_id=facility_id if to_status in TRANSPORT_STATUSES else None,
+        disposition=disposition if to_status == RecordStatus.DISCHARGED else None,
         created_by=user,
         occurred_at=clamp_device_time(occurred_at),
     )
@@ -64,10 +65,8 @@ def create_status_event(
     # A departure sets no destination: its facility is only the plan that the crew last saw.
     if to_status in (RecordStatus.AWAITING_TRANSPORT, RecordStatus.ARRIVED):
         _set_destination(record, event)
-    if to_status == RecordStatus.DISCHARGED:
-        if not disposition:
-            raise ValidationError({"disposition": "Is required for status discharged."})
-        event.disposition = disposition
+    if to_status == RecordStatus.DISCHARGED and not disposition:
+        raise ValidationError({"disposition": "Is required for status discharged."})
 
     save_handover_revision(record, event)
     audit_records(user=user, action=AuditAction.STATUS_CHANGED, incident_id=record.incident_id, record_ids=[record.id])
@@ -95,6 +94,7 @@ def _is_repeat(record: TrackingRecord, event: StatusEvent) -> bool:
         logged_event.revision > diversion_revision
         and (logged_event.from_status, logged_event.to_status) == (event.from_status, event.to_status)
         and event.facility_id in (None, logged_event.facility_id)
+        and event.disposition == logged_event.disposition
         for logged_event in get_effective_status_events(record)
     )
 

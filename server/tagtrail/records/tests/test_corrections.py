@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from django.db import DatabaseError, connection
 from rest_framework.exceptions import PermissionDenied, ValidationError
@@ -43,6 +45,16 @@ def test_correction_reaches_the_feed(create_api_client, void_event, incident, su
         (False, None, None),
         (True, supervisor.display_name, "Wrong patient"),
     ]
+
+
+def test_voided_notification_supersedes_no_older_one(
+    void_event, post_notification, responder, other_facility, notification
+):
+    void_event()
+
+    response = post_notification(responder, other_facility, sentAt=notification.sent_at - timedelta(minutes=1))
+
+    assert response.json()["status"] == "pending"
 
 
 def test_repeated_correction_applies_once(void_event, record, departure):

@@ -119,6 +119,17 @@ def test_repeat_with_another_facility_is_stale(post_transition, responder, other
     assert (response.status_code, response.json()["code"]) == (409, "stale_status")
 
 
+@pytest.mark.parametrize(("disposition", "expected_status"), [("treated_released", 200), ("deceased", 409)])
+def test_second_discharge_is_a_repeat_only_with_the_same_disposition(
+    post_transition, responder, supervisor, disposition, expected_status
+):
+    post_transition(responder, "registered", "discharged", disposition="treated_released")
+
+    response = post_transition(supervisor, "registered", "discharged", disposition=disposition)
+
+    assert response.status_code == expected_status
+
+
 def test_departure_after_a_diversion_is_no_repeat(post_transition, post_reply, transport, facility):
     post_transition(transport, *DEPARTURE, facilityId=facility.id)
     post_reply("diverted", "CT down")
