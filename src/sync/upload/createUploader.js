@@ -4,8 +4,9 @@ import { isFileUpload } from "../handlers";
 import { getOwnerId, getOwnerItems } from "../outbox/items";
 import { createBackoff } from "./createBackoff";
 import { failCorruptItems } from "./failCorruptItems";
+import { getSchedulingRules } from "./getSchedulingRules";
 import { groupIntoRequests } from "./groupIntoRequests";
-import { getQueueKey, selectReadyItems } from "./selectReadyItems";
+import { selectReadyItems } from "./selectReadyItems";
 import { BatchFailedError, sendItems } from "./sendItems";
 import { storeUploadResults } from "./storeUploadResults";
 
@@ -27,7 +28,7 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
 
   /** Selecting items reads every payload, which would decrypt a stored backlog without yielding. */
   async function decryptOutbox() {
-    await mapInBatches(localStore.getState().items, (item) => item.payload);
+    await mapInBatches(localStore.getState().items, getSchedulingRules);
     // This precedes the uploads, because it removes items that must not be sent.
     await failCorruptItems(localStore).catch(status.reportOutcome);
     isOutboxDecrypted = true;
@@ -45,7 +46,7 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
     if (signal.aborted || freeSlotCount === 0) return;
 
     const dueItems = selectReadyItems(localStore.getState().items).filter(
-      (item) => !backoff.isItemDelayed(item.id) && !busyQueueKeys.has(getQueueKey(item)),
+      (item) => !backoff.isItemDelayed(item.id) && !busyQueueKeys.has(getSchedulingRules(item).queueKey),
     );
     const isIdle = itemsByRequest.size === 0;
     const requests = groupIntoRequests(limitFileUploads(dueItems), { unbatchedIds, isIdle });
@@ -59,7 +60,7 @@ export function createUploader({ api, localStore, photoFiles, status, signal }) 
   }
 
   function startRequest(items) {
-    const queueKeys = items.map(getQueueKey);
+    const queueKeys = items.map((item) => getSchedulingRules(item).queueKey);
     queueKeys.forEach((key) => busyQueueKeys.add(key));
     const request = uploadItems(items).finally(() => {
       queueKeys.forEach((key) => busyQueueKeys.delete(key));

@@ -1,9 +1,4 @@
-import { getHandler, isFileUpload, isItemVoid } from "../handlers";
-import { getOwnerId, hasUploadFailed, isItemRefused } from "../outbox/items";
-
-export function getQueueKey(item) {
-  return `${getOwnerId(item)}/${getHandler(item).queue}`;
-}
+import { getSchedulingRules } from "./getSchedulingRules";
 
 /**
  * Returns the queued items that wait for no earlier item, by priority and then in outbox order.
@@ -15,23 +10,23 @@ export function selectReadyItems(items) {
   const readyEntries = [];
 
   for (const item of items) {
-    if (isItemVoid(item)) continue;
-    const { getPriority, getProvidedKeys, getRequiredKeys, isIncidentBarrier } = getHandler(item);
-    const entry = { item, priority: getPriority(item) };
-    const queueKey = getQueueKey(item);
-
-    const requiredKeys = [queueKey, item.incidentId, item.recordId, ...(getRequiredKeys?.(item) ?? [])];
-    const blockers = requiredKeys.map((key) => providersByKey.get(key)).filter(Boolean);
-    for (const blocker of blockers) blocker.priority = Math.min(blocker.priority, entry.priority);
-    const isBlocked = blockers.length > 0 || (isIncidentBarrier && uploadingIncidentIds.has(item.incidentId));
-    if (!isBlocked && item.state === "queued") readyEntries.push(entry);
-
+    const rules = getSchedulingRules(item);
+    if (rules === null) continue;
     // A stalled item uploads only after a user's action, so a barrier that waited for it might never upload.
-    entry.isStalled = isItemRefused(item) || blockers.some(({ isStalled }) => isStalled);
+    const entry = { item, priority: rules.priority, isStalled: rules.isRefused };
+    let isBlocked = rules.isIncidentBarrier && uploadingIncidentIds.has(item.incidentId);
+
+    for (const key of rules.requiredKeys) {
+      const blocker = providersByKey.get(key);
+      if (blocker === undefined) continue;
+      blocker.priority = Math.min(blocker.priority, entry.priority);
+      entry.isStalled ||= blocker.isStalled;
+      isBlocked = true;
+    }
+    if (!isBlocked && item.state === "queued") readyEntries.push(entry);
     if (!entry.isStalled) uploadingIncidentIds.add(item.incidentId);
 
-    if (isFileUpload(item) && hasUploadFailed(item)) continue;
-    for (const key of [queueKey, ...(getProvidedKeys?.(item) ?? [])]) {
+    for (const key of rules.providedKeys) {
       if (!providersByKey.has(key)) providersByKey.set(key, entry);
     }
   }
