@@ -17,10 +17,10 @@
 const CORRUPT_PLAINTEXT = { subject: {}, payload: { isCorrupt: true } };
 
 export function createOutboxRepository({ connection, cipher }) {
-  function buildItem({ ciphertext, ...columns }) {
+  function buildItem({ columnsJson, ciphertext }) {
     let plaintext = null;
     const getPlaintext = () => (plaintext ??= cipher.decryptJson(ciphertext) ?? CORRUPT_PLAINTEXT);
-    return Object.defineProperties(columns, {
+    return Object.defineProperties(JSON.parse(columnsJson), {
       subject: { enumerable: true, get: () => getPlaintext().subject },
       payload: { enumerable: true, get: () => getPlaintext().payload },
     });
@@ -34,9 +34,11 @@ export function createOutboxRepository({ connection, cipher }) {
      * @returns {Promise<OutboxItem[]>}
      */
     async getItems() {
+      // Each column of each row crosses the native boundary separately, so one JSON value is faster than ten.
       const rows = await connection.getAllAsync(
-        `SELECT id, sequence, entity, op, incident_id AS incidentId, record_id AS recordId, state,
-           attempts, last_error AS lastError, created_at AS createdAt, ciphertext
+        `SELECT json_object('id', id, 'sequence', sequence, 'entity', entity, 'op', op,
+           'incidentId', incident_id, 'recordId', record_id, 'state', state, 'attempts', attempts,
+           'lastError', last_error, 'createdAt', created_at) AS columnsJson, ciphertext
          FROM outbox ORDER BY sequence`,
       );
       return rows.map(buildItem);
