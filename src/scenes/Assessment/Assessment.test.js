@@ -1,6 +1,6 @@
 import { fireEvent, fireEventAsync, screen, waitFor, within } from "@testing-library/react-native";
 import moment from "moment";
-import { ScrollView } from "react-native";
+import { Dimensions, ScrollView } from "react-native";
 
 import { buildIncident, buildRecord } from "../../../dev/testing/builders";
 import { pressButton } from "../../../dev/testing/pressButton";
@@ -132,6 +132,27 @@ test("shows a vital's range error while its input has focus", async () => {
   await fireEventAsync.changeText(screen.getByLabelText("Respiratory rate"), "99");
 
   expect(await screen.findByText("RR must be a whole number, 0–80.")).toBeOnTheScreen();
+});
+
+describe("on a 320 dp screen", () => {
+  const defaultWindow = Dimensions.get("window");
+  const error = "GCS must be a whole number, 3–15.";
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test.each([
+    ["under the row", 1, ["Systolic", error]],
+    ["under its own field", 2, [error, "Systolic"]],
+  ])("a vital's error is %s at a font scale of %d", async (_description, fontScale, expectedTexts) => {
+    Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale } });
+    await renderAssessment("trauma");
+
+    await fireEventAsync.changeText(screen.getByLabelText("Glasgow Coma Scale"), "99");
+    await screen.findByText(error);
+
+    const elements = screen.getAllByText(/^Systolic$|^GCS must be/, { includeHiddenElements: true });
+    // Paper renders each label several times.
+    expect([...new Set(elements.map(({ props }) => props.children))]).toEqual(expectedTexts);
+  });
 });
 
 test("defers the range error of a partial vital until Save", async () => {

@@ -2,12 +2,13 @@ import { Controller, useFormContext, useFormState, useWatch } from "react-hook-f
 import { useTranslation } from "react-i18next";
 
 import FieldError from "~/components/FieldError";
-import Row from "~/components/Row";
+import InputRow from "~/components/InputRow";
 import Text from "~/components/Text";
 import TextField from "~/components/TextField";
 import { TRAUMA_VITALS } from "~/domain/assessments";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import { formatClockTime } from "~/i18n/formatTime";
+import { useTheme } from "~/theme";
 
 import { isVitalTextPartial, isVitalTextValid } from "./formValues";
 import QuestionCard from "./QuestionCard";
@@ -18,6 +19,7 @@ const MIN_COLUMN_WIDTH = 76;
 /** `vitalsTime` is when the prefilled vitals were recorded, or null. */
 export default function VitalsFields({ vitalsTime }) {
   const { t } = useTranslation("assessment");
+  const { spacing } = useTheme();
   const currentTime = useCurrentTime();
   const { setFocus } = useFormContext();
   const { errors, isSubmitted } = useFormState();
@@ -29,6 +31,11 @@ export default function VitalsFields({ vitalsTime }) {
       !isVitalTextValid(name, values[name]) &&
       (isSubmitted || !isVitalTextPartial(name, values[name])),
   );
+  const formatError = (name) =>
+    t("recordEditor:errors.vitalRange", { label: t(`question.${name}`), ...errors[name].params });
+  const fieldErrors = TRAUMA_VITALS.map((name) => (
+    <FieldError key={name} message={invalidNames.includes(name) ? formatError(name) : null} />
+  ));
   const hint = vitalsTime && t("hint.vitals", { time: formatClockTime(vitalsTime, currentTime) });
 
   const getReturnKeyProps = (nextName) =>
@@ -40,7 +47,7 @@ export default function VitalsFields({ vitalsTime }) {
 
   return (
     <QuestionCard title={t("domain:field.vitals")} hint={hint}>
-      <Row minColumnWidth={MIN_COLUMN_WIDTH}>
+      <InputRow errors={fieldErrors} minColumnWidth={MIN_COLUMN_WIDTH} inset={spacing.md}>
         {TRAUMA_VITALS.map((name, index) => (
           <Controller
             key={name}
@@ -62,16 +69,7 @@ export default function VitalsFields({ vitalsTime }) {
             )}
           />
         ))}
-      </Row>
-      {invalidNames.map((name) => (
-        <FieldError
-          key={name}
-          message={t("recordEditor:errors.vitalRange", {
-            label: t(`question.${name}`),
-            ...errors[name].params,
-          })}
-        />
-      ))}
+      </InputRow>
       <Text variant="secondary" color="muted">
         {t("hint.vitalCriteria")}
       </Text>
