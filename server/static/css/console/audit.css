@@ -23,6 +23,14 @@
   white-space: nowrap;
 }
 
+.audit-user {
+  min-width: 10.5rem;
+}
+
+.audit-action {
+  min-width: 9rem;
+}
+
 .audit-records {
   display: flex;
   flex-wrap: wrap;
@@ -39,4 +47,21 @@
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(6.25rem, 1fr));
   gap: var(--space-2);
+}
+
+@media (width < 64rem) {
+  /* A line break replaces the separator between the username and the organisation. */
+  .audit-separator {
+    display: block;
+    height: 0;
+    visibility: hidden;
+  }
+
+  .audit-records {
+    width: 11rem;
+  }
+
+  .audit-action .badge {
+    white-space: normal;
+  }
 }

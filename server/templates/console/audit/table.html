@@ -17,10 +17,10 @@
             <strong>{{ row.event.created_at|date:"H:i:s" }}</strong>
             <div class="muted">{{ row.event.created_at|date:"M j, Y" }}</div>
           </td>
-          <td>
+          <td class="audit-user">
             {% if row.user %}
               <strong>{{ row.user.display_name }}</strong>
-              <div class="muted">{{ row.user.username }} · {{ row.user.organisation.name }}</div>
+              <div class="muted">{{ row.user.username }} <span class="audit-separator">·</span> {{ row.user.organisation.name }}</div>
             {% elif row.event.user_id %}
               <strong>Removed user</strong>
               <div class="muted">{{ row.event.user_id }}</div>
@@ -30,7 +30,7 @@
               <strong>System</strong>
             {% endif %}
           </td>
-          <td>
+          <td class="audit-action">
             <span class="badge badge-{{ row.tone }}">{{ row.event.get_action_display|lower|capfirst }}</span>
             {% if row.event.detail %}<div class="muted">{{ row.event.detail }}</div>{% endif %}
           </td>

@@ -29,7 +29,7 @@
     </div>
     {% if result.matches %}
       <div class="table-scroll" role="region" aria-label="Matches" tabindex="0">
-        <table class="table">
+        <table class="table search-results">
           <thead>
             <tr><th scope="col">Name</th><th scope="col">Date of birth</th><th scope="col">Sex</th><th scope="col" class="identifier-column">Tag</th><th scope="col">Incident</th><th scope="col">Location</th></tr>
           </thead>
@@ -37,9 +37,9 @@
             {% for match in result.matches %}
               <tr>
                 <td><strong>{{ match|record_name }}</strong></td>
-                <td>{{ match.dob|date:"M j, Y"|default:"–" }}</td>
-                <td>{% if match.sex == "unknown" %}–{% else %}{{ match.sex|upper }}{% endif %}</td>
-                <td>{{ match.tag_number|default:"No tag" }}</td>
+                <td data-label="Born">{{ match.dob|date:"M j, Y"|default:"–" }}</td>
+                <td data-label="Sex">{% if match.sex == "unknown" %}–{% else %}{{ match.sex|upper }}{% endif %}</td>
+                <td data-label="Tag">{{ match.tag_number|default:"No tag" }}</td>
                 <td>{{ match.incident_name }}<div class="muted">{{ match.incident_location }}</div></td>
                 <td>{% include "console/search/location.html" with location=match.location %}</td>
               </tr>
