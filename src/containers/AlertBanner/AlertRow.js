@@ -10,7 +10,7 @@ import useAlertsStore from "~/hooks/useAlertsStore";
 import useDelayedFlag from "~/hooks/useDelayedFlag";
 import useDirectoryNames from "~/hooks/useDirectoryNames";
 import { formatErrorCode } from "~/i18n/formatErrorCode";
-import { joinParts } from "~/i18n/joinParts";
+import { joinParts, joinSpokenParts } from "~/i18n/joinParts";
 import { CORRUPT_ITEM_ERROR_CODE } from "~/sync/outbox/items";
 import { COMPACT_FONT_SCALE, useTheme, useThemedStyles } from "~/theme";
 
@@ -47,15 +47,15 @@ export default function AlertRow({ alert, alertCount, sameTypeIds }) {
   const { fill, text } = useTheme().tones[tone];
   const textProps = { variant: "secondary", color: text, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   const triageText = triage && t(`domain:triage.${triage}`);
-  const detail = errorCode ? formatErrorCode(errorCode, entity) : (reason ?? triageText);
+  const errorText = errorCode && formatErrorCode(errorCode, entity);
   const title = t(`title.${type}`, {
     context: entity,
     facility: getFacilityName(facilityId) ?? t("unknownFacility"),
   });
   const isTagUnknown = errorCode === CORRUPT_ITEM_ERROR_CODE;
-  const message = isTagUnknown ? detail : joinParts(tagNumber ?? t("noTag"), detail);
+  const message = isTagUnknown ? null : joinParts(tagNumber ?? t("noTag"), reason ?? triageText);
   const bulkLabel = t(`acknowledgeAll.${type}`, { total: sameTypeIds.length });
-  useAnnouncement(`${title}, ${message}`);
+  useAnnouncement(joinSpokenParts(title, message, errorText));
 
   return (
     <View testID="alert-banner" style={[styles.banner, { backgroundColor: fill, borderColor: text }]}>
@@ -65,9 +65,11 @@ export default function AlertRow({ alert, alertCount, sameTypeIds }) {
           <Text weight="bold" numberOfLines={2} {...textProps}>
             {title}
           </Text>
-          <Text numberOfLines={2} {...textProps}>
-            {message}
-          </Text>
+          {message && (
+            <Text numberOfLines={2} {...textProps}>
+              {message}
+            </Text>
+          )}
         </View>
         <Touchable
           label={t("viewLabel", { count: alertCount })}
@@ -92,6 +94,12 @@ export default function AlertRow({ alert, alertCount, sameTypeIds }) {
           style={[styles.acknowledgeButton, { borderColor: text }]}
         />
       </View>
+      {/* An error text ends with what to do next, so it takes the full width and is never truncated. */}
+      {errorText && (
+        <Text style={styles.errorText} {...textProps}>
+          {errorText}
+        </Text>
+      )}
       {sameTypeIds.length >= MIN_BULK_ALERT_COUNT && (
         <Touchable
           label={bulkLabel}
@@ -119,6 +127,7 @@ const getStyles = ({ spacing, targetSizes }) => ({
     paddingVertical: spacing.sm,
   },
   lines: { flex: 1, paddingLeft: spacing.sm },
+  errorText: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   viewButton: {
     minWidth: targetSizes.primary,
     minHeight: targetSizes.control,

@@ -14,18 +14,17 @@ export default function ActionResult({ result: { action, records, skipped, itemI
 
   function getUploadStatus() {
     const refusedCount = unsentItems.filter(({ state }) => state === "failed").length;
-    if (refusedCount > 0) return { tone: "error", message: t("refused", { count: refusedCount }) };
-    if (unsentItems.length === 0) return { tone: "success", message: t("sent") };
-    return { icon: "cloud-upload-outline", message: t("notSent", { count: unsentItems.length }) };
+    if (refusedCount > 0) {
+      return { tone: "error", title: t("refused", { count: refusedCount }), message: t("refusedHint") };
+    }
+    const title = t(action, { count: records.length });
+    if (unsentItems.length === 0) return { tone: "success", title, message: t("sent") };
+    return { icon: "cloud-upload-outline", title, message: t("notSent", { count: unsentItems.length }) };
   }
 
   return (
     <ScrollPage>
-      {records.length > 0 ? (
-        <Notice title={t(action, { count: records.length })} {...getUploadStatus()} />
-      ) : (
-        <Notice title={t("none")} />
-      )}
+      {records.length > 0 ? <Notice {...getUploadStatus()} /> : <Notice title={t("none")} />}
       <SkippedNotices skipped={skipped} />
       <DestinationCards records={currentRecords} />
     </ScrollPage>

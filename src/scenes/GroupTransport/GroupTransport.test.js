@@ -74,7 +74,7 @@ test("selects the records of one unit", async () => {
 
 test.each([
   ["t-1", "T-1 added", "1 selected"],
-  ["T-2", "Several records have tag T-2", "Select or scan records"],
+  ["T-2", "T-2 is on several records", "Select or scan records"],
   ["T-9", "Tag T-9 not found", "Select or scan records"],
 ])("scanning %s shows %j", async (barcode, expectedNotice, expectedSubtitle) => {
   const { adapters } = await renderGroup([{}, {}, { tagNumber: null, duplicateTagNumber: "T-2" }]);

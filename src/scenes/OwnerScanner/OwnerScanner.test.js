@@ -37,7 +37,7 @@ test.each([
   ["T-9", "No record has tag T-9"],
   ["T-2", "T-2 is this record’s own tag"],
   ["T-3", "T-3 is not a person’s tag"],
-  ["T-4", "Several records have tag T-4"],
+  ["T-4", "T-4 is on several records"],
 ])("refuses tag %s with its reason", async (tagNumber, expectedTitle) => {
   const scene = await renderScanner();
 

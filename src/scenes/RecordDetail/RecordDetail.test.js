@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
   buildAssessment,
@@ -152,6 +152,19 @@ test("leads from a conflict to the conflict view", async () => {
   await pressButton("Choose what to keep");
 
   expect(scene.getCurrentRoute()).toMatchObject({ name: "Conflict", params: { recordId: record.id } });
+});
+
+test("words the error of a refused status change for a status change", async () => {
+  const record = buildRecord();
+  const scene = await renderRecordDetail(record);
+  const { changeStatus } = scene.session.stores.records.getState();
+  scene.server.setMode("forbidden");
+
+  await act(() => changeStatus(record.id, { to: "discharged", disposition: "refused_care" }));
+
+  expect(await screen.findByRole("alert", { name: /A change was not sent/ })).toHaveTextContent(
+    /You cannot change this status/,
+  );
 });
 
 test("leads from a refused edit to the sync queue", async () => {

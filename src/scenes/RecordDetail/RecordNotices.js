@@ -35,7 +35,11 @@ export default function RecordNotices({ record }) {
         </Notice>
       )}
       {refusedItem && (
-        <Notice tone="error" title={t("refused.title")} message={formatErrorCode(refusedItem.lastError)}>
+        <Notice
+          tone="error"
+          title={t("refused.title")}
+          message={formatErrorCode(refusedItem.lastError, refusedItem.entity)}
+        >
           <Button isCompact label={t("refused.action")} onPress={() => navigation.navigate("SyncQueue")} />
         </Notice>
       )}

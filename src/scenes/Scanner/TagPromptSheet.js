@@ -24,7 +24,7 @@ export default function TagPromptSheet({ prompt, currentTag, onClose }) {
         <>
           {onConfirm && <Button label={getText("confirm")} onPress={confirmPrompt} />}
           <Button
-            label={t("tagPrompt.dismiss")}
+            label={t("tagPrompt.dismiss", { context: type })}
             variant={onConfirm ? "outlined" : "primary"}
             onPress={onClose}
           />

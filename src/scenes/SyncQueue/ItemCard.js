@@ -29,7 +29,8 @@ export default function ItemCard({ item, onRetry, onDiscard }) {
   const isIncidentListed = useDirectoryStore((state) => state.incidents.some(({ id }) => id === incidentId));
 
   const isConflict = item.state === "conflict";
-  const canRetry = !isConflict && item.state !== "waiting" && !isItemCorrupt(item);
+  const isDataLost = isItemCorrupt(item) || lastError === "photo_missing";
+  const canRetry = !isConflict && item.state !== "waiting" && !isDataLost;
   const isRecordUpsert = hasItemType(item, RECORD_UPSERT);
   const canSwitchIncident = isRecordUpsert && isIncidentListed && incidentId !== openIncident?.id;
   const canEdit =

@@ -147,6 +147,18 @@ test("names a photo by its caption, and words its error for a photo", async () =
   expect(screen.getByTestId("outbox-item")).toHaveTextContent(/Photo · now.*ECG.*The photo is too large/);
 });
 
+test("offers only to discard a photo whose file is missing", async () => {
+  const scene = await renderScene(SyncQueue, { records: [record] });
+  const { files } = scene.adapters;
+  scene.server.setMode("offline");
+  await act(() => scene.session.stores.records.getState().addPhoto(record.id, buildCapture("ECG")));
+  await Promise.all(files.getAllPaths().map((path) => files.deleteFile(path)));
+
+  await runSync(scene);
+
+  expect(screen.getByTestId("outbox-item")).toHaveTextContent(/no longer on this phone.*\.Discard$/);
+});
+
 test("names the facility of a refused notification and the cause", async () => {
   const facility = buildFacility();
   const scene = await renderScene(SyncQueue, { records: [record], facilities: [facility] });
