@@ -3,7 +3,7 @@ import { createRecord, getButton, getVisibleText, setAirplaneMode } from "../sup
 import { openLoginPopup, signIn, submitLogin } from "../support/signIn.js";
 import { captureState } from "./captureState.js";
 import { RESPONDER, test } from "./fieldFixtures.js";
-import { holdRequests } from "./responses.js";
+import { buildErrorResponse, holdRequests } from "./responses.js";
 
 /** Does what the preview's control panel does, which a phone-sized window does not show. */
 function resumeApp(page, options) {
@@ -31,6 +31,11 @@ test("sign-in and no access", async ({ page }) => {
   await getButton(page, "Check again").click();
   await getVisibleText(page, "Your account still has no role.").waitFor();
   await captureState(page, "no-access");
+
+  await setAirplaneMode(page, true);
+  await getButton(page, "Check again").click();
+  await getVisibleText(page, "Could not check").waitFor();
+  await captureState(page, "no-access-offline");
 });
 
 test("unavailable storage", async ({ page }) => {
@@ -102,4 +107,57 @@ test("incident picker and new incident", async ({ incident, page }) => {
   await captureState(page, "new-incident");
   await getButton(page, "Start incident").click();
   await captureState(page, "new-incident-invalid");
+});
+
+test("unlocking with an account", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await resumeApp(page, { hasPasscode: false, shouldLock: true });
+  await getVisibleText(page, "Sign in to confirm").waitFor();
+  await resumeApp(page, { hasPasscode: true, shouldLock: false });
+  await getVisibleText(page, "passcode is new").waitFor();
+  await captureState(page, "lock-new-passcode");
+
+  await submitLogin(page, "transport");
+  await getVisibleText(page, "can unlock").waitFor();
+  await captureState(page, "lock-other-account");
+});
+
+test("signing out and an ended session", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getButton(page, "Menu").click();
+  await getButton(page, "Sign out").click();
+  await captureState(page, "sign-out");
+  await getButton(page, "Stay signed in").click();
+  await page.reload();
+
+  await page.route(`${SERVER_URL}/auth/token`, (route) =>
+    route.fulfill({ status: 400, json: { error: "invalid_grant" } }),
+  );
+  await page.route(`${SERVER_URL}/records/*`, (route) =>
+    route.fulfill(buildErrorResponse(401, "not_authenticated")),
+  );
+  await createRecord(page, { Triage: "Minor" });
+  await getVisibleText(page, "Your session has ended").waitFor();
+  await captureState(page, "sign-in-session-ended");
+});
+
+test("signing out with an unsent change", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await page.route(`${SERVER_URL}/records/*`, (route) => route.abort());
+  await createRecord(page, { Triage: "Minor" });
+  for (const name of ["Menu", "Sign out", "Sign out anyway"]) await getButton(page, name).click();
+  await getVisibleText(page, "1 unsent change on this phone").waitFor();
+  await captureState(page, "sign-in-unsent");
+});
+
+test("a responder without incidents", async ({ page }) => {
+  await holdRequests(page, "/changes*");
+  await page.route(`${SERVER_URL}/incidents`, (route) => route.fulfill({ json: [] }));
+  await page.addInitScript(() => localStorage.setItem("preview.locationPermission", "blocked"));
+  await page.goto("/");
+  await signIn(page, RESPONDER);
+  await getVisibleText(page, "No active incidents").waitFor();
+  await captureState(page, "incident-picker-empty-responder");
+  await getButton(page, "Menu").click();
+  await captureState(page, "drawer-location-blocked");
 });

@@ -4,6 +4,7 @@ import { SERVER_URL } from "../support/environment.js";
 import { fillEditor, getButton, getRadio, getRecordRow, getVisibleText } from "../support/screens.js";
 import { captureState, PHONE_SIZES } from "./captureState.js";
 import { LONG_RECORD_FIELDS, RESPONDER, test } from "./fieldFixtures.js";
+import { FULL_HEIGHT } from "./handover/actions.js";
 
 const { tagNumber } = LONG_RECORD_FIELDS;
 
@@ -54,4 +55,23 @@ test("a transport crew's list, record and editor", async ({ api, incident, openD
   await captureState(page, "record-transport");
   await getButton(page, "Edit").click();
   await captureState(page, "editor-transport");
+});
+
+test("field errors of the editor", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getButton(page, "New record").click();
+  await fillEditor(page, {
+    "Estimated age": "400",
+    "Heart rate": "999",
+    Systolic: "0",
+    Diastolic: "60",
+  });
+  await getButton(page, "Save").click();
+  await getVisibleText(page, "must be in whole years").waitFor();
+  await captureState(page, "editor-field-errors", FULL_HEIGHT);
+
+  await fillEditor(page, { "Date of birth": "01/01/2099" });
+  await getButton(page, "Save").click();
+  await getVisibleText(page, "cannot be in the future").waitFor();
+  await captureState(page, "editor-future-birth-date", FULL_HEIGHT);
 });

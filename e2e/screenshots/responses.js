@@ -26,3 +26,10 @@ export async function replaceResponses(page, responsesByPath) {
   }
   await setAirplaneMode(page, false);
 }
+
+/** Answers every POST request to `path` with an API error. */
+export function refuseWrites(page, path, { status, code }) {
+  return page.route(SERVER_URL + path, (route) =>
+    route.request().method() === "POST" ? route.fulfill(buildErrorResponse(status, code)) : route.fallback(),
+  );
+}

@@ -3,13 +3,14 @@ import { runServerTool } from "../../../dev/launcher/processes.mjs";
 import { getServerEnvironment } from "../../../dev/launcher/server.mjs";
 import { DATABASE_SUFFIX, SERVER_URL, USES_DEV_SERVERS } from "../../support/environment.js";
 import { submitLoginForm } from "../../support/signIn.js";
-import { captureState } from "../captureState.js";
+import { captureState, PHONE_SIZES } from "../captureState.js";
 
 const TABLET_SIZE = { width: 768, height: 1024 };
 const DESKTOP_SIZE = { width: 1440, height: 900 };
 
-export function capturePage(page, name, { fullPage = true } = {}) {
-  return captureState(page, `console-${name}`, { sizes: [TABLET_SIZE, DESKTOP_SIZE], fullPage });
+export function capturePage(page, name, { fullPage = true, includesPhones = false } = {}) {
+  const sizes = [...(includesPhones ? PHONE_SIZES : []), TABLET_SIZE, DESKTOP_SIZE];
+  return captureState(page, `console-${name}`, { sizes, fullPage });
 }
 
 /** Captures the dialog that `button` opens, and closes it. */

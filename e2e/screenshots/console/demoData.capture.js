@@ -56,7 +56,7 @@ test("person search", async ({ page }) => {
   for (const [name, query] of Object.entries({ "search-results": "T-100", "search-no-match": "Xylander" })) {
     await page.getByLabel("Name or tag number").fill(query);
     await Promise.all([page.waitForResponse("/console/search"), page.keyboard.press("Enter")]);
-    await capturePage(page, name);
+    await capturePage(page, name, { includesPhones: true });
   }
 });
 

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getButton } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
 
@@ -21,6 +23,13 @@ export async function captureSheet(page, name) {
 
 export function waitForText(page, text) {
   return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Resolves with the id of the report. */
+export async function reportArrival(receiverApi, incident, tagNumber) {
+  const report = { id: randomUUID(), tagNumber, reportedAt: new Date() };
+  await receiverApi.sendRequest("POST", `/incidents/${incident.id}/arrival-reports`, report);
+  return report.id;
 }
 
 export function stateCapacity(receiverApi, incident) {

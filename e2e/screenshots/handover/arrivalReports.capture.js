@@ -1,14 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import { setCameraPermission, showBarcode } from "../../support/camera.js";
-import { captureState } from "../captureState.js";
-import { FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
+import { getRecordRow } from "../../support/screens.js";
+import { captureState, PHONE_SIZES } from "../captureState.js";
+import { FULL_HEIGHT, pressButtons, reportArrival, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
-
-function reportArrival(receiverApi, incident, tagNumber) {
-  const report = { id: randomUUID(), tagNumber, reportedAt: new Date() };
-  return receiverApi.sendRequest("POST", `/incidents/${incident.id}/arrival-reports`, report);
-}
 
 test("reporting an arrival", async ({ page, openApp }) => {
   await openApp("receiver");
@@ -65,4 +59,30 @@ test("a report of a duplicated tag", async ({ page, receiverApi, incident, creat
   await pressButtons(page, "View alert");
   await waitForText(page, "2 records have this tag");
   await captureState(page, "arrival-review-ambiguous", FULL_HEIGHT);
+});
+
+test("reports of patients who have arrived", async ({
+  page,
+  receiverApi,
+  incident,
+  otherFacilityId,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
+  await sendPatient(await createPatient("T-2001"), { status: "arrived" });
+  await sendPatient(await createPatient("T-2002"), { status: "arrived", facilityId: otherFacilityId });
+  await sendPatient(await createPatient("T-2003"), { facilityId: otherFacilityId });
+  await openApp("supervisor");
+  for (const tagNumber of ["T-2001", "T-2002", "T-2003"])
+    await reportArrival(receiverApi, incident, tagNumber);
+  await pressButtons(page, "Acknowledge all 3 walk-ins");
+  await getRecordRow(page, "T-2003").click();
+  await captureState(page, "record-reported-arrival");
+
+  await pressButtons(page, "Review walk-in");
+  await captureState(page, "arrival-review-arrived", FULL_HEIGHT);
+  await page.setViewportSize(PHONE_SIZES[0]);
+  await page.getByText("will be unassigned").scrollIntoViewIfNeeded();
+  await captureState(page, "arrival-review-other-destination");
 });

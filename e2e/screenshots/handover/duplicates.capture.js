@@ -38,6 +38,11 @@ test("a record that was closed as a duplicate", async ({ page, createPatient, op
   await pressButtons(page, "Open duplicate");
   await waitForText(page, "Closed as a duplicate");
   await captureState(page, "record-closed-as-duplicate");
+
+  await pressButtons(page, "Menu");
+  await page.getByRole("button", { name: "Current incident" }).click();
+  await pressButtons(page, "1 closed duplicate");
+  await captureState(page, "record-list-closed-duplicates");
 });
 
 test("duplicates that cannot be merged", async ({

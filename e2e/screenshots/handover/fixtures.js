@@ -5,7 +5,7 @@ import { SERVER_URL } from "../../support/environment.js";
 import { test as base } from "../../support/fixtures.js";
 import { openIncident } from "../../support/screens.js";
 import { openLoginPopup, submitLoginForm } from "../../support/signIn.js";
-import { createOrganisation } from "./organisation.js";
+import { createOrganisation, FACILITY_NAME } from "./organisation.js";
 
 const INCIDENT_NAME = "Interstate 35 northbound multi-vehicle collision";
 const PATIENT_FIELDS = {
@@ -34,6 +34,11 @@ export const test = base.extend({
     await provide(await openApiSession({ serverUrl: SERVER_URL, account: accounts.receiver }));
   },
 
+  /** The id of a facility other than the receiver's. */
+  otherFacilityId: async ({ api }, provide) => {
+    await provide((await api.listFacilities()).find(({ name }) => name !== FACILITY_NAME).id);
+  },
+
   incident: async ({ api }, provide) => {
     await provide(await api.createIncident({ name: INCIDENT_NAME }));
   },
@@ -60,11 +65,13 @@ export const test = base.extend({
 
   /** `sendPatient(record, fields)` notifies the receiver, moves `record` to `fields.status`, and returns the notification. */
   sendPatient: async ({ api, receiverApi }, provide) => {
-    const { facilityId } = receiverApi.profile;
     const [{ id: unitId }] = await api.listUnits();
 
     await provide(
-      async ({ id: recordId, assessments }, { status = "awaiting_transport", ...fields } = {}) => {
+      async (
+        { id: recordId, assessments },
+        { status = "awaiting_transport", facilityId = receiverApi.profile.facilityId, ...fields } = {},
+      ) => {
         const assessmentIds = assessments.map(({ id }) => id);
         const notification = await api.sendNotification({
           recordId,

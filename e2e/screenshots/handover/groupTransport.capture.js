@@ -1,6 +1,7 @@
 import { setCameraPermission, showBarcode } from "../../support/camera.js";
 import { setAirplaneMode } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
+import { refuseWrites } from "../responses.js";
 import { captureSheet, pressButtons, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
 
@@ -59,4 +60,15 @@ test("a group's reception", async ({ page, createPatient, sendPatient, openApp }
   await pressButtons(page, "Receive", "Receive 2");
   await waitForText(page, "All sent.");
   await captureState(page, "group-receiver-result");
+});
+
+test("a group's refused departure", async ({ page, createPatient, sendPatient, openApp }) => {
+  for (const tagNumber of ["T-2001", "T-2002", "T-2003"]) await sendPatient(await createPatient(tagNumber));
+  await openApp("transport");
+  await refuseWrites(page, "/records/*/status-events", { status: 403, code: "permission_denied" });
+  await pressButtons(page, "Group");
+  await selectAll(page);
+  await pressButtons(page, "Depart", "Mark 3 picked up", "Acknowledge all 3 refusals");
+  await waitForText(page, "3 not accepted");
+  await captureState(page, "group-result-refused");
 });

@@ -56,3 +56,20 @@ test("the capacity form", async ({ page, openApp }) => {
   await pressButtons(page, "Save capacity");
   await captureState(page, "capacity-offline-error");
 });
+
+test("empty inbox sections", async ({ page, openApp }) => {
+  await openApp("receiver");
+  for (const section of ["Arrived", "Received"]) {
+    await getTab(page, section).click();
+    await captureState(page, `inbox-empty-${section.toLowerCase()}`);
+  }
+});
+
+test("the facility filter", async ({ page, openApp }) => {
+  await openApp("supervisor");
+  await getTab(page, "Inbox").click();
+  await waitForText(page, "No incoming patients");
+  await captureState(page, "inbox-empty-supervisor");
+  await page.getByRole("button", { name: "All facilities" }).click();
+  await captureSheet(page, "inbox-facility-filter");
+});

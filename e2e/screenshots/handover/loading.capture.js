@@ -1,5 +1,6 @@
 import { getTab } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
+import { holdStatements } from "../deviceStorage.js";
 import { FEED_PATH, holdRequests } from "../responses.js";
 import { pressButtons, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
@@ -39,4 +40,23 @@ test("a group before its first download", async ({ page, openApp }) => {
   failRequests();
   await waitForText(page, "Records not downloaded yet");
   await captureState(page, "group-not-downloaded");
+});
+
+test("a record of an incident that is opening", async ({
+  page,
+  api,
+  receiverApi,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
+  const { id: incidentId } = await api.createIncident({ name: "Riverside warehouse fire" });
+  const notification = await sendPatient(await createPatient("T-2001", { incidentId }));
+  await openApp("transport");
+  await receiverApi.replyToNotification(notification.id, { status: "diverted", reply: "CT down" });
+  await waitForText(page, "Diverted by");
+  await holdStatements(page, /SELECT id FROM records WHERE incident_id/);
+  await pressButtons(page, "View alert");
+  await waitForText(page, "Loading record");
+  await captureState(page, "record-loading");
 });

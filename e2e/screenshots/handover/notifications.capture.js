@@ -41,27 +41,43 @@ test("a notification and its replies", async ({ page, receiverApi, incident, cre
   await captureState(page, "reply-diverted");
 });
 
-test("a cancelled notification", async ({ page, api, createPatient, sendPatient, openApp }) => {
+test("a cancelled notification", async ({
+  page,
+  api,
+  otherFacilityId,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
   const record = await createPatient("T-2001");
   await sendPatient(record, { status: "in_transport" });
   await openApp("supervisor");
   await getRecordRow(page, "T-2001").click();
   await page.getByRole("button", { name: "Pending" }).click();
 
-  const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name !== FACILITY_NAME);
-  await api.createStatusEvent(record.id, { from: "in_transport", to: "arrived", facilityId });
+  await api.createStatusEvent(record.id, {
+    from: "in_transport",
+    to: "arrived",
+    facilityId: otherFacilityId,
+  });
   await waitForText(page, "Cancelled");
   await captureState(page, "reply-cancelled");
 });
 
-test("a patient who is no longer coming", async ({ page, api, createPatient, sendPatient, openApp }) => {
+test("a patient who is no longer coming", async ({
+  page,
+  api,
+  otherFacilityId,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
   const record = await createPatient("T-2001");
   await sendPatient(record);
   await openApp("receiver");
   await waitForText(page, "T-2001");
 
-  const { id: facilityId } = (await api.listFacilities()).find(({ name }) => name !== FACILITY_NAME);
-  await api.sendNotification({ recordId: record.id, facilityId });
+  await api.sendNotification({ recordId: record.id, facilityId: otherFacilityId });
   await waitForText(page, "No longer coming");
   await captureState(page, "alert-cancelled");
 });

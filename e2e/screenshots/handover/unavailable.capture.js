@@ -1,7 +1,7 @@
 import { getRecordRow } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
 import { buildErrorResponse, FEED_PATH, holdRequests, replaceResponses } from "../responses.js";
-import { pressButtons, waitForText } from "./actions.js";
+import { FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
 
 test("a receiver without a facility", async ({ page, receiverApi, openApp }) => {
@@ -86,4 +86,48 @@ test("a record that a restored server lacks", async ({
   await pressButtons(page, "View");
   await waitForText(page, "Changes the server lost");
   await captureState(page, "sync-queue-lost-changes");
+});
+
+test("an editor that loses its role and its incident", async ({ page, api, openApp }) => {
+  await openApp("supervisor");
+  await pressButtons(page, "New record");
+  await replaceResponses(page, { "/me": { json: { ...api.profile, roles: ["transport"] } } });
+  await waitForText(page, "View only");
+  await captureState(page, "editor-read-only");
+
+  await replaceResponses(page, {
+    "/incidents": { json: [] },
+    [FEED_PATH]: buildErrorResponse(404, "not_found"),
+  });
+  await waitForText(page, "This incident is no longer available");
+  await captureState(page, "editor-incident-unavailable");
+});
+
+test("an editor whose record is reassigned", async ({ page, api, createPatient, sendPatient, openApp }) => {
+  const record = await createPatient("T-2001");
+  await sendPatient(record);
+  await openApp("transport");
+  await getRecordRow(page, "T-2001").click();
+  await pressButtons(page, "Edit");
+  await api.sendRequest("POST", `/records/${record.id}/assignment`, { unitId: null });
+  await waitForText(page, "This record is no longer available");
+  await captureState(page, "editor-record-unavailable");
+});
+
+test("a pet whose owner is not on the phone", async ({
+  page,
+  api,
+  incident,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
+  const { id: ownerId } = await createPatient("T-2001");
+  await sendPatient(
+    await api.createRecord({ incidentId: incident.id, kind: "pet", firstName: "Biscuit", ownerId }),
+  );
+  await openApp("transport");
+  await getRecordRow(page, "Biscuit").click();
+  await waitForText(page, "Owner not on this phone");
+  await captureState(page, "record-owner-unavailable", FULL_HEIGHT);
 });
