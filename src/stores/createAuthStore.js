@@ -4,6 +4,7 @@ import { authenticateUser } from "~/auth/authenticateUser";
 import { createTokenProvider } from "~/auth/createTokenProvider";
 import { deleteCredentials, loadCredentials, saveCredentials } from "~/auth/credentials";
 import { revokeCredentials } from "~/auth/revokeCredentials";
+import { loadUnsentTotal, saveUnsentCount } from "~/auth/unsentCounts";
 import { eraseUserData } from "~/db/eraseUserData";
 import { DataKeyLostError } from "~/db/errors";
 
@@ -22,7 +23,7 @@ const INITIAL_STATE = {
 
 /** Opens and closes the user session. Transitions report failures through the state and never reject. */
 export function createAuthStore({ adapters, serverUrl, createUserSession }) {
-  const { keyStore, signInBrowser } = adapters;
+  const { files, keyStore, signInBrowser } = adapters;
   let credentials = null;
   let pendingTransition = null;
 
@@ -37,6 +38,10 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
 
   function setPhase(phase, details) {
     store.setState({ ...INITIAL_STATE, phase, ...details });
+  }
+
+  async function setSignedOutPhase(signInError = null) {
+    setPhase("signedOut", { signInError, unsentCount: await loadUnsentTotal(files) });
   }
 
   /** Starts `transition` from one of `sourcePhases`, unless another transition is still running. */
@@ -62,7 +67,7 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
   async function restoreSession() {
     setPhase("loading");
     credentials = await loadCredentials(keyStore);
-    if (credentials === null) return setPhase("signedOut");
+    if (credentials === null) return setSignedOutPhase();
 
     const session = await openSession();
     // The cached profile is absent if its row is corrupt, or if the iOS keychain has outlived an uninstall.
@@ -110,7 +115,8 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     setPhase("loading");
     await discardCredentials();
     await eraseUserData({ adapters, userId: credentials.userId });
-    setPhase("signedOut");
+    await saveUnsentCount(files, { userId: credentials.userId, unsentCount: 0 });
+    await setSignedOutPhase();
   }
 
   async function openSession(profile) {
@@ -142,7 +148,8 @@ export function createAuthStore({ adapters, serverUrl, createUserSession }) {
     if (erase) await closeOnFailure(session, markErasurePending);
     const { unsentCount } = await session.close({ erase });
     await discardCredentials();
-    setPhase("signedOut", { signInError, unsentCount });
+    await saveUnsentCount(files, { userId: credentials.userId, unsentCount });
+    await setSignedOutPhase(signInError);
   }
 
   /** If the process is killed during the erasure, `restoreSession` finishes it. */

@@ -231,6 +231,35 @@ describe("rejected tokens", () => {
   });
 });
 
+describe("the unsent count after a sign-out", () => {
+  beforeEach(async () => {
+    await signInWithUnsentItem();
+    await store.getState().signOut();
+    server.setMode("normal");
+  });
+
+  test("survives a restart", async () => {
+    await restartApp();
+
+    expect(store.getState()).toMatchObject({ phase: "signedOut", unsentCount: 1 });
+  });
+
+  test("survives another user's session", async () => {
+    await signIn(otherUser);
+    await store.getState().signOut();
+
+    expect(store.getState()).toMatchObject({ phase: "signedOut", unsentCount: 1 });
+  });
+
+  test("is cleared once its author has uploaded the items", async () => {
+    await signIn();
+    await waitUntil(() => getSessionState("sync").items.length === 0);
+    await store.getState().signOut();
+
+    expect(store.getState()).toMatchObject({ phase: "signedOut", unsentCount: 0 });
+  });
+});
+
 describe("storage errors", () => {
   test.each([
     ["getItem", restartApp],

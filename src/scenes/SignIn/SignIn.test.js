@@ -48,6 +48,6 @@ test("returns with the unsent count when the server ends the session", async () 
   await act(() => adapters.appState.setState("active"));
 
   expect(await screen.findByRole("alert", { name: /Sign-in failed/ })).toHaveTextContent(
-    /Your session has ended. Your 1 unsent change is safe/,
+    /Your session has ended. 1 unsent change is safe/,
   );
 });
