@@ -77,6 +77,18 @@ describe("a notification", () => {
     expect(record.destinationFacilityId).toBe("facility-a");
   });
 
+  test("that is older than the predecessor of a voided one stays open", () => {
+    const notifications = ["resent", "corrected"].map((cancellationReason) => ({
+      ...buildLaterNotification("facility-b"),
+      status: "cancelled",
+      cancellationReason,
+    }));
+
+    const record = applyNotification(buildRecord({ notifications }), notification);
+
+    expect(record.destinationFacilityId).toBe("facility-a");
+  });
+
   test("changes nothing after arrival", () => {
     expect(applyNotification(arrivedRecord, buildLaterNotification("facility-b"))).toBe(arrivedRecord);
   });

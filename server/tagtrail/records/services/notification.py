@@ -1,5 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime
+from itertools import takewhile
 from uuid import UUID
 
 from django.db import transaction
@@ -86,11 +87,11 @@ def _check_record_status(user: User, record: TrackingRecord) -> None:
 
 def _is_superseded(record: TrackingRecord, notification: Notification) -> bool:
     """Return whether someone sent a notification, or chose another destination, after `notification.sent_at`."""
-    has_later_notification = any(
-        other.sent_at > notification.sent_at and other.cancellation_reason != CancellationReason.CORRECTED
-        for other in record.preloaded_notifications
+    notifications_since_correction = takewhile(
+        lambda other: other.cancellation_reason != CancellationReason.CORRECTED,
+        reversed(record.preloaded_notifications),
     )
-    return has_later_notification or any(
+    return any(other.sent_at > notification.sent_at for other in notifications_since_correction) or any(
         event.from_status == RecordStatus.REGISTERED
         and event.occurred_at > notification.sent_at
         and event.facility_id != notification.facility_id
