@@ -5,6 +5,7 @@ import { setTimeout } from "node:timers/promises";
 import { exitWithError } from "./processes.mjs";
 
 export const LOOPBACK_ADDRESS = "127.0.0.1";
+const IPV6_LOOPBACK_ADDRESS = "::1";
 
 const DEFAULT_PORTS = {
   SERVER_PORT: 8000,
@@ -16,6 +17,8 @@ const DEFAULT_PORTS = {
 };
 const MAX_PORT = 65_535;
 const POLL_INTERVAL_MS = 250;
+
+const variableNamesByPort = new Map();
 
 /** Returns the port in the environment variable `variableName`, or its default. */
 export function readPort(variableName) {
@@ -31,14 +34,29 @@ export function readPort(variableName) {
 /** Like `readPort`, but exits unless a server can listen on that port of `host`. */
 export async function readFreePort(variableName, host = LOOPBACK_ADDRESS) {
   const port = readPort(variableName);
+  const otherName = variableNamesByPort.get(port) ?? variableName;
+  if (otherName !== variableName) {
+    exitWithError(`${otherName} and ${variableName} are both ${port}. Set one of them to another port.`);
+  }
+  variableNamesByPort.set(port, variableName);
+
+  // A URL with "localhost" can reach an IPv6 listener. Any other error there means that IPv6 is disabled.
+  const isUsedOnIpv6 = (await getListenErrorCode(port, IPV6_LOOPBACK_ADDRESS)) === "EADDRINUSE";
+  const code = isUsedOnIpv6 ? "EADDRINUSE" : await getListenErrorCode(port, host);
+  if (code) exitWithError(describeListenError({ code, host, port, variableName }));
+  return port;
+}
+
+/** Resolves with null if a server can listen on `port` of `host`. */
+async function getListenErrorCode(port, host) {
   const server = createServer().listen(port, host);
   try {
     await once(server, "listening");
   } catch (error) {
-    exitWithError(describeListenError({ code: error.code, host, port, variableName }));
+    return error.code;
   }
   await once(server.close(), "close");
-  return port;
+  return null;
 }
 
 /** Resolves with a loopback port that the operating system reports as free. */

@@ -49,7 +49,17 @@ export function createDatabase(env, { reset = false } = {}) {
 }
 
 function migrateDatabase(env) {
-  runServerTool("python", ["manage.py", "migrate", "--verbosity", "0"], { env });
+  runServerTool("python", ["manage.py", "migrate", "--verbosity", "0"], {
+    env,
+    formatErrorOutput: formatMigrationError,
+  });
+}
+
+function formatMigrationError(output) {
+  const [cause] = output.match(/permission denied for \w+ \w+/) ?? [];
+  return cause
+    ? `Cannot migrate the database (${cause}). Set DATABASE_URL to a database that the role owns, or to a new one.`
+    : output;
 }
 
 /** Creates and migrates the database of `env`, and loads the demo data if the database is empty. */
