@@ -109,7 +109,10 @@ test("a revoked device keeps only its unsent record and photo", async () => {
   const items = await database.runQuery(({ outbox }) => outbox.getItems());
 
   expect(items.map(({ entity }) => entity)).toEqual(["record", "photo"]);
-  expect(adapters.files.getAllPaths()).toEqual(Array(2).fill(expect.stringContaining(items[0].recordId)));
+  expect(adapters.files.getAllPaths()).toEqual([
+    ...Array(2).fill(expect.stringContaining(items[0].recordId)),
+    expect.stringMatching(/^unsent\/[\w-]+\.2$/),
+  ]);
   expect(await database.runQuery(({ records }) => records.getIncidentRecordIds(incidentId))).toEqual([]);
   expect(await database.runQuery(({ values }) => values.getValues())).toEqual({});
 });
