@@ -138,6 +138,22 @@
   cursor: pointer;
 }
 
+.preview-barcode {
+  width: 112px;
+  height: min(60%, 72px);
+  background: repeating-linear-gradient(
+    to right,
+    #eef3f8 0 4px,
+    transparent 4px 7px,
+    #eef3f8 7px 9px,
+    transparent 9px 14px,
+    #eef3f8 14px 22px,
+    transparent 22px 25px,
+    #eef3f8 25px 27px,
+    transparent 27px 30px
+  );
+}
+
 /* A window that is narrowed after loading; the limit is MIN_FRAMED_WINDOW_WIDTH of the entry point. */
 @media (width < 720px) {
   .preview-phone {

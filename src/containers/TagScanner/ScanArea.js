@@ -26,7 +26,7 @@ export default function ScanArea({ mode, modes = [mode], onModeChange, isTorchOn
           style={StyleSheet.absoluteFill}
         >
           <View style={styles.frameContainer}>
-            <View style={styles.frame} />
+            <View testID="scan-frame" style={styles.frame} />
           </View>
         </CameraViewfinder>
       </ThemeProvider>
