@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import EmptyState from "~/components/EmptyState";
 import LoadingState from "~/components/LoadingState";
 import NotDownloadedState from "~/containers/NotDownloadedState";
-import { canCreateRecord, hasRole } from "~/domain/permissions";
+import { canCreateRecord } from "~/domain/permissions";
 import useRecordsStore from "~/hooks/useRecordsStore";
 import useUser from "~/hooks/useUser";
 
@@ -11,7 +11,6 @@ const VARIANT_ICONS = {
   closed: "lock-outline",
   field: "tag-plus-outline",
   transport: "ambulance",
-  receiver: "hospital-building",
 };
 
 /** Explains why this phone has no record of `incident`. */
@@ -42,6 +41,5 @@ export default function NoRecords({ incident }) {
 
 function getVariant(user, incident) {
   if (incident.status === "closed") return "closed";
-  if (canCreateRecord(user)) return "field";
-  return hasRole(user, "transport") ? "transport" : "receiver";
+  return canCreateRecord(user) ? "field" : "transport";
 }

@@ -142,7 +142,6 @@ test("opens the editor for a new record", async () => {
 test.each([
   ["responder", "active", "No records yet", 1],
   ["transport", "active", "Nobody assigned to your unit", 0],
-  ["receiver", "active", "No incoming patients", 0],
   ["supervisor", "closed", "No records to show", 0],
 ])("shows the empty state of a %s in an incident that is %s", async (role, status, title, buttonCount) => {
   await renderScene(RecordList, { user: buildUser({ roles: [role] }), incident: buildIncident({ status }) });
