@@ -20,6 +20,7 @@ export default function ArrivalSheet({ record, saveError, onConfirm, onClose }) 
   const facilities = getFacilityChoices({ facilities: allFacilities, incident, records: [record] }).filter(
     ({ id }) => id !== record.destinationFacilityId,
   );
+  const hasFacilities = facilities.length > 0;
 
   return (
     <Sheet
@@ -27,17 +28,19 @@ export default function ArrivalSheet({ record, saveError, onConfirm, onClose }) 
       title={t("title")}
       onClose={onClose}
       footer={
-        <>
-          <SaveErrorNotice error={saveError} />
-          <Button
-            label={t("confirm")}
-            disabled={!facilityId}
-            onPress={() => onConfirm({ to: "arrived", facilityId })}
-          />
-        </>
+        hasFacilities && (
+          <>
+            <SaveErrorNotice error={saveError} />
+            <Button
+              label={t("confirm")}
+              disabled={!facilityId}
+              onPress={() => onConfirm({ to: "arrived", facilityId })}
+            />
+          </>
+        )
       }
     >
-      <Text color="muted">{t(facilities.length > 0 ? "message" : "empty")}</Text>
+      <Text color="muted">{t(hasFacilities ? "message" : "empty")}</Text>
       {facilities.map(({ id, name }) => (
         <ChoiceCard key={id} title={name} isSelected={id === facilityId} onPress={() => setFacilityId(id)} />
       ))}

@@ -36,7 +36,11 @@ export default function LicenceSheet({ fields, currentFields = {}, onConfirm, on
             <Text variant="secondary" color="muted">
               {t(`domain:field.${name}`)}
             </Text>
-            <Text weight={scannedText ? "bold" : "regular"}>{scannedText ?? t("licence.absent")}</Text>
+            {scannedText ? (
+              <Text weight="bold">{scannedText}</Text>
+            ) : (
+              <Text color="muted">{t("licence.absent")}</Text>
+            )}
             {scannedText && currentText && scannedText !== currentText && (
               <Text variant="secondary" color="warning">
                 {t("licence.replaces", { value: currentText })}
