@@ -6,6 +6,9 @@ import { createFakeScreenCapture } from "../fakes/createFakeScreenCapture";
 import { hasPasscode, setHasPasscode, subscribeToResume } from "./lockSettings";
 
 const LOCATION_STORAGE_KEY = "preview.locationPermission";
+// End-to-end tests make the unlock prompt and the position fail through these sessionStorage keys.
+const UNLOCK_FAILURE_STORAGE_KEY = "preview.unlockFailure";
+const LOCATION_FAILURE_STORAGE_KEY = "preview.locationFailure";
 const SAMPLE_LOCATION = { latitude: 30.2849, longitude: -97.7263, accuracy: 8 };
 const FIX_INTERVAL_MS = 30_000;
 
@@ -36,6 +39,7 @@ export function createDeviceAdapters() {
     deviceAuthentication: {
       hasPasscode: async () => hasPasscode(),
       async authenticateOwner() {
+        if (sessionStorage.getItem(UNLOCK_FAILURE_STORAGE_KEY) === "true") return "failed";
         const result = nextPromptResult;
         nextPromptResult = "succeeded";
         return result;
@@ -61,8 +65,11 @@ function createLocation(resumeApp) {
       localStorage.setItem(LOCATION_STORAGE_KEY, "denied");
       resumeApp();
     },
-    watchPosition(onFix) {
-      const emitFix = () => onFix({ ...SAMPLE_LOCATION, timestamp: Date.now() });
+    watchPosition(onFix, onError) {
+      const emitFix = () =>
+        sessionStorage.getItem(LOCATION_FAILURE_STORAGE_KEY) === "true"
+          ? onError(new Error("Location services are disabled."))
+          : onFix({ ...SAMPLE_LOCATION, timestamp: Date.now() });
       queueMicrotask(emitFix);
       const intervalId = setInterval(emitFix, FIX_INTERVAL_MS);
       return () => clearInterval(intervalId);

@@ -2,6 +2,7 @@ import { SERVER_URL } from "../support/environment.js";
 import { createRecord, getButton, getVisibleText, setAirplaneMode } from "../support/screens.js";
 import { openLoginPopup, signIn, submitLogin } from "../support/signIn.js";
 import { captureState } from "./captureState.js";
+import { deleteDataKey } from "./deviceStorage.js";
 import { RESPONDER, test } from "./fieldFixtures.js";
 import { buildErrorResponse, holdRequests } from "./responses.js";
 
@@ -11,6 +12,15 @@ function resumeApp(page, options) {
     localStorage.setItem("preview.hasPasscode", hasPasscode);
     new BroadcastChannel("preview.resume").postMessage({ shouldLock });
   }, options);
+}
+
+async function captureLostKey(page, nameSuffix) {
+  await deleteDataKey(page);
+  await page.reload();
+  await getButton(page, "Erase and sign in again").waitFor();
+  await captureState(page, `storage-key-lost-${nameSuffix}`);
+  await getButton(page, "Erase and sign in again").click();
+  await captureState(page, `storage-erase-${nameSuffix}`);
 }
 
 test("sign-in and no access", async ({ page }) => {
@@ -66,14 +76,30 @@ test("drawer, lock and lost key", async ({ openDevice }) => {
   await getVisibleText(page, "Not unlocked").waitFor();
   await captureState(page, "lock-failed");
 
-  await page.evaluate(() =>
-    localStorage.removeItem(Object.keys(localStorage).find((key) => /data.?key/i.test(key))),
-  );
-  await page.reload();
-  await getButton(page, "Erase and sign in again").waitFor();
-  await captureState(page, "storage-key-lost");
-  await getButton(page, "Erase and sign in again").click();
-  await captureState(page, "storage-erase");
+  await captureLostKey(page, "unsent");
+});
+
+test("a failed unlock and a lost key with nothing unsent", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await page.evaluate(() => sessionStorage.setItem("preview.unlockFailure", "true"));
+  await resumeApp(page, { hasPasscode: true, shouldLock: true });
+  await getVisibleText(page, "Not unlocked").waitFor();
+  await captureState(page, "lock-device-failed");
+
+  await captureLostKey(page, "all-sent");
+});
+
+test("the location in the drawer", async ({ openDevice }) => {
+  const page = await openDevice(RESPONDER);
+  await getButton(page, "Menu").click();
+  await getVisibleText(page, "Off. Tap to turn on").click();
+  await getVisibleText(page, "Added to new records").waitFor();
+  await captureState(page, "drawer-location-granted");
+
+  await page.evaluate(() => sessionStorage.setItem("preview.locationFailure", "true"));
+  await resumeApp(page, { hasPasscode: true, shouldLock: false });
+  await getVisibleText(page, "Unavailable. Check settings").waitFor();
+  await captureState(page, "drawer-location-unavailable");
 });
 
 test("incident picker and new incident", async ({ incident, page }) => {
@@ -134,7 +160,7 @@ test("signing out and an ended session", async ({ openDevice }) => {
     route.fulfill({ status: 400, json: { error: "invalid_grant" } }),
   );
   await page.route(`${SERVER_URL}/records/*`, (route) =>
-    route.fulfill(buildErrorResponse(401, "not_authenticated")),
+    route.fulfill(buildErrorResponse("not_authenticated")),
   );
   await createRecord(page, { Triage: "Minor" });
   await getVisibleText(page, "Your session has ended").waitFor();

@@ -45,3 +45,9 @@ export function deletePhotoFiles(page) {
       }),
   );
 }
+
+export function deleteDataKey(page) {
+  return page.evaluate(() =>
+    localStorage.removeItem(Object.keys(localStorage).find((key) => /data.?key/i.test(key))),
+  );
+}

@@ -70,8 +70,15 @@ test("field errors of the editor", async ({ openDevice }) => {
   await getVisibleText(page, "must be in whole years").waitFor();
   await captureState(page, "editor-field-errors", FULL_HEIGHT);
 
-  await fillEditor(page, { "Date of birth": "01/01/2099" });
-  await getButton(page, "Save").click();
-  await getVisibleText(page, "cannot be in the future").waitFor();
-  await captureState(page, "editor-future-birth-date", FULL_HEIGHT);
+  for (const [name, values, expectedText] of [
+    ["future-birth-date", { "Date of birth": "01/01/2099" }, "cannot be in the future"],
+    ["too-old-birth-date", { "Date of birth": "01/01/1850" }, "years ago"],
+    ["ambiguous-birth-date", { "Date of birth": "1111981" }, "more than one date"],
+    ["max-length", { "First name": "Maria Guadalupe ".repeat(13) }, "can have at most"],
+  ]) {
+    await fillEditor(page, values);
+    await getButton(page, "Save").click();
+    await getVisibleText(page, expectedText).waitFor();
+    await captureState(page, `editor-${name}`, FULL_HEIGHT);
+  }
 });

@@ -85,9 +85,7 @@ test("a photo from another phone", async ({ openDevice }) => {
 
 test("a refused photo upload", async ({ openDevice }) => {
   const page = await openDevice(RESPONDER);
-  await page.route(`${SERVER_URL}/photos`, (route) =>
-    route.fulfill(buildErrorResponse(400, "invalid_image")),
-  );
+  await page.route(`${SERVER_URL}/photos`, (route) => route.fulfill(buildErrorResponse("invalid_image")));
   await getRecordRow(page, tagNumber).click();
   await takePhoto(page, "ECG");
   const thumbnail = getButton(page, "Photo 1 of 1, ECG, Not sent");
@@ -95,4 +93,6 @@ test("a refused photo upload", async ({ openDevice }) => {
   await captureState(page, "record-photo-refused");
   await thumbnail.click();
   await captureState(page, "photo-viewer-refused");
+  await getButton(page, "Open sync queue").click();
+  await captureState(page, "sync-queue-photo-refused");
 });

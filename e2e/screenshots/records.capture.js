@@ -139,3 +139,12 @@ test("records that are not downloaded, refused or deleted", async ({ api, incide
   await getButton(page, "View").click();
   await captureState(page, "sync-queue-refused");
 });
+
+test("cleared vitals", async ({ api, incident, openDevice }) => {
+  await api.createRecord({ incidentId: incident.id, ...LONG_RECORD_FIELDS, vitals: { hr: 132 } });
+  const page = await openDevice(RESPONDER);
+  await getRecordRow(page, tagNumber).click();
+  await editRecord(page, { "Heart rate": "" });
+  await getButton(page, "Show history").click();
+  await captureState(page, "record-history-vitals-cleared");
+});

@@ -1,5 +1,6 @@
+import { SERVER_URL } from "../../support/environment.js";
 import { captureState } from "../captureState.js";
-import { reportArrival, waitForText } from "./actions.js";
+import { pressButtons, reportArrival, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
 
 const TAG_NUMBERS = ["T-2001", "T-2002", "T-2003"];
@@ -123,4 +124,15 @@ test("alerts of unannounced patients", async ({
     title: "No longer coming",
     raiseAlert: () => api.sendNotification({ recordId: records.pop().id, facilityId: otherFacilityId }),
   });
+});
+
+test("an alert of an unlisted facility", async ({ page, receiverApi, incident, openApp }) => {
+  await page.route(`${SERVER_URL}/facilities`, (route) => route.fulfill({ json: [] }));
+  await openApp("supervisor");
+  await reportArrival(receiverApi, incident, "T-2001");
+  await waitForText(page, "Walk-in at a facility");
+  await captureState(page, "alert-unknown-facility");
+
+  await pressButtons(page, "View alert");
+  await captureState(page, "arrival-review-unknown-facility");
 });

@@ -1,6 +1,6 @@
-import { getRecordRow, setAirplaneMode } from "../../support/screens.js";
+import { getRadio, getRecordRow, setAirplaneMode } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
-import { FULL_HEIGHT, pressButtons, stateCapacity, waitForText } from "./actions.js";
+import { FULL_HEIGHT, LONG_LIST, pressButtons, stateCapacity, voidStatus, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
 import { FACILITY_NAME } from "./organisation.js";
 
@@ -39,6 +39,73 @@ test("a notification and its replies", async ({ page, receiverApi, incident, cre
   await captureState(page, "alert-diverted");
   await pressButtons(page, "Acknowledge alert");
   await captureState(page, "reply-diverted");
+
+  await pressButtons(page, "Choose another facility");
+  await page.getByRole("radio", { name: FACILITY_NAME }).click();
+  await waitForText(page, "Already diverted by");
+  await captureState(page, "notify-already-diverted", FULL_HEIGHT);
+});
+
+test("stroke signs without an onset", async ({ page, api, incident, openApp }) => {
+  await api.createRecord({ incidentId: incident.id, tagNumber: "T-2001", triage: "delayed" });
+  await openApp("supervisor");
+  await getRecordRow(page, "T-2001").click();
+  await pressButtons(page, "Assess");
+  await getRadio(page, "Stroke").click();
+  await getRadio(page, "Abnormal").first().click();
+  await pressButtons(page, "Save and notify");
+  await page.getByRole("radio", { name: "Eastgate" }).click();
+  await waitForText(page, "Signs of stroke are present");
+  await captureState(page, "notify-signs-present", FULL_HEIGHT);
+});
+
+test("the reasons of cancelled notifications", async ({
+  page,
+  accounts,
+  otherFacilityId,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
+  const record = await createPatient("T-2001");
+  await sendPatient(record);
+  await voidStatus(page, accounts.supervisor, record);
+  await sendPatient(record, { facilityId: otherFacilityId });
+  await sendPatient(record);
+  await sendPatient(record);
+  await sendPatient(record, { facilityId: otherFacilityId, sentAt: new Date(Date.now() - 60_000) });
+  await openApp("supervisor");
+  await getRecordRow(page, "T-2001").click();
+  await page.getByRole("button", { name: "Pending" }).click();
+  await waitForText(page, "Earlier notifications");
+  await captureState(page, "reply-cancellation-reasons", LONG_LIST);
+});
+
+test("the reasons of patients who are no longer coming", async ({
+  page,
+  accounts,
+  api,
+  otherFacilityId,
+  createPatient,
+  sendPatient,
+  openApp,
+}) => {
+  const [corrected, redirected, arrived] = await Promise.all(
+    ["T-2001", "T-2002", "T-2003"].map((tagNumber) => createPatient(tagNumber)),
+  );
+  await sendPatient(corrected);
+  await voidStatus(page, accounts.supervisor, corrected);
+  await sendPatient(redirected);
+  await sendPatient(redirected, { facilityId: otherFacilityId });
+  await sendPatient(arrived, { status: "in_transport" });
+  await api.createStatusEvent(arrived.id, {
+    from: "in_transport",
+    to: "arrived",
+    facilityId: otherFacilityId,
+  });
+  await openApp("receiver");
+  await waitForText(page, "Arrived at another facility");
+  await captureState(page, "inbox-cancellation-reasons", FULL_HEIGHT);
 });
 
 test("a cancelled notification", async ({

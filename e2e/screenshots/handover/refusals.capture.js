@@ -1,10 +1,10 @@
 import { showBarcode } from "../../support/camera.js";
 import { getInboxCard, getRecordRow } from "../../support/screens.js";
 import { captureState } from "../captureState.js";
-import { refuseWrites } from "../responses.js";
-import { FULL_HEIGHT, pressButtons, reportArrival, waitForText } from "./actions.js";
+import { corruptOutboxWrites } from "../deviceStorage.js";
+import { holdRequests, refuseWrites } from "../responses.js";
+import { FULL_HEIGHT, notifyFacility, pressButtons, reportArrival, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
-import { FACILITY_NAME } from "./organisation.js";
 
 /** The refusal makes the notification pending again, and that alert precedes the refusal's. */
 async function confirmNotification(page, tagNumber) {
@@ -16,7 +16,7 @@ async function confirmNotification(page, tagNumber) {
 test("a refused status change", async ({ page, createPatient, sendPatient, openApp }) => {
   await sendPatient(await createPatient("T-2001"));
   await openApp("transport");
-  await refuseWrites(page, "/records/*/status-events", { status: 403, code: "permission_denied" });
+  await refuseWrites(page, "/records/*/status-events", "permission_denied");
   await getRecordRow(page, "T-2001").click();
   await pressButtons(page, "Picked up");
   await waitForText(page, "Status change refused");
@@ -29,19 +29,30 @@ test("a refused status change", async ({ page, createPatient, sendPatient, openA
 test("a refused notification", async ({ page, createPatient, openApp }) => {
   await createPatient("T-2001");
   await openApp("supervisor");
-  await refuseWrites(page, "/notifications", { status: 403, code: "permission_denied" });
+  await refuseWrites(page, "/notifications", "permission_denied");
   await getRecordRow(page, "T-2001").click();
-  await pressButtons(page, "Notify");
-  await page.getByRole("radio", { name: FACILITY_NAME }).click();
-  await pressButtons(page, `Send to ${FACILITY_NAME}`);
+  await notifyFacility(page);
   await waitForText(page, "Facility not notified");
   await captureState(page, "alert-refused-notification");
+});
+
+test("a corrupt notification", async ({ page, createPatient, openApp }) => {
+  await createPatient("T-2001");
+  await openApp("supervisor");
+  await getRecordRow(page, "T-2001").click();
+  await holdRequests(page, "/notifications");
+  await corruptOutboxWrites(page);
+  await notifyFacility(page);
+  await waitForText(page, "Not sent yet");
+  await page.reload();
+  await waitForText(page, "This notification is damaged");
+  await captureState(page, "alert-corrupt-notification");
 });
 
 test("refused replies", async ({ page, createPatient, sendPatient, openApp }) => {
   await openApp("receiver");
   for (const tagNumber of ["T-2001", "T-2002", "T-2003"]) await sendPatient(await createPatient(tagNumber));
-  await refuseWrites(page, "/notifications/*/reply", { status: 409, code: "stale_status" });
+  await refuseWrites(page, "/notifications/*/reply", "stale_status");
   await pressButtons(page, "Acknowledge all 3 incoming");
   await confirmNotification(page, "T-2001");
   await waitForText(page, "Your reply was refused");
@@ -57,7 +68,7 @@ test("refused replies", async ({ page, createPatient, sendPatient, openApp }) =>
 
 test("a refused arrival report", async ({ page, openApp }) => {
   await openApp("receiver");
-  await refuseWrites(page, "/incidents/*/arrival-reports", { status: 404, code: "not_found" });
+  await refuseWrites(page, "/incidents/*/arrival-reports", "not_found");
   await pressButtons(page, "Walk-in");
   await showBarcode(page, "T-2001");
   await waitForText(page, "Patient is here");
@@ -69,7 +80,7 @@ test("a refused arrival report", async ({ page, openApp }) => {
 
 test("a refused arrival resolution", async ({ page, receiverApi, incident, openApp }) => {
   await openApp("supervisor");
-  await refuseWrites(page, "/arrival-reports/*/resolution", { status: 404, code: "not_found" });
+  await refuseWrites(page, "/arrival-reports/*/resolution", "not_found");
   await reportArrival(receiverApi, incident, "T-2001");
   await pressButtons(page, "View alert", "Dismiss", "Dismiss report");
   // The refusal reopens the report, whose alert precedes the refusal's.

@@ -1,8 +1,7 @@
-import { SERVER_URL } from "../../support/environment.js";
 import { getRecordRow } from "../../support/screens.js";
-import { submitLoginForm } from "../../support/signIn.js";
 import { captureState } from "../captureState.js";
-import { captureSheet, FULL_HEIGHT, pressButtons, waitForText } from "./actions.js";
+import { replaceResponses } from "../responses.js";
+import { captureSheet, FULL_HEIGHT, pressButtons, voidStatus, waitForText } from "./actions.js";
 import { test } from "./fixtures.js";
 
 async function openStatus(page) {
@@ -49,12 +48,25 @@ test("the status of a transport", async ({ page, accounts, api, createPatient, s
   await captureSheet(page, "status-other-arrival");
   await captureState(page, "status-in-transport");
 
-  const consolePage = await page.context().newPage();
-  await consolePage.goto(`${SERVER_URL}/console/records/${record.id}`);
-  await submitLoginForm(consolePage, accounts.supervisor);
-  await pressButtons(consolePage, "Void");
-  await consolePage.getByLabel("Reason").fill("The crew loaded a different patient");
-  await pressButtons(consolePage, "Void status");
+  await voidStatus(page, accounts.supervisor, record);
   await waitForText(page, "Corrected by");
   await captureState(page, "status-corrected", FULL_HEIGHT);
+});
+
+test("an arrival without another facility", async ({ page, createPatient, sendPatient, openApp }) => {
+  await sendPatient(await createPatient("T-2001"), { status: "in_transport" });
+  await openApp("supervisor");
+  await openStatus(page);
+  await replaceResponses(page, { "/facilities": { json: [] } });
+  await waitForText(page, "Unlisted facility");
+  await captureState(page, "status-unknown-facility");
+
+  await pressButtons(page, "Arrived at another facility");
+  await waitForText(page, "No other facility");
+  await captureSheet(page, "status-other-arrival-empty");
+
+  await pressButtons(page, "Back");
+  await page.getByRole("button", { name: "Pending" }).click();
+  await waitForText(page, "Unknown facility");
+  await captureState(page, "reply-unknown-facility");
 });

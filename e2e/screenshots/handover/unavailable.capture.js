@@ -59,7 +59,7 @@ test("an incident that the server no longer lists", async ({ page, openApp }) =>
   await openApp("transport");
   await replaceResponses(page, {
     "/incidents": { json: [] },
-    [FEED_PATH]: buildErrorResponse(404, "not_found"),
+    [FEED_PATH]: buildErrorResponse("not_found"),
   });
   await waitForText(page, "Incident no longer available");
   await captureState(page, "incident-unavailable");
@@ -80,12 +80,15 @@ test("a record that a restored server lacks", async ({
   await getRecordRow(page, "T-2001").waitFor();
   await replaceResponses(page, {
     [FEED_PATH]: { json: emptyFeedPage },
-    [`${FEED_PATH}since=*`]: buildErrorResponse(410, "server_restored"),
+    [`${FEED_PATH}since=*`]: buildErrorResponse("server_restored"),
   });
   await holdRequests(page, `${FEED_PATH}since=${emptyFeedPage.cursor}*`);
   await pressButtons(page, "View");
   await waitForText(page, "Changes the server lost");
   await captureState(page, "sync-queue-lost-changes");
+
+  await pressButtons(page, "Discard");
+  await captureState(page, "sync-queue-discard-lost-changes");
 });
 
 test("an editor that loses its role and its incident", async ({ page, api, openApp }) => {
@@ -97,7 +100,7 @@ test("an editor that loses its role and its incident", async ({ page, api, openA
 
   await replaceResponses(page, {
     "/incidents": { json: [] },
-    [FEED_PATH]: buildErrorResponse(404, "not_found"),
+    [FEED_PATH]: buildErrorResponse("not_found"),
   });
   await waitForText(page, "This incident is no longer available");
   await captureState(page, "editor-incident-unavailable");
