@@ -85,11 +85,8 @@ export function findNotification({ notifications }, notificationId) {
 /** Tells whether someone sent a notification, or chose another destination, after `sentAt`. */
 function isNotificationSuperseded(record, { sentAt, facilityId }) {
   const isLater = (timestamp) => Date.parse(timestamp) > Date.parse(sentAt);
-  const correctedIndex = record.notifications.findLastIndex(
-    ({ cancellationReason }) => cancellationReason === "corrected",
-  );
   return (
-    record.notifications.slice(correctedIndex + 1).some((other) => isLater(other.sentAt)) ||
+    record.notifications.some((other) => isLater(other.sentAt)) ||
     getEffectiveStatusEvents(record).some(
       (event) => event.from === "registered" && event.facilityId !== facilityId && isLater(event.at),
     )

@@ -14,7 +14,6 @@ from tagtrail.accounts.models import User
 from tagtrail.core.compiled_query import CompiledQuery, IsAnyOf, ModelT, Parameter
 from tagtrail.records.models import (
     Assessment,
-    CancellationReason,
     Correction,
     Notification,
     Observation,
@@ -56,7 +55,6 @@ def preload_relations(records: Iterable[TrackingRecord]) -> list[TrackingRecord]
     for record in records:
         for notification in record.preloaded_notifications:
             notification.record = record
-        record.preloaded_notifications = _sort_notifications(record.preloaded_notifications)
     return records
 
 
@@ -68,16 +66,6 @@ def _preload_children(records: list[TrackingRecord], attribute: str) -> list[Mod
     for record in records:
         setattr(record, attribute, children_by_record_id[record.id])
     return children
-
-
-def _sort_notifications(notifications: Sequence[Notification]) -> list[Notification]:
-    """Move those delivered after a correction behind the one that it cancelled, whose `sent_at` can be later."""
-    correction_times = [
-        item.cancelled_at
-        for item in notifications
-        if item.cancelled_at and item.cancellation_reason == CancellationReason.CORRECTED
-    ]
-    return sorted(notifications, key=lambda item: sum(time < item.delivered_at for time in correction_times))
 
 
 def _preload_corrections(events: list[StatusEvent]) -> list[Correction]:

@@ -1,6 +1,5 @@
 from collections.abc import Sequence
 from datetime import datetime
-from itertools import takewhile
 from uuid import UUID
 
 from django.db import transaction
@@ -87,11 +86,7 @@ def _check_record_status(user: User, record: TrackingRecord) -> None:
 
 def _is_superseded(record: TrackingRecord, notification: Notification) -> bool:
     """Return whether someone sent a notification, or chose another destination, after `notification.sent_at`."""
-    notifications_since_correction = takewhile(
-        lambda other: other.cancellation_reason != CancellationReason.CORRECTED,
-        reversed(record.preloaded_notifications),
-    )
-    return any(other.sent_at > notification.sent_at for other in notifications_since_correction) or any(
+    return any(other.sent_at > notification.sent_at for other in record.preloaded_notifications) or any(
         event.from_status == RecordStatus.REGISTERED
         and event.occurred_at > notification.sent_at
         and event.facility_id != notification.facility_id
