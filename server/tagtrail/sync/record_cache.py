@@ -17,6 +17,8 @@ from tagtrail.sync.selectors import RecordChange
 # A typical entry takes 1.3 kB.
 MAX_CACHED_RECORDS = 15_000
 MIN_BULK_RECORD_COUNT = 50
+# The process keeps the memory of the most model instances that it has held at once.
+LOAD_BATCH_SIZE = 200
 
 # Keyed by epoch, record id and revision, oldest first. Django's cache would validate each key and unpickle each value.
 record_cache: OrderedDict[tuple[str, str, int], Fragment] = OrderedDict()
@@ -54,8 +56,9 @@ def _read_cache(epoch: str, changes: Sequence[RecordChange]) -> dict[str, Fragme
 def _fill_cache(user: User, epoch: str, changes: Sequence[RecordChange]) -> dict[str, Fragment | None]:
     """Serialize only the records that no other thread has cached while this one waited for its lock."""
     fragments = _read_cache(epoch, changes)
-    if missing_ids := [record_id for record_id, fragment in fragments.items() if fragment is None]:
-        for record in load_records(missing_ids):
+    missing_ids = [record_id for record_id, fragment in fragments.items() if fragment is None]
+    for index in range(0, len(missing_ids), LOAD_BATCH_SIZE):
+        for record in load_records(missing_ids[index : index + LOAD_BATCH_SIZE]):
             if record.deleted_at is None and can_view_record(user, record):
                 fragments[str(record.id)] = _cache_representation(epoch, record_serializer.to_representation(record))
     return fragments
