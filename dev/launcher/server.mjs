@@ -33,6 +33,7 @@ export function getServerEnvironment({ host = LOOPBACK_ADDRESS, previewUrl, data
     HTTPS_ONLY: "false",
     // Matches docs/deployment.md, so that the benchmarks measure the production allocator settings.
     MALLOC_ARENA_MAX: "1",
+    MALLOC_MMAP_THRESHOLD_: "1048576",
     ...(previewUrl && {
       CORS_ALLOWED_ORIGINS: previewUrl,
       OAUTH_REDIRECT_URIS: `tagtrail://auth,${previewUrl}/auth`,

@@ -18,8 +18,9 @@ MAX_THUMBNAIL_SIDE = 320
 THUMBNAIL_QUALITY = 75
 # Pillow has no common exception class for malformed pixel data and EXIF blocks.
 DECODING_ERRORS = (EOFError, OSError, SyntaxError, TypeError, ValueError, struct.error)
-# Each limit takes 100 to 150 MB: 2 copies at 4 bytes per pixel, or up to 4 in the progressive and WebP decoders.
+# Each limit takes about 100 MB: 2 copies at 4 bytes per pixel, or up to 4 in the progressive and WebP decoders.
 MAX_DECODED_PIXELS_BY_FORMAT = {"JPEG": 13_000_000, "MPO": 13_000_000, "PNG": 13_000_000, "WEBP": 9_000_000}
+MAX_UNSCALED_PROGRESSIVE_PIXELS = 9_000_000
 
 # By default, 64 kB of compressed PNG text chunks may expand to 64 MB.
 PngImagePlugin.MAX_TEXT_MEMORY = 4 * 1024 * 1024
@@ -68,12 +69,15 @@ def _decode_image(file: IO[bytes]) -> Image.Image:
 
 
 def _limit_decoded_size(image: Image.Image) -> None:
-    """Configure a large baseline JPEG to decode at half its width and height. Refuse any other large image."""
+    """Configure a large JPEG to decode at half its width and height. Refuse an image that would still be too large."""
     max_pixels = MAX_DECODED_PIXELS_BY_FORMAT[str(image.format)]
-    # A progressive JPEG's decoder holds the full-size coefficients at any scale. Other formats ignore `draft`.
-    if image.width * image.height > max_pixels and not image.info.get("progressive"):
+    is_progressive = image.info.get("progressive")
+    pixel_count = image.width * image.height
+    # Other formats ignore `draft`.
+    if pixel_count > (MAX_UNSCALED_PROGRESSIVE_PIXELS if is_progressive else max_pixels):
         image.draft(None, (image.width // 2, image.height // 2))
-    if image.width * image.height > max_pixels:
+    # A progressive JPEG's decoder holds the full-size coefficients at any scale.
+    if (pixel_count if is_progressive else image.width * image.height) > max_pixels:
         raise PhotoTooLarge(f"A photo of more than {max_pixels} pixels must be a baseline JPEG.")
 
 

@@ -93,6 +93,11 @@ def test_decodes_a_50_megapixel_jpeg_at_half_size():
     assert get_stored_image(encode_image(Image.new("L", (8160, 6120)))).size == (4080, 3060)
 
 
+@pytest.mark.parametrize(("size", "expected_size"), [((3000, 3000), (3000, 3000)), ((4000, 3000), (2000, 1500))])
+def test_decodes_a_progressive_jpeg_above_9_megapixels_at_half_size(size, expected_size):
+    assert get_stored_image(encode_image(Image.new("L", size), "JPEG", progressive=True)).size == expected_size
+
+
 @pytest.mark.parametrize(
     ("image_format", "options"), [("JPEG", {"progressive": True}), ("PNG", {}), ("WEBP", {"method": 0})]
 )
