@@ -33,13 +33,19 @@ def send_reply(user: User, notification: Notification, status: str, reply: str |
 def apply_transition(
     user: User, record: TrackingRecord, from_status: str, to_status: str, disposition: str | None = None
 ) -> None:
-    event = create_status_event(
-        user=user,
-        record_id=record.id,
-        event_id=uuid4(),
-        from_status=from_status,
-        to_status=to_status,
-        disposition=disposition,
-    )
+    repeat_message = f"This patient was already {to_status}."
+    try:
+        event = create_status_event(
+            user=user,
+            record_id=record.id,
+            event_id=uuid4(),
+            from_status=from_status,
+            to_status=to_status,
+            disposition=disposition,
+        )
+    except StaleStatus as error:
+        if record.status == to_status:
+            raise StaleAction(repeat_message) from error
+        raise
     if event is None:
-        raise StaleAction(f"This patient was already {to_status}.")
+        raise StaleAction(repeat_message)
