@@ -14,6 +14,7 @@ const DEFAULT_PORTS = {
   E2E_SERVER_PORT: 8100,
   E2E_PREVIEW_PORT: 8182,
   BENCHMARK_PORT: 8200,
+  INTEGRATION_FIRST_PORT: 20_000,
 };
 const MAX_PORT = 65_535;
 const POLL_INTERVAL_MS = 250;
@@ -59,15 +60,6 @@ async function getListenErrorCode(port, host) {
   return null;
 }
 
-/** Resolves with a loopback port that the operating system reports as free. */
-export async function findFreePort() {
-  const server = createServer().listen(0, LOOPBACK_ADDRESS);
-  await once(server, "listening");
-  const { port } = server.address();
-  await once(server.close(), "close");
-  return port;
-}
-
 function describeListenError({ code, host, port, variableName }) {
   switch (code) {
     case "EADDRINUSE":
@@ -86,7 +78,7 @@ export async function waitForUrl(url) {
   }
 }
 
-export function isResponding(url) {
+function isResponding(url) {
   return fetch(url, { method: "HEAD" }).then(
     (response) => response.ok,
     () => false,

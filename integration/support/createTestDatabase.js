@@ -6,7 +6,8 @@ import { getServerEnvironment } from "../../dev/launcher/server.mjs";
 
 /**
  * Recreates the database and the media directory of the suite `suiteName`, and returns the environment of
- * its servers. Concurrent runs of one suite need different values of INTEGRATION_DATABASE_SUFFIX.
+ * its servers. Concurrent runs of one suite need different values of INTEGRATION_DATABASE_SUFFIX
+ * and INTEGRATION_FIRST_PORT.
  *
  * `organisations` and `accounts` have the formats of dev/demo-data/organisations.json and dev/accounts.json.
  */

@@ -2,16 +2,17 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { setTimeout as delay } from "node:timers/promises";
 
-import { findFreePort, isResponding, LOOPBACK_ADDRESS } from "../../dev/launcher/network.mjs";
+import { LOOPBACK_ADDRESS } from "../../dev/launcher/network.mjs";
 import { getServerCommand } from "../../dev/launcher/server.mjs";
+import { allocatePort } from "./allocatePort";
 
 const POLL_INTERVAL_MS = 100;
 // Without a limit, a graceful stop waits up to 25 s for the held long polls.
 const UVICORN_ARGUMENTS = "--log-level info --timeout-graceful-shutdown 1";
 
-/** Starts one server process on a free port. Processes with the same `env` share all their data. */
+/** Starts one server process on its own port. Processes with the same `env` share all their data. */
 export async function startServer(env) {
-  const port = await findFreePort();
+  const port = allocatePort();
   const url = `http://${LOOPBACK_ADDRESS}:${port}`;
   const { command, cwd } = getServerCommand({ env, port, extraArguments: UVICORN_ARGUMENTS });
   const logChunks = [];
@@ -20,6 +21,7 @@ export async function startServer(env) {
   let processExit;
 
   async function startProcess() {
+    const logOffset = readLog().length;
     // `exec` replaces the shell, so that signals reach Uvicorn.
     serverProcess = spawn(`exec ${command}`, {
       shell: true,
@@ -31,7 +33,8 @@ export async function startServer(env) {
       stream.setEncoding("utf8").on("data", (chunk) => logChunks.push(chunk));
     }
 
-    while (!(await isResponding(`${url}/health`))) {
+    // A request to `url` could be answered by another process that holds the port.
+    while (!readLog().includes(`Uvicorn running on ${url}`, logOffset)) {
       const exitStatus = serverProcess.exitCode ?? serverProcess.signalCode;
       if (exitStatus !== null) throw new Error(`The server exited with status ${exitStatus}:\n${readLog()}`);
       await delay(POLL_INTERVAL_MS);

@@ -4,12 +4,13 @@ import { text } from "node:stream/consumers";
 import { SMTPServer } from "smtp-server";
 
 import { LOOPBACK_ADDRESS } from "../../dev/launcher/network.mjs";
+import { allocatePort } from "./allocatePort";
 
 /**
- * Starts an SMTP server on `port`, by default a free one. `url` is a value for EMAIL_URL, and `messages`
+ * Starts an SMTP server on `port`, by default a new one. `url` is a value for EMAIL_URL, and `messages`
  * collects `{recipients, source}` for each accepted email.
  */
-export async function startSmtpServer({ port = 0 } = {}) {
+export async function startSmtpServer({ port = allocatePort() } = {}) {
   const messages = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -24,7 +25,7 @@ export async function startSmtpServer({ port = 0 } = {}) {
   await once(smtpServer.listen(port, LOOPBACK_ADDRESS), "listening");
 
   return {
-    url: `smtp://${LOOPBACK_ADDRESS}:${smtpServer.server.address().port}`,
+    url: `smtp://${LOOPBACK_ADDRESS}:${port}`,
     messages,
     stop: () => new Promise((resolve) => smtpServer.close(resolve)),
   };

@@ -3,6 +3,7 @@ import net from "node:net";
 import { pipeline } from "node:stream";
 
 import { LOOPBACK_ADDRESS } from "../../dev/launcher/network.mjs";
+import { allocatePort } from "./allocatePort";
 
 /** Starts a loopback proxy to `target`, the options of `net.connect`, so that a test can take it down. */
 export async function startTcpProxy(target) {
@@ -11,8 +12,9 @@ export async function startTcpProxy(target) {
     sockets.add(socket);
     pipeline(socket, net.connect({ ...target, noDelay: true }), socket, () => sockets.delete(socket));
   });
-  await once(proxy.listen(0, LOOPBACK_ADDRESS), "listening");
-  const { port } = proxy.address();
+  const port = allocatePort();
+  const startListening = () => once(proxy.listen(port, LOOPBACK_ADDRESS), "listening");
+  await startListening();
 
   return {
     /** Returns `serviceUrl` with the proxy's address in place of the target's. */
@@ -29,6 +31,6 @@ export async function startTcpProxy(target) {
       sockets.forEach((socket) => socket.destroy());
     },
 
-    resume: () => once(proxy.listen(port, LOOPBACK_ADDRESS), "listening"),
+    resume: startListening,
   };
 }
