@@ -69,7 +69,10 @@ test("a photo from another phone", async ({ openDevice }) => {
     page.route(`${SERVER_URL}/photos/*/file`, resolve, { times: 1 }),
   );
   await getRecordRow(page, tagNumber).click();
-  await getButton(page, "Photo 1 of 1, ECG").click();
+  const thumbnail = getButton(page, "Photo 1 of 1, ECG");
+  // React Native for Web cancels a press that a scroll event interrupts.
+  await thumbnail.scrollIntoViewIfNeeded();
+  await thumbnail.click();
   await getVisibleText(page, "Loading photo").waitFor();
   await captureState(page, "photo-viewer-loading");
 
